@@ -1,0 +1,31 @@
+const preset = require('@react-native/jest-preset');
+
+// These packages are published as ES modules, Flow or JSX.
+const TRANSFORMED_PACKAGES = [
+  'react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@notifee',
+  '@rnmapbox',
+  'standard-navigation',
+  'uuid',
+];
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: '@react-native/jest-preset',
+    haste: { ...preset.haste, defaultPlatform: platform },
+    roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/dev'],
+    testMatch: ['**/*.test.js'],
+    transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`],
+    moduleNameMapper: { '\\.ttf$': '<rootDir>/test/fontAsset.js' },
+    setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
+  };
+}
+
+module.exports = {
+  projects: [createProject('ios'), createProject('android')],
+  // The first test of a file also pays for transforming React Native when the cache is cold.
+  testTimeout: 60_000,
+};

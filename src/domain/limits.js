@@ -1,0 +1,25 @@
+import { countCharacters } from '../utils/text';
+
+/** Text lengths that the server accepts, in code points after trimming. */
+export const TEXT_LIMITS = {
+  mismatchRemark: { min: 5, max: 500 },
+  textAnswer: { min: 0, max: 5000 },
+  officeLogTitle: { min: 1, max: 120 },
+  officeLogDescription: { min: 0, max: 1000 },
+  taskTitle: { min: 1, max: 200 },
+  taskNotes: { min: 0, max: 2000 },
+};
+
+export const MAX_PHOTOS_PER_ITEM = 5;
+
+/** Returns the message for a text outside `limit`, or undefined: a react-hook-form `validate`. */
+export function validateLength(text, limit, requiredMessage = 'Fill this in') {
+  const length = countCharacters(text);
+  if (length > limit.max) {
+    return `Use at most ${limit.max.toLocaleString()} characters`;
+  }
+  if (length < limit.min) {
+    return limit.min === 1 ? requiredMessage : `Use at least ${limit.min} characters`;
+  }
+  return undefined;
+}

@@ -1,0 +1,14 @@
+/** Returns the length that the server validates: code points after trimming. */
+export function countCharacters(text) {
+  return Array.from((text ?? '').trim()).length;
+}
+
+/** Returns the trimmed text, or null when it is blank. */
+export function trimToNull(text) {
+  return text?.trim() || null;
+}
+
+/** Returns "1 change" or "2 changes". */
+export function formatCount(count, singular, plural = `${singular}s`) {
+  return `${count.toLocaleString()} ${count === 1 ? singular : plural}`;
+}

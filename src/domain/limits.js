@@ -4,6 +4,8 @@ import { countCharacters } from '../utils/text';
 export const TEXT_LIMITS = {
   mismatchRemark: { min: 5, max: 500 },
   textAnswer: { min: 0, max: 5000 },
+  answerNote: { min: 0, max: 500 },
+  incompleteNote: { min: 0, max: 500 },
   officeLogTitle: { min: 1, max: 120 },
   officeLogDescription: { min: 0, max: 1000 },
   taskTitle: { min: 1, max: 200 },

@@ -1,0 +1,13 @@
+from datetime import datetime
+
+from daymark.database import UpdatedAt, db
+from daymark.errors import ConflictError
+
+
+def check_unchanged(record: UpdatedAt, updated_at: datetime) -> None:
+    """Lock and reload `record`, and refuse the edit unless it still has `updated_at`."""
+    db.session.refresh(record, with_for_update={"of": type(record), "key_share": True})
+    if record.updated_at != updated_at:
+        raise ConflictError(
+            "stale_record", "Someone else has just changed this. Reload it and try again."
+        )

@@ -1,0 +1,43 @@
+"""The SQLAlchemy extension and the columns that models share."""
+
+import uuid
+from datetime import datetime
+from enum import StrEnum
+from typing import Any, ClassVar
+
+from flask_sqlalchemy import SQLAlchemy
+from sqlalchemy import DateTime, Enum, MetaData, Text
+from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
+
+from daymark.clock import get_current_time
+
+NAMING_CONVENTION = {
+    "pk": "pk_%(table_name)s",
+    "fk": "fk_%(table_name)s_%(column_0_name)s",
+    "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+    "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+    "ck": "ck_%(table_name)s_%(constraint_name)s",
+}
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(naming_convention=NAMING_CONVENTION)
+    type_annotation_map: ClassVar[dict[Any, Any]] = {datetime: DateTime(timezone=True), str: Text}
+
+
+class UuidPrimaryKey:
+    id: Mapped[uuid.UUID] = mapped_column(primary_key=True, default=uuid.uuid4, sort_order=-1)
+
+
+class UpdatedAt:
+    updated_at: Mapped[datetime] = mapped_column(
+        default=get_current_time, onupdate=get_current_time, sort_order=1
+    )
+
+
+def create_enum_type(enum_class: type[StrEnum]) -> Enum:
+    """Return a PostgreSQL enum type that stores the values of `enum_class`, not its names."""
+    return Enum(enum_class, values_callable=lambda members: [member.value for member in members])
+
+
+db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})

@@ -1,0 +1,19 @@
+"""The routes, periodic jobs and commands of every feature."""
+
+from daymark import health
+from daymark.auth import jobs as auth_jobs
+from daymark.auth import routes as auth_routes
+from daymark.jobs import DAILY, PeriodicJob
+from daymark.organization import routes as organization_routes
+from daymark.users import routes as user_routes
+
+BLUEPRINTS = [
+    auth_routes.blueprint,
+    health.blueprint,
+    organization_routes.blueprint,
+    user_routes.blueprint,
+]
+
+PERIODIC_JOBS = [
+    PeriodicJob(auth_jobs.delete_expired_sessions, DAILY),
+]

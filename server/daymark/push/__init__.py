@@ -1,0 +1,1 @@
+"""Socket.IO connections and the events that are pushed to them."""

@@ -1,0 +1,31 @@
+from datetime import datetime
+from enum import StrEnum
+
+from sqlalchemy import CheckConstraint
+from sqlalchemy.orm import Mapped, mapped_column
+
+from daymark.clock import get_current_time
+from daymark.database import Base, UpdatedAt, UuidPrimaryKey, create_enum_type
+
+
+class Role(StrEnum):
+    EMPLOYEE = "employee"
+    ADMIN = "admin"
+
+
+class User(UuidPrimaryKey, UpdatedAt, Base):
+    __tablename__ = "users"
+    __table_args__ = (CheckConstraint("email = lower(email)", name="email_is_lower_case"),)
+
+    name: Mapped[str]
+    email: Mapped[str] = mapped_column(unique=True)
+    # NULL until the user has accepted the invitation.
+    password_hash: Mapped[str | None]
+    role: Mapped[Role] = mapped_column(create_enum_type(Role), default=Role.EMPLOYEE)
+    active: Mapped[bool] = mapped_column(default=True)
+    last_seen_at: Mapped[datetime | None]
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+    @property
+    def is_admin(self) -> bool:
+        return self.role == Role.ADMIN

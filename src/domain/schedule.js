@@ -1,0 +1,85 @@
+import { addDays, isSameDay, startOfDay } from 'date-fns';
+
+import { formatCount } from '../utils/text';
+import { isOpenVisit } from './visitStatus';
+
+export const UPCOMING_DAY_COUNT = 14;
+
+const getStartTime = (visit) => new Date(visit.scheduledStart).getTime();
+
+/** Returns the half-open range of today and the upcoming days, in the device's time zone. */
+export function getScheduleRange(now) {
+  const from = startOfDay(now);
+  return { from, to: addDays(from, UPCOMING_DAY_COUNT + 1) };
+}
+
+export function sortVisitsByStart(visits) {
+  return [...visits].sort((first, second) => getStartTime(first) - getStartTime(second));
+}
+
+export function selectDayVisits(visits, day) {
+  return visits.filter((visit) => isSameDay(getStartTime(visit), day));
+}
+
+/** Returns the open visits that were scheduled before `day`. */
+export function selectEarlierOpenVisits(visits, day) {
+  return visits.filter((visit) => getStartTime(visit) < startOfDay(day) && isOpenVisit(visit));
+}
+
+/** Returns the visit in hand, otherwise the first open one of the sorted `visits`. */
+export function selectNextVisit(visits) {
+  const openVisits = visits.filter(isOpenVisit);
+  const findByStatus = (status) => openVisits.find((visit) => visit.status === status);
+  return findByStatus('in_progress') ?? findByStatus('verified') ?? openVisits[0];
+}
+
+/** Groups sorted `visits` by local day, as `SectionList` sections. */
+export function groupVisitsByDay(visits) {
+  const sections = [];
+  for (const visit of visits) {
+    const day = startOfDay(getStartTime(visit));
+    if (sections.length === 0 || !isSameDay(sections[sections.length - 1].day, day)) {
+      sections.push({ key: day.toISOString(), day, data: [] });
+    }
+    sections[sections.length - 1].data.push(visit);
+  }
+  return sections;
+}
+
+/**
+ * Counts what other people changed between two snapshots of `userId`'s schedule. Only visits inside
+ * `range` count as added or removed, so a day that enters or leaves the schedule is no change.
+ */
+export function countScheduleChanges(previousVisits, visits, { userId, range }) {
+  const isInRange = (visit) => getStartTime(visit) >= range.from && getStartTime(visit) < range.to;
+  const previousById = new Map(previousVisits.map((visit) => [visit.id, visit]));
+  const currentById = new Map(visits.map((visit) => [visit.id, visit]));
+  const counts = { added: 0, moved: 0, cancelled: 0, removed: 0 };
+
+  for (const visit of visits) {
+    if (!previousById.has(visit.id) && visit.createdBy !== userId && isInRange(visit)) {
+      counts.added += isOpenVisit(visit) ? 1 : 0;
+    }
+  }
+  for (const previous of previousVisits.filter(isOpenVisit)) {
+    const current = currentById.get(previous.id);
+    if (!current) {
+      counts.removed += isInRange(previous) ? 1 : 0;
+    } else if (current.status === 'cancelled') {
+      counts.cancelled += 1;
+    } else if (current.assigneeId !== previous.assigneeId) {
+      counts.removed += 1;
+    } else if (getStartTime(current) !== getStartTime(previous)) {
+      counts.moved += 1;
+    }
+  }
+  return counts;
+}
+
+/** Returns "1 visit added, 2 moved", or null when every count is zero. */
+export function formatScheduleChanges(counts) {
+  const phrases = Object.entries(counts)
+    .filter(([, count]) => count > 0)
+    .map(([verb, count], index) => `${index === 0 ? formatCount(count, 'visit') : count} ${verb}`);
+  return phrases.join(', ') || null;
+}

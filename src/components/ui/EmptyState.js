@@ -1,0 +1,89 @@
+import { View } from 'react-native';
+
+import { createStyles } from '../../theme/index.js';
+import { Button } from './Button.js';
+import { IconBadge } from './IconBadge.js';
+import { Text } from './Text.js';
+
+/** Says what would be here and offers the next action. */
+export function EmptyState({
+  icon = 'inbox',
+  tone = 'accent',
+  title,
+  message,
+  actionLabel,
+  actionVariant = 'primary',
+  onAction,
+  children,
+  style,
+}) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.container, style]}>
+      <IconBadge icon={icon} tone={tone} size={56} />
+      <Text variant="heading" align="center" style={styles.spaced}>
+        {title}
+      </Text>
+      {Boolean(message) && (
+        <Text color="textSecondary" align="center" style={styles.message}>
+          {message}
+        </Text>
+      )}
+      {actionLabel && onAction && (
+        <Button
+          label={actionLabel}
+          variant={actionVariant}
+          size="small"
+          onPress={() => onAction()}
+          style={styles.spaced}
+        />
+      )}
+      {children}
+    </View>
+  );
+}
+
+export function NoResults({ search, onClear }) {
+  return (
+    <EmptyState
+      icon="search"
+      tone="neutral"
+      title={search ? `No results for “${search}”` : 'No results'}
+      message="Try another search or fewer filters."
+      actionLabel="Clear filters"
+      actionVariant="secondary"
+      onAction={onClear}
+    />
+  );
+}
+
+export function ErrorState({
+  title = 'This didn’t load',
+  message = 'Check your connection and try again.',
+  icon = 'alert-circle',
+  tone = 'danger',
+  onRetry,
+}) {
+  return (
+    <EmptyState
+      icon={icon}
+      tone={tone}
+      title={title}
+      message={message}
+      actionLabel="Retry"
+      actionVariant="secondary"
+      onAction={onRetry}
+    />
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  container: {
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.xxl,
+  },
+  spaced: { marginTop: spacing.md },
+  message: { maxWidth: 360 },
+}));

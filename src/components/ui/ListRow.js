@@ -1,0 +1,85 @@
+import { View } from 'react-native';
+
+import { createStyles } from '../../theme/index.js';
+import { Icon } from './Icon.js';
+import { Text } from './Text.js';
+import { Touchable } from './Touchable.js';
+
+/**
+ * @param {object} props
+ * @param {import('react').ReactNode} props.title
+ * @param {import('react').ReactNode} [props.subtitle]
+ * @param {string} [props.icon] A leading Feather icon.
+ * @param {import('react').ReactNode} [props.leading] Non-interactive, such as an avatar.
+ * @param {import('react').ReactNode} [props.trailing] Non-interactive, such as a status chip.
+ * @param {import('react').ReactNode} [props.leadingAction] A control outside the pressable area.
+ * @param {import('react').ReactNode} [props.action] A trailing control outside the pressable area.
+ * @param {boolean} [props.hasChevron] Defaults to true for a pressable row with nothing trailing.
+ */
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  leading,
+  trailing,
+  leadingAction,
+  action,
+  onPress,
+  hasChevron = Boolean(onPress) && !trailing && !action,
+  isSelected = false,
+  titleColor,
+  subtitleColor,
+  numberOfLines = 2,
+  children,
+  style,
+  ...bodyProps
+}) {
+  const styles = useStyles();
+  const Body = onPress ? Touchable : View;
+  return (
+    <View style={[styles.row, isSelected && styles.selected, style]}>
+      {leadingAction && <View style={styles.leadingAction}>{leadingAction}</View>}
+      <Body
+        style={[styles.body, leadingAction && styles.bodyAfterAction]}
+        {...(onPress && { onPress })}
+        {...bodyProps}
+      >
+        {icon && <Icon name={icon} size={18} color={titleColor} />}
+        {leading}
+        <View style={styles.texts}>
+          <Text variant="bodyStrong" color={titleColor} numberOfLines={numberOfLines}>
+            {title}
+          </Text>
+          {Boolean(subtitle) && (
+            <Text variant="secondary" color={subtitleColor} numberOfLines={numberOfLines}>
+              {subtitle}
+            </Text>
+          )}
+          {children}
+        </View>
+        {trailing}
+        {hasChevron && <Icon name="chevron-right" size={18} />}
+      </Body>
+      {action && <View style={styles.action}>{action}</View>}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, sizes, spacing }) => ({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  selected: { backgroundColor: colors.accentSoft },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.primaryAction,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 10,
+    outlineOffset: -2,
+  },
+  bodyAfterAction: { paddingLeft: spacing.xs },
+  texts: { flex: 1 },
+  leadingAction: { paddingLeft: 6 },
+  action: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingRight: spacing.md },
+}));

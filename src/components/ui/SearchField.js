@@ -1,0 +1,32 @@
+import { IconButton } from './IconButton.js';
+import { TextField } from './TextField.js';
+
+/** A search input whose `label` is also its placeholder. */
+export function SearchField({ label, value, onChangeText, ...textFieldProps }) {
+  return (
+    <TextField
+      label={label}
+      placeholder={label}
+      isLabelHidden
+      isCompact
+      icon="search"
+      role="searchbox"
+      enterKeyHint="search"
+      autoCapitalize="none"
+      autoCorrect={false}
+      value={value}
+      onChangeText={onChangeText}
+      action={
+        Boolean(value) && (
+          <IconButton
+            icon="x"
+            label="Clear search"
+            color="caption"
+            onPress={() => onChangeText('')}
+          />
+        )
+      }
+      {...textFieldProps}
+    />
+  );
+}

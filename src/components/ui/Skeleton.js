@@ -1,0 +1,38 @@
+import { View } from 'react-native';
+
+import { createStyles } from '../../theme/index.js';
+import { GroupedList } from './GroupedList.js';
+import { Inline, Stack } from './Stack.js';
+
+const TITLE_WIDTHS = ['55%', '40%', '65%'];
+
+/** A grey block in the place of content that is loading. */
+export function Skeleton({ width = '100%', height = 14, style }) {
+  const styles = useStyles();
+  return <View style={[styles.block, { width, height }, style]} />;
+}
+
+/** The loading state of a grouped list. */
+export function SkeletonList({ rowCount = 4, hasAvatar = false, style }) {
+  const styles = useStyles();
+  return (
+    <GroupedList accessible role="progressbar" aria-label="Loading" style={style}>
+      {Array.from({ length: rowCount }, (_, index) => (
+        <Inline key={index} gap="md" style={styles.row}>
+          {hasAvatar && <Skeleton width={36} height={36} style={styles.avatar} />}
+          <Stack gap="sm" style={styles.texts}>
+            <Skeleton width={TITLE_WIDTHS[index % TITLE_WIDTHS.length]} />
+            <Skeleton width="30%" height={10} />
+          </Stack>
+        </Inline>
+      ))}
+    </GroupedList>
+  );
+}
+
+const useStyles = createStyles(({ colors, radius, spacing }) => ({
+  block: { borderRadius: radius.small, backgroundColor: colors.track },
+  row: { minHeight: 60, paddingHorizontal: spacing.lg },
+  avatar: { borderRadius: radius.round },
+  texts: { flex: 1 },
+}));

@@ -1,0 +1,31 @@
+import { View } from 'react-native';
+
+import { createStyles, useTheme } from '../../theme/index.js';
+import { Icon } from './Icon.js';
+import { StatusDot } from './StatusDot.js';
+import { Text } from './Text.js';
+
+/** A status label with a dot, or with `icon`, in the colours of `tone`. */
+export function StatusChip({ label, tone = 'neutral', icon, style }) {
+  const styles = useStyles();
+  const backgroundColor = useTheme().tones[tone].background;
+  return (
+    <View style={[styles.chip, { backgroundColor }, style]}>
+      {icon ? <Icon name={icon} size={12} color={tone} /> : <StatusDot tone={tone} size={6} />}
+      <Text variant="caption" weight="medium" color={tone} maxFontSizeMultiplier={1.5}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ radius }) => ({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: 9,
+    paddingVertical: 3,
+    borderRadius: radius.round,
+  },
+}));

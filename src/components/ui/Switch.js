@@ -1,0 +1,34 @@
+import { View } from 'react-native';
+import { Switch as PaperSwitch } from 'react-native-paper';
+
+import { createStyles, useTheme } from '../../theme/index.js';
+import { Text } from './Text.js';
+
+/** A switch beside its label and hint; with `isLabelHidden`, the switch alone. */
+export function Switch({ label, isLabelHidden, hint, value, onChange, isDisabled, style }) {
+  const styles = useStyles();
+  const { colors, tones } = useTheme();
+  return (
+    <View style={[styles.row, style]}>
+      {!isLabelHidden && (
+        <View style={styles.texts}>
+          <Text variant="bodyStrong">{label}</Text>
+          {Boolean(hint) && <Text variant="secondary">{hint}</Text>}
+        </View>
+      )}
+      <PaperSwitch
+        aria-label={label}
+        value={value}
+        onValueChange={onChange}
+        disabled={isDisabled}
+        color={colors.accent}
+        trackColor={{ true: tones.accent.border, false: colors.inputBorder }}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ sizes, spacing }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: sizes.touch },
+  texts: { flex: 1 },
+}));

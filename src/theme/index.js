@@ -1,0 +1,2 @@
+export { createNavigationTheme } from './libraryThemes.js';
+export { createStyles, ThemeProvider, useTheme } from './ThemeContext.js';

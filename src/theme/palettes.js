@@ -1,0 +1,108 @@
+/**
+ * A tone is the set of colours of one status: `text` on `background`, a `border` and a `dot`.
+ * @typedef {'neutral'|'accent'|'info'|'success'|'warning'|'danger'} Tone
+ */
+const createTone = (text, background, border, dot) => ({ text, background, border, dot });
+const createAvatarColor = (text, background) => ({ text, background });
+
+export const lightPalette = {
+  colors: {
+    page: '#F4F5F7',
+    card: '#FFFFFF',
+    subtle: '#F9FAFB',
+    pressed: '#F2F4F7',
+    track: '#E4E7EC',
+    border: '#E4E7EC',
+    divider: '#EAECF0',
+    inputBorder: '#D0D5DD',
+    text: '#101828',
+    textSecondary: '#475467',
+    caption: '#667085',
+    accent: '#4F46E5',
+    accentPressed: '#4338CA',
+    accentText: '#4F46E5',
+    accentSoft: '#EEF2FF',
+    onAccent: '#FFFFFF',
+    danger: '#D92D20',
+    dangerPressed: '#B42318',
+    inverse: '#1D2939',
+    onInverse: '#FFFFFF',
+    inverseAccent: '#C7D2FE',
+    scrim: 'rgba(16, 24, 40, 0.5)',
+    transparent: 'transparent',
+  },
+  tones: {
+    neutral: createTone('#475467', '#F2F4F7', '#D0D5DD', '#98A2B3'),
+    accent: createTone('#4F46E5', '#EEF2FF', '#A5B4FC', '#4F46E5'),
+    info: createTone('#175CD3', '#EFF8FF', '#84CAFF', '#2E90FA'),
+    success: createTone('#067647', '#ECFDF3', '#75E0A7', '#17B26A'),
+    warning: createTone('#B54708', '#FFFAEB', '#FEC84B', '#F79009'),
+    danger: createTone('#B42318', '#FEF3F2', '#FDA29B', '#F04438'),
+  },
+  avatarColors: [
+    createAvatarColor('#3538CD', '#E0EAFF'),
+    createAvatarColor('#067647', '#DCFAE6'),
+    createAvatarColor('#93370D', '#FEF0C7'),
+    createAvatarColor('#C11574', '#FCE7F6'),
+    createAvatarColor('#175CD3', '#D1E9FF'),
+    createAvatarColor('#5925DC', '#EBE9FE'),
+    createAvatarColor('#125D56', '#CCFBEF'),
+  ],
+  shadows: {
+    low: '0 1px 2px rgba(16, 24, 40, 0.1)',
+    floating: '0 4px 12px rgba(16, 24, 40, 0.14)',
+    overlay: '0 8px 32px rgba(16, 24, 40, 0.2)',
+    focus: '0 0 0 3px #E0E7FF',
+  },
+};
+
+export const darkPalette = {
+  colors: {
+    page: '#0C111D',
+    card: '#161B26',
+    subtle: '#1B202C',
+    pressed: '#242933',
+    track: '#2B303B',
+    border: '#2B303B',
+    divider: '#242933',
+    inputBorder: '#475063',
+    text: '#F5F5F6',
+    textSecondary: '#CECFD2',
+    caption: '#A0A4AD',
+    accent: '#5B54EC',
+    accentPressed: '#4F46E5',
+    accentText: '#A5B4FC',
+    accentSoft: '#23254D',
+    onAccent: '#FFFFFF',
+    danger: '#D92D20',
+    dangerPressed: '#B42318',
+    inverse: '#344054',
+    onInverse: '#FFFFFF',
+    inverseAccent: '#C7D2FE',
+    scrim: 'rgba(0, 0, 0, 0.65)',
+    transparent: 'transparent',
+  },
+  tones: {
+    neutral: createTone('#CECFD2', '#242933', '#475063', '#98A2B3'),
+    accent: createTone('#A5B4FC', '#23254D', '#5B54EC', '#818CF8'),
+    info: createTone('#84CAFF', '#102A56', '#175CD3', '#2E90FA'),
+    success: createTone('#75E0A7', '#053321', '#067647', '#17B26A'),
+    warning: createTone('#FEC84B', '#40210B', '#B54708', '#F79009'),
+    danger: createTone('#FDA29B', '#4A1510', '#B42318', '#F04438'),
+  },
+  avatarColors: [
+    createAvatarColor('#C7D7FE', '#2D3282'),
+    createAvatarColor('#ABEFC6', '#074D31'),
+    createAvatarColor('#FEDF89', '#5C2A0A'),
+    createAvatarColor('#FCCEEE', '#6B1242'),
+    createAvatarColor('#B2DDFF', '#194185'),
+    createAvatarColor('#D9D6FE', '#3E1C96'),
+    createAvatarColor('#99F6E0', '#134E48'),
+  ],
+  shadows: {
+    low: '0 1px 2px rgba(0, 0, 0, 0.4)',
+    floating: '0 4px 12px rgba(0, 0, 0, 0.5)',
+    overlay: '0 8px 32px rgba(0, 0, 0, 0.6)',
+    focus: '0 0 0 3px #2D3282',
+  },
+};

@@ -10,8 +10,23 @@ export const TEXT_LIMITS = {
   officeLogDescription: { min: 0, max: 1000 },
   taskTitle: { min: 1, max: 200 },
   taskNotes: { min: 0, max: 2000 },
+  siteName: { min: 1, max: 200 },
+  siteAddress: { min: 0, max: 500 },
+  siteContactName: { min: 0, max: 200 },
+  siteContactPhone: { min: 0, max: 50 },
+  siteAccessNotes: { min: 0, max: 2000 },
+  siteExternalId: { min: 0, max: 100 },
+  templateName: { min: 1, max: 120 },
+  itemLabel: { min: 1, max: 200 },
+  itemHelpText: { min: 0, max: 500 },
+  itemOption: { min: 1, max: 100 },
+  itemUnit: { min: 0, max: 20 },
 };
 
+export const SITE_RADIUS_M = { min: 10, max: 5000, default: 150 };
+export const MAX_TEMPLATE_ITEMS = 200;
+export const MAX_ITEM_OPTIONS = 30;
+export const MAX_IMPORT_BYTES = 10 * 1024 * 1024;
 export const MAX_PHOTOS_PER_ITEM = 5;
 
 /** Returns the message for a text outside `limit`, or undefined: a react-hook-form `validate`. */

@@ -8,6 +8,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from daymark.clock import get_current_time
 from daymark.database import Base, UpdatedAt, UuidPrimaryKey
+from daymark.organization.models import Organization
 
 ItemType = Literal["bool", "text", "number", "photo", "choice", "signature"]
 
@@ -57,3 +58,9 @@ class ChecklistTemplate(UuidPrimaryKey, UpdatedAt, Base):
         innerjoin=True,
         viewonly=True,
     )
+    # Present only for the organization's default template.
+    default_of: Mapped[Organization | None] = relationship(lazy="joined", viewonly=True)
+
+    @property
+    def is_default(self) -> bool:
+        return self.default_of is not None

@@ -2,7 +2,7 @@ import uuid
 from datetime import time
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import CheckConstraint, SmallInteger
+from sqlalchemy import CheckConstraint, ForeignKey, SmallInteger
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -29,7 +29,9 @@ class Organization(UpdatedAt, Base):
     # At or before work_start, the period ends on the next day.
     work_end: Mapped[time] = mapped_column(default=time(18))
     ping_retention_days: Mapped[int] = mapped_column(default=90)
-    default_template_id: Mapped[uuid.UUID | None]
+    default_template_id: Mapped[uuid.UUID | None] = mapped_column(
+        ForeignKey("checklist_templates.id")
+    )
 
     @property
     def zone(self) -> ZoneInfo:

@@ -4,11 +4,20 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, ForeignKey, Index, func
 from sqlalchemy.orm import Mapped, mapped_column
 
+from daymark.clock import get_current_time
 from daymark.database import Base, UpdatedAt, UuidPrimaryKey
 
 DEFAULT_RADIUS_M = 150
 MIN_RADIUS_M = 10
 MAX_RADIUS_M = 5000
+MAX_TEXT_LENGTHS = {
+    "name": 200,
+    "address": 500,
+    "contact_name": 200,
+    "contact_phone": 50,
+    "access_notes": 2000,
+    "external_id": 100,
+}
 
 
 class Site(UuidPrimaryKey, UpdatedAt, Base):
@@ -28,7 +37,7 @@ class Site(UuidPrimaryKey, UpdatedAt, Base):
     contact_phone: Mapped[str | None]
     access_notes: Mapped[str | None]
     # The organization's own identifier, by which a repeated import finds the site.
-    external_id: Mapped[str | None] = mapped_column(unique=True)
+    external_id: Mapped[str | None]
     # The number of the SiteVersion that holds the current lat, lng and radius_m.
     version: Mapped[int] = mapped_column(default=1)
     archived_at: Mapped[datetime | None]
@@ -36,10 +45,11 @@ class Site(UuidPrimaryKey, UpdatedAt, Base):
 
 
 Index("ix_sites_name_id", func.lower(Site.name), Site.id)
+Index("ix_sites_external_id", func.lower(Site.external_id), unique=True)
 
 
 class SiteVersion(Base):
-    """An immutable position and radius of a site, against which offline verifications are judged."""
+    """An immutable position and radius, against which an offline verification is judged."""
 
     __tablename__ = "site_versions"
 
@@ -48,3 +58,4 @@ class SiteVersion(Base):
     lat: Mapped[float]
     lng: Mapped[float]
     radius_m: Mapped[int]
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)

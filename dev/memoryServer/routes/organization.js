@@ -1,0 +1,3 @@
+export const routes = {
+  'GET /organization': ({ db }) => db.organization.list()[0],
+};

@@ -1,0 +1,8 @@
+import { createContext, useContext } from 'react';
+
+export const AdaptersContext = createContext(null);
+
+/** @returns {import('../adapters/contract').Adapters} */
+export function useAdapters() {
+  return useContext(AdaptersContext);
+}

@@ -1,0 +1,99 @@
+import { dehydrate, hydrate } from '@tanstack/react-query';
+
+import { createSerialRunner, ignoreError } from '../../utils/async';
+import { createUserStorage } from '../userStorage';
+
+export const CACHE_LIFETIME_MS = 20 * 24 * 60 * 60 * 1000;
+
+const FORMAT_VERSION = 1;
+const WRITE_DELAY_MS = 250;
+const MAX_QUERY_COUNT = 500;
+// At three bytes a character this is below Android's limit of 2 MB a stored value.
+const MAX_QUERY_LENGTH = 500_000;
+
+const createQueryStorage = (storage, userId) => createUserStorage(storage, userId, 'queries');
+
+export function clearPersistedQueries(storage, userId) {
+  return createQueryStorage(storage, userId).clear();
+}
+
+/**
+ * Persists each query that holds data under its own key, unless its `meta.persist` is false.
+ * TanStack's persister writes the whole cache as one value, and cannot be awaited after a change.
+ */
+export function createQueryPersister({ queryClient, storage, userId }) {
+  const queryStorage = createQueryStorage(storage, userId);
+  const runSerially = createSerialRunner();
+  const changedQueries = new Set();
+  let writeTimer = null;
+  let unsubscribe = null;
+
+  async function writeQuery(query) {
+    const [entry] = dehydrate(queryClient, {
+      shouldDehydrateQuery: (candidate) => candidate === query && query.state.data !== undefined,
+    }).queries;
+    if (!entry) {
+      return queryStorage.remove(query.queryHash);
+    }
+    // A failed refetch does not make the data any less usable after a restart.
+    const state = { ...entry.state, status: 'success', error: null, fetchFailureReason: null };
+    const value = { ...entry, state, promise: undefined, formatVersion: FORMAT_VERSION };
+    try {
+      return await queryStorage.write(query.queryHash, value, { maxLength: MAX_QUERY_LENGTH });
+    } catch {
+      // The previous copy would bring back state that the user has since changed.
+      return queryStorage.remove(query.queryHash);
+    }
+  }
+
+  /** Resolves once every change so far is in storage. */
+  function flush() {
+    clearTimeout(writeTimer);
+    writeTimer = null;
+    return runSerially(() => {
+      const queries = [...changedQueries];
+      changedQueries.clear();
+      return Promise.all(queries.map(writeQuery));
+    });
+  }
+
+  function recordChange({ type, action, query }) {
+    const hasChanged = type === 'removed' || (type === 'updated' && action.type === 'success');
+    if (hasChanged && query.meta?.persist !== false) {
+      changedQueries.add(query);
+      writeTimer ??= setTimeout(() => flush().catch(ignoreError), WRITE_DELAY_MS);
+    }
+  }
+
+  return {
+    flush,
+
+    async restore() {
+      const entries = await queryStorage.readEntries();
+      const oldestTime = Date.now() - CACHE_LIFETIME_MS;
+      const queries = entries
+        .map(([, query]) => query)
+        .filter((query) => query.formatVersion === FORMAT_VERSION)
+        .filter((query) => query.state.dataUpdatedAt > oldestTime)
+        .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+        .slice(0, MAX_QUERY_COUNT)
+        // Push events were missed while the app was closed, so everything is refetched on use.
+        .map((query) => ({ ...query, state: { ...query.state, isInvalidated: true } }));
+      hydrate(queryClient, { queries, mutations: [] });
+      const restoredKeys = new Set(queries.map((query) => query.queryHash));
+      await queryStorage.removeMany(
+        entries.map(([key]) => key).filter((key) => !restoredKeys.has(key)),
+      );
+    },
+
+    start() {
+      unsubscribe = queryClient.getQueryCache().subscribe(recordChange);
+    },
+
+    stop() {
+      unsubscribe?.();
+      clearTimeout(writeTimer);
+      changedQueries.clear();
+    },
+  };
+}

@@ -1,0 +1,94 @@
+import { getBackoffDelayMs } from '../../utils/async';
+import { openSocket } from './openSocket';
+
+/**
+ * Returns a connection that delivers the server's events. It also emits `reconnected`, after
+ * which listeners refetch, because events sent during the gap are lost.
+ */
+export function createPushClient({ adapters, api }) {
+  const listeners = new Set();
+  let socket = null;
+  let accessToken = null;
+  let isEnabled = false;
+  let hasConnected = false;
+  let failureCount = 0;
+  let retryTimer = null;
+
+  function emit(eventName, data) {
+    for (const entry of listeners) {
+      if (entry.eventName === eventName) {
+        entry.listener(data);
+      }
+    }
+  }
+
+  function scheduleConnect(rejectedToken) {
+    clearTimeout(retryTimer);
+    if (isEnabled) {
+      failureCount += 1;
+      retryTimer = setTimeout(connect, getBackoffDelayMs(failureCount), rejectedToken);
+    }
+  }
+
+  // Socket.IO reconnects by itself after a transport error. `active` is false when the server
+  // refused or closed the connection, which means that the token is no longer accepted.
+  function handleConnectionLoss() {
+    if (!socket.active) {
+      scheduleConnect(accessToken);
+    }
+  }
+
+  function handleConnect() {
+    if (hasConnected || failureCount > 0) {
+      emit('reconnected');
+    }
+    hasConnected = true;
+    failureCount = 0;
+  }
+
+  async function createSocket() {
+    const newSocket = await (adapters.openSocket ?? openSocket)(adapters.apiBaseUrl, {
+      auth: (sendCredentials) => sendCredentials({ token: accessToken }),
+    });
+    newSocket.on('connect', handleConnect);
+    newSocket.on('connect_error', handleConnectionLoss);
+    newSocket.on('disconnect', handleConnectionLoss);
+    newSocket.onAny(emit);
+    return newSocket;
+  }
+
+  async function connect(rejectedToken) {
+    try {
+      accessToken = await api.getAccessToken(rejectedToken);
+      const availableSocket = socket ?? (await createSocket());
+      socket ??= availableSocket;
+      if (isEnabled) {
+        socket.connect();
+      }
+    } catch {
+      scheduleConnect(rejectedToken);
+    }
+  }
+
+  return {
+    start() {
+      if (!isEnabled) {
+        isEnabled = true;
+        connect();
+      }
+    },
+
+    stop() {
+      isEnabled = false;
+      clearTimeout(retryTimer);
+      socket?.disconnect();
+    },
+
+    /** Returns a function that unsubscribes. */
+    subscribe(eventName, listener) {
+      const entry = { eventName, listener };
+      listeners.add(entry);
+      return () => listeners.delete(entry);
+    },
+  };
+}

@@ -1,0 +1,44 @@
+import { createVisit } from './createVisit';
+import { reportIncompleteVisit } from './reportIncompleteVisit';
+import { startVisit } from './startVisit';
+import { submitChecklist } from './submitChecklist';
+import { verifyVisit } from './verifyVisit';
+
+/**
+ * @typedef {object} OperationDefinition
+ * @property {string} resource The first element of the query keys that it affects.
+ * @property {(payload: object) => string} getRecordId Operations on one record are sent in order.
+ * @property {(payload: object) => {title: string, subject: string}} describe For the Sync screen.
+ * @property {(record: object | undefined, payload: object, userId: string) => object | undefined}
+ *   apply Returns the record as it will be after delivery; undefined when there is none.
+ * @property {(api: import('../../api/api').Api, payload: object, sentAt: string) => Promise<object>}
+ *   send Must be idempotent. The response must echo `payload.id`, or else the record's ID.
+ * @property {(response: object) => object | null} [getRecord] When the response is not the record.
+ * @property {(payload: object) => string[]} [getPhotoKeys] Photos to upload first.
+ * @property {boolean} [replacesRecord] Whether it makes rejected operations on its record obsolete.
+ */
+
+// The keys are stored on devices as each operation's `type`: renaming one strands queued work.
+const DEFINITIONS = {
+  createVisit,
+  verifyVisit,
+  startVisit,
+  submitChecklist,
+  reportIncompleteVisit,
+};
+
+export function isKnownType(type) {
+  return Object.hasOwn(DEFINITIONS, type);
+}
+
+/** @returns {OperationDefinition} */
+export function getDefinition(type) {
+  if (!isKnownType(type)) {
+    throw new Error(`Unknown operation type: ${type}`);
+  }
+  return DEFINITIONS[type];
+}
+
+export function listPhotoKeys({ type, payload }) {
+  return getDefinition(type).getPhotoKeys?.(payload) ?? [];
+}

@@ -1,0 +1,163 @@
+import { getBackoffDelayMs, ignoreError } from '../../utils/async';
+import { createOperationList } from './operationList';
+import { getDefinition, listPhotoKeys } from './operations';
+import { sendOperation } from './sendOperation';
+
+// After this many attempts, an operation no longer delays those of other records.
+const MAX_BLOCKING_ATTEMPTS = 3;
+
+/**
+ * Returns the queue that delivers one user's writes.
+ *
+ * @param {object} dependencies
+ * @param {() => boolean} dependencies.isOnline
+ * @param {(operation: object, result: object) => Promise<void>} dependencies.saveResult Resolves
+ *   once the read cache holding the result is persisted.
+ * @param {(operation: object, error: Error) => void} dependencies.onRejected
+ */
+export function createSyncQueue({ adapters, api, userId, isOnline, saveResult, onRejected }) {
+  const operations = createOperationList(adapters, userId);
+  const attemptCounts = new Map();
+  let isStopped = false;
+  let isRunRequested = false;
+  let activeRun = null;
+  let failedRunCount = 0;
+  let retryTimer = null;
+
+  const findOperation = (id) => operations.getState().find((operation) => operation.id === id);
+
+  async function removeWithPhotos(operation) {
+    await operations.remove(operation.id);
+    attemptCounts.delete(operation.id);
+    await Promise.all(
+      listPhotoKeys(operation).map((key) => adapters.photos.remove(userId, key).catch(ignoreError)),
+    );
+  }
+
+  /** @returns {Promise<'sent' | 'rejected' | 'postponed'>} */
+  async function attemptDelivery(operation) {
+    try {
+      const result = await sendOperation(operation, {
+        api,
+        photos: adapters.photos,
+        saveProgress: (uploadedPhotoKeys) => operations.update(operation.id, { uploadedPhotoKeys }),
+      });
+      if (isStopped) {
+        // The cache is closed, so the result cannot be persisted. The next start replays it.
+        return 'postponed';
+      }
+      await saveResult(operation, result);
+      await removeWithPhotos(operation);
+      return 'sent';
+    } catch (error) {
+      if (error.isRetryable !== false) {
+        attemptCounts.set(operation.id, (attemptCounts.get(operation.id) ?? 0) + 1);
+        return 'postponed';
+      }
+      const [fieldMessage] = Object.values(error.fields);
+      const message = typeof fieldMessage === 'string' ? fieldMessage : error.message;
+      await operations.update(operation.id, { failure: { code: error.code, message } });
+      onRejected(operation, error);
+      return 'rejected';
+    }
+  }
+
+  /** Sends what can be sent, in order. Resolves to whether anything needs another attempt. */
+  async function sendOperations() {
+    await operations.reload();
+    const blockedRecordIds = new Set();
+    let needsRetry = false;
+    for (const { id, recordId } of operations.getState()) {
+      if (isStopped) {
+        break;
+      }
+      // The user may have discarded or retried it while an earlier one was being sent.
+      const operation = findOperation(id);
+      if (!operation || blockedRecordIds.has(recordId)) {
+        continue;
+      }
+      const outcome = operation.failure ? 'rejected' : await attemptDelivery(operation);
+      if (outcome !== 'sent') {
+        blockedRecordIds.add(recordId);
+      }
+      if (outcome === 'postponed') {
+        needsRetry = true;
+        if (attemptCounts.get(id) < MAX_BLOCKING_ATTEMPTS) {
+          break;
+        }
+      }
+    }
+    return needsRetry;
+  }
+
+  async function runUntilIdle() {
+    let needsRetry;
+    do {
+      isRunRequested = false;
+      needsRetry = await adapters.locks
+        .runExclusive(`sync/${userId}`, sendOperations)
+        .catch(() => true);
+    } while (isRunRequested && !isStopped);
+    activeRun = null;
+    failedRunCount = needsRetry ? failedRunCount + 1 : 0;
+    if (needsRetry && !isStopped) {
+      retryTimer = setTimeout(sendIfOnline, getBackoffDelayMs(failedRunCount));
+    }
+  }
+
+  /** Attempts delivery now, whatever the network state. Never rejects. */
+  function sendNow() {
+    clearTimeout(retryTimer);
+    isRunRequested = true;
+    activeRun ??= runUntilIdle();
+    return activeRun;
+  }
+
+  function sendIfOnline() {
+    if (isOnline() && !isStopped) {
+      sendNow();
+    }
+  }
+
+  return {
+    getState: operations.getState,
+    subscribe: operations.subscribe,
+    reload: operations.reload,
+    sendNow,
+    sendIfOnline,
+
+    /** Resolves once the operation is stored. Rejects with a StorageError if it is not. */
+    async enqueue(type, payload) {
+      const operation = await operations.add(type, payload);
+      if (getDefinition(type).replacesRecord) {
+        const replacedOperations = operations
+          .getState()
+          .filter(({ recordId, failure }) => failure && recordId === operation.recordId);
+        await Promise.all(replacedOperations.map(removeWithPhotos)).catch(ignoreError);
+      }
+      sendIfOnline();
+      return operation;
+    },
+
+    async retry(id) {
+      await operations.update(id, { failure: null });
+      await sendNow();
+    },
+
+    /** Removes an operation and the later ones on its record, which depend on it. */
+    async discard(id) {
+      const { recordId, sequence } = findOperation(id) ?? {};
+      const discardedOperations = operations
+        .getState()
+        .filter((operation) => operation.recordId === recordId && operation.sequence >= sequence);
+      for (const operation of discardedOperations.toReversed()) {
+        await removeWithPhotos(operation);
+      }
+    },
+
+    stop() {
+      isStopped = true;
+      clearTimeout(retryTimer);
+    },
+  };
+}

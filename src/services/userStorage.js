@@ -1,0 +1,65 @@
+/** A write to device storage failed. `message` is safe to show to the user. */
+export class StorageError extends Error {
+  constructor(cause) {
+    super("This couldn't be saved on your device. Free up some space and try again.", { cause });
+    this.name = 'StorageError';
+  }
+}
+
+function parseJson(text) {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return null;
+  }
+}
+
+/**
+ * Returns JSON storage private to one user and one namespace, with one stored value per key.
+ *
+ * @param {string} userId
+ * @param {string} namespace Such as `operations`, `drafts` or `queries`.
+ */
+export function createUserStorage(storage, userId, namespace) {
+  const prefix = `user/${userId}/${namespace}/`;
+
+  async function listKeys() {
+    const storageKeys = await storage.getAllKeys();
+    return storageKeys
+      .filter((storageKey) => storageKey.startsWith(prefix))
+      .map((storageKey) => storageKey.slice(prefix.length));
+  }
+
+  async function removeMany(keys) {
+    await storage.removeMany(keys.map((key) => prefix + key));
+  }
+
+  return {
+    listKeys,
+    removeMany,
+    remove: (key) => removeMany([key]),
+    clear: async () => removeMany(await listKeys()),
+
+    /** Resolves to `[key, value]` pairs. An unreadable value is skipped, not deleted. */
+    async readEntries() {
+      const keys = await listKeys();
+      const texts = await storage.getMany(keys.map((key) => prefix + key));
+      return keys
+        .map((key) => [key, parseJson(texts[prefix + key])])
+        .filter(([, value]) => value !== null);
+    },
+
+    /** Rejects with a StorageError when the write fails or the JSON exceeds `maxLength`. */
+    async write(key, value, { maxLength = Infinity } = {}) {
+      const text = JSON.stringify(value);
+      if (text.length > maxLength) {
+        throw new StorageError(new RangeError(`Value of ${key} exceeds maxLength ${maxLength}`));
+      }
+      try {
+        await storage.setItem(prefix + key, text);
+      } catch (error) {
+        throw new StorageError(error);
+      }
+    },
+  };
+}

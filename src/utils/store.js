@@ -1,0 +1,17 @@
+/** Returns an observable value in the shape that `useSyncExternalStore` takes. */
+export function createStore(initialState) {
+  const listeners = new Set();
+  let state = initialState;
+
+  return {
+    getState: () => state,
+    setState(nextState) {
+      state = nextState;
+      listeners.forEach((listener) => listener());
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}

@@ -1,0 +1,37 @@
+import { createSerialRunner } from '../../src/utils/async';
+import { createMemoryNetwork } from './network';
+import { createMemoryCredentials, createMemoryPhotos, createMemoryStorage } from './storage';
+
+function createMemoryLocks() {
+  const runners = {};
+  return {
+    runExclusive: (name, task) => (runners[name] ??= createSerialRunner())(task),
+    broadcast() {},
+    subscribe: () => () => {},
+  };
+}
+
+/** Returns the in-memory adapters that `src/services` needs. Requests go to `transport`. */
+export function createServiceAdapters({ apiBaseUrl, transport, openSocket }) {
+  const storage = createMemoryStorage();
+  const network = createMemoryNetwork();
+  return {
+    apiBaseUrl,
+    httpAdapter: network.createHttpAdapter(transport),
+    openSocket,
+    storage,
+    network,
+    credentials: createMemoryCredentials(),
+    locks: createMemoryLocks(),
+    photos: createMemoryPhotos(storage),
+    device: {
+      getDetails: async () => ({
+        platform: 'android',
+        model: 'Test phone',
+        osVersion: '16',
+        appVersion: '1.0.0',
+      }),
+      uses24HourClock: () => true,
+    },
+  };
+}

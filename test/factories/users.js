@@ -1,0 +1,16 @@
+import { createId } from '../../src/utils/ids';
+
+export function buildUser(overrides = {}) {
+  const name = overrides.name ?? 'Maya Okafor';
+  return {
+    id: createId(),
+    name,
+    email: `${name.toLowerCase().replaceAll(' ', '.')}@example.com`,
+    role: 'employee',
+    active: true,
+    lastSeenAt: null,
+    createdAt: '2026-01-05T08:00:00Z',
+    updatedAt: '2026-01-05T08:00:00Z',
+    ...overrides,
+  };
+}

@@ -9,8 +9,9 @@ import { updateCachedRecord } from './cache/updateCachedRecord';
 import { createPushClient } from './push/pushClient';
 import { createDraftStore } from './sync/draftStore';
 import { createSyncQueue } from './sync/syncQueue';
+import { createTracker } from './tracking/tracker';
 
-/** Returns everything that belongs to one signed-in user: API client, cache, queue, drafts, push. */
+/** Returns the services of one signed-in user: API client, cache, queue, drafts, push, tracker. */
 export function createUserServices({ adapters, session, userId, onRejected }) {
   const api = createApi(session, userId);
   const queryClient = createQueryClient();
@@ -18,6 +19,7 @@ export function createUserServices({ adapters, session, userId, onRejected }) {
   const invalidator = createInvalidator(queryClient);
   const drafts = createDraftStore(adapters.storage, userId);
   const push = createPushClient({ adapters, api });
+  const tracker = createTracker({ adapters, api, userId });
   const isOnline = () => onlineManager.isOnline();
   const queue = createSyncQueue({ adapters, api, userId, isOnline, saveResult, onRejected });
   let unsubscribeFunctions = [];
@@ -49,6 +51,7 @@ export function createUserServices({ adapters, session, userId, onRejected }) {
     if (isOnline()) {
       push.start();
       queue.sendIfOnline();
+      tracker.refresh();
     } else {
       push.stop();
     }
@@ -58,6 +61,7 @@ export function createUserServices({ adapters, session, userId, onRejected }) {
     if (isFocused) {
       // Another browser tab may have changed both.
       Promise.all([drafts.reload(), queue.reload()]).then(queue.sendIfOnline, ignoreError);
+      tracker.refresh();
     } else {
       persister.flush().catch(ignoreError);
     }
@@ -71,6 +75,7 @@ export function createUserServices({ adapters, session, userId, onRejected }) {
   function stop() {
     unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
     [push, queue, invalidator, persister].forEach((service) => service.stop());
+    tracker.stop({ isSignedOut: session.getState().user?.id !== userId });
     queryClient.clear();
   }
 
@@ -81,6 +86,7 @@ export function createUserServices({ adapters, session, userId, onRejected }) {
     queue,
     drafts,
     push,
+    tracker,
     stop,
 
     /** Loads the user's stored state. A cache that cannot be read is refetched. */
@@ -90,6 +96,7 @@ export function createUserServices({ adapters, session, userId, onRejected }) {
 
     start() {
       persister.start();
+      tracker.start();
       unsubscribeFunctions = [
         onlineManager.subscribe(handleConnectivityChange),
         focusManager.subscribe(handleFocusChange),

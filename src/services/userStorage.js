@@ -40,6 +40,9 @@ export function createUserStorage(storage, userId, namespace) {
     remove: (key) => removeMany([key]),
     clear: async () => removeMany(await listKeys()),
 
+    /** Resolves to null when the value is missing or unreadable. */
+    read: async (key) => parseJson(await storage.getItem(prefix + key)),
+
     /** Resolves to `[key, value]` pairs. An unreadable value is skipped, not deleted. */
     async readEntries() {
       const keys = await listKeys();

@@ -7,6 +7,7 @@ import { openSocket } from './openSocket';
  */
 export function createPushClient({ adapters, api }) {
   const listeners = new Set();
+  const topicCounts = new Map();
   let socket = null;
   let accessToken = null;
   let isEnabled = false;
@@ -38,7 +39,20 @@ export function createPushClient({ adapters, api }) {
     }
   }
 
+  function sendSubscription(topic) {
+    if (socket?.connected) {
+      socket.emit(`${topic}:${topicCounts.get(topic) > 0 ? 'subscribe' : 'unsubscribe'}`);
+    }
+  }
+
+  function changeTopicCount(topic, change) {
+    topicCounts.set(topic, (topicCounts.get(topic) ?? 0) + change);
+    sendSubscription(topic);
+  }
+
   function handleConnect() {
+    // The server keeps subscriptions only for the life of a connection.
+    [...topicCounts.keys()].forEach(sendSubscription);
     if (hasConnected || failureCount > 0) {
       emit('reconnected');
     }
@@ -82,6 +96,12 @@ export function createPushClient({ adapters, api }) {
       isEnabled = false;
       clearTimeout(retryTimer);
       socket?.disconnect();
+    },
+
+    /** Asks the server for the events of `topic`. Returns a function that withdraws the request. */
+    joinTopic(topic) {
+      changeTopicCount(topic, 1);
+      return () => changeTopicCount(topic, -1);
     },
 
     /** Returns a function that unsubscribes. */

@@ -1,0 +1,38 @@
+import { useEffect, useSyncExternalStore } from 'react';
+
+import { useAdapters } from '../context/AdaptersContext';
+import { useServices } from '../context/ServicesContext';
+import { useOrganization } from './organization';
+
+/** Returns the tracker's state (`status`, `signalProblem`) and the actions that change it. */
+export function useSharing() {
+  const { location, backgroundTracking } = useAdapters();
+  const { tracker } = useServices();
+  const state = useSyncExternalStore(tracker.subscribe, tracker.getState);
+
+  return {
+    ...state,
+    isBackgroundSupported: backgroundTracking.isSupported,
+    /** Null in browsers. */
+    openSettings: location.openSettings,
+    pauseSharing: () => tracker.setEnabled(false),
+
+    /** Shows the system prompt if it can, turns the switch on and resolves to the permission. */
+    async startSharing() {
+      const permission = await location.requestPermission();
+      await tracker.setEnabled(true);
+      return permission;
+    },
+  };
+}
+
+/** Gives the tracker the organization's working hours. Call it once, while signed in. */
+export function useTrackerUpdates() {
+  const { tracker } = useServices();
+  const workingPeriods = useOrganization().data?.workingPeriods;
+  useEffect(() => {
+    if (workingPeriods) {
+      tracker.setWorkingPeriods(workingPeriods);
+    }
+  }, [tracker, workingPeriods]);
+}

@@ -1,0 +1,52 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+
+import { useAdapters } from '../context/AdaptersContext';
+import { calculateDistanceM } from '../domain/distance';
+import { useSharing } from './sharing';
+
+const MAX_FIX_AGE_MS = 5 * 60_000;
+
+/**
+ * Returns the device's latest fix while the calling screen is focused, or null without one. It
+ * never prompts for permission and stores nothing.
+ *
+ * @param {object} [options]
+ * @param {number} [options.minDistanceM] Smaller movements keep the previous fix.
+ * @returns {import('../adapters/contract').Fix | null}
+ */
+export function useCurrentPosition({ minDistanceM = 10 } = {}) {
+  const { location } = useAdapters();
+  const isFocused = useIsFocused();
+  // Turning sharing on can grant the permission while the screen is open.
+  const sharingKind = useSharing().status?.kind;
+  const [position, setPosition] = useState(null);
+
+  useEffect(() => {
+    if (!isFocused) {
+      return undefined;
+    }
+    let isCancelled = false;
+    let stopWatch = null;
+
+    function handleFix(fix) {
+      if (Date.now() - fix.timestamp <= MAX_FIX_AGE_MS) {
+        setPosition((previous) =>
+          previous && calculateDistanceM(previous, fix) < minDistanceM ? previous : fix,
+        );
+      }
+    }
+
+    location.getPermission().then((permission) => {
+      if (!isCancelled && permission === 'granted') {
+        stopWatch = location.watch(handleFix);
+      }
+    });
+    return () => {
+      isCancelled = true;
+      stopWatch?.();
+    };
+  }, [location, isFocused, sharingKind, minDistanceM]);
+
+  return position;
+}

@@ -37,6 +37,7 @@ const DEVICE_LIBRARIES = {
     'react-native-config',
     'react-native-device-info',
     'react-native-keychain',
+    'react-native-localize',
     'react-native-nitro-*',
     'react-native-permissions',
     'react-native-share',

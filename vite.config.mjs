@@ -2,6 +2,7 @@ import { fileURLToPath } from 'node:url';
 
 import react from '@vitejs/plugin-react';
 import { defineConfig, mergeConfig, transformWithOxc } from 'vite';
+import { VitePWA } from 'vite-plugin-pwa';
 
 const resolvePath = (relativePath) => fileURLToPath(new URL(relativePath, import.meta.url));
 
@@ -20,6 +21,35 @@ function createJsxPlugin() {
         transformWithOxc(code, id, { lang: 'jsx', jsx: { runtime: 'automatic' } }),
     },
   };
+}
+
+/** Makes the web app installable, and lets it load without a connection. */
+function createPwaPlugin() {
+  return VitePWA({
+    registerType: 'prompt',
+    injectRegister: false,
+    manifest: {
+      id: '/',
+      name: 'Daymark',
+      short_name: 'Daymark',
+      description: 'Visits, checklists and team location for field staff.',
+      theme_color: '#F4F5F7',
+      background_color: '#F4F5F7',
+      icons: [
+        { src: 'icon-192.png', sizes: '192x192', type: 'image/png' },
+        { src: 'icon-512.png', sizes: '512x512', type: 'image/png' },
+        { src: 'icon-maskable-512.png', sizes: '512x512', type: 'image/png', purpose: 'maskable' },
+      ],
+    },
+    workbox: {
+      globPatterns: ['**/*.{html,js,css,svg,ttf,woff2}'],
+      // A larger file would be left out, and the app would then not load offline.
+      maximumFileSizeToCacheInBytes: 5 * 1024 * 1024,
+      navigateFallbackDenylist: [/^\/api\//],
+      // Serves the first page load too, so that its lazily loaded screens work offline.
+      clientsClaim: true,
+    },
+  });
 }
 
 /** Returns the settings that any browser entry needs to run the React Native sources. */
@@ -41,6 +71,7 @@ export function createBaseConfig({ mode }) {
 export default defineConfig((environment) =>
   mergeConfig(createBaseConfig(environment), {
     root: resolvePath('web'),
+    plugins: [createPwaPlugin()],
     build: { outDir: resolvePath('dist') },
   }),
 );

@@ -13,7 +13,6 @@
     <meta name="theme-color" content="#0C111D" media="(prefers-color-scheme: dark)" />
     <link rel="icon" href="/favicon.svg" type="image/svg+xml" />
     <link rel="apple-touch-icon" href="/apple-touch-icon.png" />
-    <link rel="stylesheet" href="./global.css" />
   </head>
   <body>
     <div id="root"></div>

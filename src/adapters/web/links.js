@@ -1,10 +1,11 @@
 import { createDialerUrl } from '../shared/dialer.js';
+import { createAppleMapsUrl, createGoogleMapsUrl } from '../shared/directionsUrls.js';
 
 /** Browsers cannot tell whether `geo:` has a handler; these HTTPS links open the app or a page. */
-function createDirectionsUrl({ lat, lng }) {
+function createDirectionsUrl(destination) {
   return /iPhone|iPad|Macintosh/.test(navigator.userAgent)
-    ? `https://maps.apple.com/?daddr=${lat},${lng}&dirflg=d`
-    : `https://www.google.com/maps/dir/?api=1&destination=${lat},${lng}`;
+    ? createAppleMapsUrl(destination)
+    : createGoogleMapsUrl(destination);
 }
 
 /** @type {import('../contract.js').Links} */

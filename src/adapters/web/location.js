@@ -1,4 +1,4 @@
-import { createWatchSubscribers, FIX_INTERVAL_MS, PERMISSION_DENIED } from '../shared/positions.js';
+import { createWatchSubscribers, FIX_INTERVAL_MS } from '../shared/positions.js';
 
 const WATCH_OPTIONS = { enableHighAccuracy: true, maximumAge: 0 };
 const PERMISSIONS_BY_STATE = { granted: 'granted', prompt: 'undetermined', denied: 'denied' };
@@ -25,7 +25,7 @@ export function createLocation() {
     lastAnswer = await new Promise((resolve) => {
       navigator.geolocation.getCurrentPosition(
         () => resolve('granted'),
-        (error) => resolve(error.code === PERMISSION_DENIED ? 'denied' : 'granted'),
+        (error) => resolve(error.code === error.PERMISSION_DENIED ? 'denied' : 'granted'),
         { maximumAge: Infinity, timeout: 1000 },
       );
     });
@@ -34,6 +34,7 @@ export function createLocation() {
 
   function stopWatch() {
     clearTimeout(restartTimer);
+    subscribers.clearLastFix();
     if (watchId !== null) {
       navigator.geolocation.clearWatch(watchId);
       watchId = null;
@@ -54,7 +55,7 @@ export function createLocation() {
         subscribers.emitPosition(position);
       },
       (error) => {
-        if (error.code === PERMISSION_DENIED) {
+        if (error.code === error.PERMISSION_DENIED) {
           subscribers.emitError('denied');
         } else {
           scheduleRestart();

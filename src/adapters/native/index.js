@@ -1,0 +1,45 @@
+import 'react-native-get-random-values';
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { noAppUpdates } from '../shared/noAppUpdates.js';
+import { createBackgroundTracking } from './backgroundTracking.js';
+import { NativeCamera } from './camera/NativeCamera.js';
+import { credentials } from './credentials.js';
+import { device } from './device.js';
+import { documents } from './documents.js';
+import { links } from './links.js';
+import { createLocation } from './location.js';
+import { createLocationWatch } from './locationWatch.js';
+import { createLocks } from './locks.js';
+import { NativeMap } from './map/NativeMap.js';
+import { NativeDateTimeInput } from './NativeDateTimeInput.js';
+import { createNetwork } from './network.js';
+import { registerNotificationHandlers } from './notifications.js';
+import { createPhotos } from './photos.js';
+
+/**
+ * Call it once, while the entry module loads.
+ *
+ * @returns {import('../contract.js').Adapters}
+ */
+export function createNativeAdapters({ apiBaseUrl }) {
+  registerNotificationHandlers();
+  const locks = createLocks();
+  const locationWatch = createLocationWatch();
+  return {
+    apiBaseUrl,
+    storage: createAsyncStorage('daymark'),
+    credentials,
+    network: createNetwork(apiBaseUrl),
+    locks,
+    location: createLocation(locationWatch),
+    backgroundTracking: createBackgroundTracking(locationWatch, locks),
+    photos: createPhotos(locks),
+    documents,
+    links,
+    device,
+    appUpdates: noAppUpdates,
+    Camera: NativeCamera,
+    DateTimeInput: NativeDateTimeInput,
+    Map: NativeMap,
+  };
+}

@@ -1,0 +1,51 @@
+import { Platform } from 'react-native';
+import ReactNativeBlobUtil from 'react-native-blob-util';
+import { convertToUri } from '../shared/convertToUri.js';
+import { convertPathToUri, storeUri } from './files.js';
+
+// The system may purge its cache directory, but never this one. On iOS the path changes when the
+// app is updated, so it is resolved on every use.
+const getDirectory = () => `${ReactNativeBlobUtil.fs.dirs.DocumentDir}/photos`;
+const getPath = (userId, name) => `${getDirectory()}/${userId}_${name}.jpg`;
+
+async function createDirectory() {
+  if (await ReactNativeBlobUtil.fs.exists(getDirectory())) {
+    return;
+  }
+  await ReactNativeBlobUtil.fs.mkdir(getDirectory());
+  if (Platform.OS === 'ios') {
+    await ReactNativeBlobUtil.ios.excludeFromBackupKey(getDirectory());
+  }
+}
+
+async function getUri(userId, name) {
+  const path = getPath(userId, name);
+  return (await ReactNativeBlobUtil.fs.exists(path)) ? convertPathToUri(path) : null;
+}
+
+/** @returns {import('../contract.js').Photos} */
+export function createPhotos(locks) {
+  return {
+    async save(userId, name, image) {
+      // mkdir rejects if a concurrent call has just created the directory.
+      await locks.runExclusive('photoDirectory', createDirectory);
+      await storeUri(image.uri, getPath(userId, name));
+    },
+
+    getUri,
+
+    // Existence is checked because React Native reports a missing file as a network error.
+    async getFormPart(userId, name) {
+      const uri = await getUri(userId, name);
+      return uri && { uri, name: `${name}.jpg`, type: 'image/jpeg' };
+    },
+
+    async remove(userId, name) {
+      if (await getUri(userId, name)) {
+        await ReactNativeBlobUtil.fs.unlink(getPath(userId, name));
+      }
+    },
+
+    convertToUri,
+  };
+}

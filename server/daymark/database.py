@@ -1,12 +1,13 @@
 """The SQLAlchemy extension and the columns that models share."""
 
 import uuid
+from collections.abc import Iterable
 from datetime import datetime
 from enum import StrEnum
 from typing import Any, ClassVar
 
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import DateTime, Enum, MetaData, Text
+from sqlalchemy import ARRAY, ColumnElement, DateTime, Enum, MetaData, Text, any_, literal
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
 
 from daymark.clock import get_current_time
@@ -38,6 +39,12 @@ class UpdatedAt:
 def create_enum_type(enum_class: type[StrEnum]) -> Enum:
     """Return a PostgreSQL enum type that stores the values of `enum_class`, not its names."""
     return Enum(enum_class, values_callable=lambda members: [member.value for member in members])
+
+
+def match_any(column: Any, values: Iterable[Any]) -> ColumnElement[bool]:
+    """Like `column.in_(values)`, but with one array parameter, so `values` may be very long."""
+    condition: ColumnElement[bool] = column == any_(literal(list(values), ARRAY(column.type)))
+    return condition
 
 
 db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})

@@ -6,18 +6,30 @@ from daymark.auth import routes as auth_routes
 from daymark.checklists import routes as checklist_routes
 from daymark.jobs import DAILY, PeriodicJob
 from daymark.organization import routes as organization_routes
+from daymark.photos import jobs as photo_jobs
+from daymark.photos import routes as photo_routes
 from daymark.sites import routes as site_routes
 from daymark.users import routes as user_routes
+from daymark.visits import routes as visit_routes
+from daymark.visits.series import jobs as series_jobs
+from daymark.visits.series import routes as series_routes
+from daymark.visits.steps import routes as step_routes
 
 BLUEPRINTS = [
     auth_routes.blueprint,
     checklist_routes.blueprint,
     health.blueprint,
     organization_routes.blueprint,
+    photo_routes.blueprint,
+    series_routes.blueprint,
     site_routes.blueprint,
+    step_routes.blueprint,
     user_routes.blueprint,
+    visit_routes.blueprint,
 ]
 
 PERIODIC_JOBS = [
     PeriodicJob(auth_jobs.delete_expired_sessions, DAILY),
+    PeriodicJob(photo_jobs.delete_unreferenced_photos, DAILY),
+    PeriodicJob(series_jobs.extend_visit_series, DAILY),
 ]

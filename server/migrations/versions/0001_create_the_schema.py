@@ -88,6 +88,23 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_organization")),
     )
     op.create_table(
+        "photos",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("content_digest", sa.Text(), nullable=False),
+        sa.Column("is_referenced", sa.Boolean(), nullable=False),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_photos_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_photos")),
+    )
+    op.create_index(
+        "ix_photos_unreferenced",
+        "photos",
+        ["received_at"],
+        unique=False,
+        postgresql_where=sa.text("NOT is_referenced"),
+    )
+    op.create_table(
         "sites",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
@@ -128,3 +145,284 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["site_id"], ["sites.id"], name=op.f("fk_site_versions_site_id")),
         sa.PrimaryKeyConstraint("site_id", "version", name=op.f("pk_site_versions")),
     )
+    op.create_table(
+        "visit_series",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("assignee_id", sa.Uuid(), nullable=False),
+        sa.Column("template_id", sa.Uuid(), nullable=False),
+        sa.Column("start_time", sa.Time(), nullable=False),
+        sa.Column("duration_minutes", sa.Integer(), nullable=False),
+        sa.Column("notes", sa.Text(), nullable=True),
+        sa.Column("frequency", sa.Text(), nullable=False),
+        sa.Column("interval", sa.Integer(), nullable=False),
+        sa.Column("weekdays", sa.ARRAY(sa.SmallInteger()), nullable=False),
+        sa.Column("starts_on", sa.Date(), nullable=False),
+        sa.Column("ends_on", sa.Date(), nullable=True),
+        sa.Column("generated_through", sa.Date(), nullable=False),
+        sa.Column("is_imported", sa.Boolean(), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "frequency IN ('weekly', 'monthly')", name=op.f("ck_visit_series_frequency_value")
+        ),
+        sa.CheckConstraint('"interval" >= 1', name=op.f("ck_visit_series_interval_range")),
+        sa.ForeignKeyConstraint(
+            ["assignee_id"], ["users.id"], name=op.f("fk_visit_series_assignee_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["created_by"], ["users.id"], name=op.f("fk_visit_series_created_by")
+        ),
+        sa.ForeignKeyConstraint(["site_id"], ["sites.id"], name=op.f("fk_visit_series_site_id")),
+        sa.ForeignKeyConstraint(
+            ["template_id"], ["checklist_templates.id"], name=op.f("fk_visit_series_template_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_visit_series")),
+    )
+    op.create_index(
+        op.f("ix_visit_series_assignee_id"), "visit_series", ["assignee_id"], unique=False
+    )
+    op.create_index(op.f("ix_visit_series_site_id"), "visit_series", ["site_id"], unique=False)
+    op.create_table(
+        "visits",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("assignee_id", sa.Uuid(), nullable=False),
+        sa.Column("former_assignee_ids", sa.ARRAY(sa.Uuid()), server_default="{}", nullable=False),
+        sa.Column("scheduled_start", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("duration_minutes", sa.Integer(), nullable=False),
+        sa.Column("notes", sa.Text(), nullable=True),
+        sa.Column("template_id", sa.Uuid(), nullable=False),
+        sa.Column("template_version", sa.Integer(), nullable=False),
+        sa.Column("status", sa.Text(), server_default="planned", nullable=False),
+        sa.Column("verified_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("mismatch", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.Column(
+            "location_unavailable", sa.Boolean(), server_default=sa.text("false"), nullable=False
+        ),
+        sa.Column("is_mocked", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.Column(
+            "unexpected_answer", sa.Boolean(), server_default=sa.text("false"), nullable=False
+        ),
+        sa.Column("incomplete_reason", sa.Text(), nullable=True),
+        sa.Column("incomplete_reported_by", sa.Uuid(), nullable=True),
+        sa.Column("has_conflict", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.Column("series_id", sa.Uuid(), nullable=True),
+        sa.Column("series_date", sa.Date(), nullable=True),
+        sa.Column(
+            "is_series_exception", sa.Boolean(), server_default=sa.text("false"), nullable=False
+        ),
+        sa.Column("is_withdrawn", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.Column("follow_up_of_id", sa.Uuid(), nullable=True),
+        sa.Column("replaced_by_id", sa.Uuid(), nullable=True),
+        sa.Column("request_digest", sa.Text(), nullable=True),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(status = 'completed') = (completed_at IS NOT NULL)", name=op.f("ck_visits_completion")
+        ),
+        sa.CheckConstraint(
+            "status IN ('planned', 'verified', 'in_progress', 'completed', 'cancelled')",
+            name=op.f("ck_visits_status_value"),
+        ),
+        sa.CheckConstraint(
+            "duration_minutes BETWEEN 1 AND 1440", name=op.f("ck_visits_duration_range")
+        ),
+        sa.ForeignKeyConstraint(["assignee_id"], ["users.id"], name=op.f("fk_visits_assignee_id")),
+        sa.ForeignKeyConstraint(["created_by"], ["users.id"], name=op.f("fk_visits_created_by")),
+        sa.ForeignKeyConstraint(
+            ["follow_up_of_id"], ["visits.id"], name=op.f("fk_visits_follow_up_of_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["incomplete_reported_by"], ["users.id"], name=op.f("fk_visits_incomplete_reported_by")
+        ),
+        sa.ForeignKeyConstraint(
+            ["replaced_by_id"], ["visits.id"], name=op.f("fk_visits_replaced_by_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["series_id"], ["visit_series.id"], name=op.f("fk_visits_series_id")
+        ),
+        sa.ForeignKeyConstraint(["site_id"], ["sites.id"], name=op.f("fk_visits_site_id")),
+        sa.ForeignKeyConstraint(
+            ["template_id", "template_version"],
+            ["checklist_template_versions.template_id", "checklist_template_versions.version"],
+            name=op.f("fk_visits_template_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_visits")),
+    )
+    op.create_index(
+        "ix_visits_assignee_start", "visits", ["assignee_id", "scheduled_start"], unique=False
+    )
+    op.create_index(
+        "ix_visits_completed",
+        "visits",
+        ["assignee_id", "completed_at"],
+        unique=False,
+        postgresql_where=sa.text("completed_at IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_visits_conflict",
+        "visits",
+        ["scheduled_start"],
+        unique=False,
+        postgresql_where=sa.text("has_conflict"),
+    )
+    op.create_index(
+        "ix_visits_follow_up",
+        "visits",
+        ["follow_up_of_id"],
+        unique=False,
+        postgresql_where=sa.text("follow_up_of_id IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_visits_incomplete",
+        "visits",
+        ["scheduled_start"],
+        unique=False,
+        postgresql_where=sa.text("incomplete_reason IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_visits_mismatch",
+        "visits",
+        ["scheduled_start"],
+        unique=False,
+        postgresql_where=sa.text("mismatch"),
+    )
+    op.create_index(
+        "ix_visits_mocked",
+        "visits",
+        ["scheduled_start"],
+        unique=False,
+        postgresql_where=sa.text("is_mocked"),
+    )
+    op.create_index(
+        "ix_visits_open",
+        "visits",
+        ["assignee_id", "scheduled_start"],
+        unique=False,
+        postgresql_where=sa.text(
+            "status IN ('planned', 'verified', 'in_progress') AND incomplete_reason IS NULL"
+        ),
+    )
+    op.create_index("ix_visits_series_date", "visits", ["series_id", "series_date"], unique=True)
+    op.create_index("ix_visits_site_start", "visits", ["site_id", "scheduled_start"], unique=False)
+    op.create_index("ix_visits_start", "visits", ["scheduled_start", "id"], unique=False)
+    op.create_index(
+        "ix_visits_status_start", "visits", ["status", "scheduled_start", "id"], unique=False
+    )
+    op.create_index(
+        "ix_visits_unexpected_answer",
+        "visits",
+        ["scheduled_start"],
+        unique=False,
+        postgresql_where=sa.text("unexpected_answer"),
+    )
+    op.create_table(
+        "incomplete_reports",
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("photo_key", sa.Uuid(), nullable=True),
+        sa.Column("reported_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("visit_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["photo_key"], ["photos.id"], name=op.f("fk_incomplete_reports_photo_key")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_incomplete_reports_user_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["visit_id"], ["visits.id"], name=op.f("fk_incomplete_reports_visit_id")
+        ),
+        sa.PrimaryKeyConstraint("visit_id", "user_id", name=op.f("pk_incomplete_reports")),
+    )
+    op.create_index(
+        op.f("ix_incomplete_reports_photo_key"), "incomplete_reports", ["photo_key"], unique=False
+    )
+    op.create_index(
+        "ix_incomplete_reports_user_reported",
+        "incomplete_reports",
+        ["user_id", "reported_at"],
+        unique=False,
+    )
+    op.create_table(
+        "submissions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("visit_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("answers", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("unexpected_answer", sa.Boolean(), nullable=False),
+        sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_submissions_user_id")),
+        sa.ForeignKeyConstraint(["visit_id"], ["visits.id"], name=op.f("fk_submissions_visit_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_submissions")),
+        sa.UniqueConstraint("visit_id", "user_id", name=op.f("uq_submissions_visit_id_user_id")),
+    )
+    op.create_table(
+        "verifications",
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column("accuracy_m", sa.Double(), nullable=True),
+        sa.Column("distance_m", sa.Integer(), nullable=True),
+        sa.Column("mismatch", sa.Boolean(), nullable=False),
+        sa.Column("mismatch_remark", sa.Text(), nullable=True),
+        sa.Column("is_mocked", sa.Boolean(), nullable=False),
+        sa.Column("site_lat", sa.Double(), nullable=False),
+        sa.Column("site_lng", sa.Double(), nullable=False),
+        sa.Column("site_radius_m", sa.Integer(), nullable=False),
+        sa.Column("verified_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("visit_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.CheckConstraint(
+            "NOT mismatch OR mismatch_remark IS NOT NULL",
+            name=op.f("ck_verifications_mismatch_remark"),
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_verifications_user_id")),
+        sa.ForeignKeyConstraint(
+            ["visit_id"], ["visits.id"], name=op.f("fk_verifications_visit_id")
+        ),
+        sa.PrimaryKeyConstraint("visit_id", "user_id", name=op.f("pk_verifications")),
+    )
+    op.create_index("ix_verifications_user_id", "verifications", ["user_id"], unique=False)
+    op.create_table(
+        "visit_conflicts",
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("visit_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_visit_conflicts_user_id")),
+        sa.ForeignKeyConstraint(
+            ["visit_id"], ["visits.id"], name=op.f("fk_visit_conflicts_visit_id")
+        ),
+        sa.PrimaryKeyConstraint("visit_id", "user_id", name=op.f("pk_visit_conflicts")),
+    )
+    op.create_index(
+        "ix_visit_conflicts_user_created",
+        "visit_conflicts",
+        ["user_id", "created_at"],
+        unique=False,
+    )
+    op.create_table(
+        "visit_events",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("visit_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column(
+            "details", postgresql.JSONB(astext_type=sa.Text()), server_default="{}", nullable=False
+        ),
+        sa.Column("occurred_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_visit_events_user_id")),
+        sa.ForeignKeyConstraint(["visit_id"], ["visits.id"], name=op.f("fk_visit_events_visit_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_visit_events")),
+    )
+    op.create_index(op.f("ix_visit_events_visit_id"), "visit_events", ["visit_id"], unique=False)

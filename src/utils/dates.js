@@ -30,3 +30,11 @@ export function combineDateAndTime(date, time) {
   result.setHours(clockTime.getHours(), clockTime.getMinutes(), 0, 0);
   return result;
 }
+
+/** date-fns options for weeks that begin on Monday. */
+export const WEEK_OPTIONS = { weekStartsOn: 1 };
+
+/** Returns `dayCount` consecutive local days, beginning with `firstDay`. */
+export function listDays(firstDay, dayCount) {
+  return Array.from({ length: dayCount }, (_, index) => addDays(firstDay, index));
+}

@@ -8,15 +8,12 @@ export const UNKNOWN_VALUE = '–';
 const RELATIVE_DAY_NAMES = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 const numberFormat = new Intl.NumberFormat('en');
 
-function detect24HourClock() {
-  const hourFormat = new Intl.DateTimeFormat(undefined, {
-    hour: 'numeric',
-    numberingSystem: 'latn',
-  });
-  return hourFormat.format(new Date(2000, 0, 1, 13)).includes('13');
-}
+let is24HourClock = true;
 
-const is24HourClock = detect24HourClock();
+/** Selects the clock of every time formatted afterwards; the app passes the device's setting. */
+export function configureClock(uses24HourClock) {
+  is24HourClock = uses24HourClock;
+}
 
 /** "14:30" or "2:30 PM". */
 export function formatTime(date) {

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 
 import { createStyles, useTheme } from '../../theme/index.js';
+import { countCharacters } from '../../utils/text.js';
 import { Field, useInputBoxStyles } from './Field.js';
 import { Icon } from './Icon.js';
 import { IconButton } from './IconButton.js';
@@ -41,7 +42,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   const text = value ?? '';
-  const counter = characterLimit && `${[...text.trim()].length} / ${characterLimit}`;
+  const counter = characterLimit && `${countCharacters(text)} / ${characterLimit}`;
 
   return (
     <Field {...{ label, isLabelHidden, error, hint, counter, style }}>

@@ -1,0 +1,135 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { createStyles } from '../../theme/index.js';
+import { Checkbox } from './Checkbox.js';
+import { Icon } from './Icon.js';
+import { Text } from './Text.js';
+import { Touchable } from './Touchable.js';
+
+function getCellLayout({ width, flex = 1, align }) {
+  return [
+    width ? { width } : { flex },
+    { alignItems: align === 'right' ? 'flex-end' : 'flex-start' },
+  ];
+}
+
+function HeaderCell({ column, sort, onSortChange }) {
+  const styles = useStyles();
+  const { sortKey } = column;
+  const direction = sortKey && { [sortKey]: 'ascending', [`-${sortKey}`]: 'descending' }[sort];
+  const title = (
+    <Text variant="label" color={direction ? 'text' : 'textSecondary'} numberOfLines={1}>
+      {column.title}
+    </Text>
+  );
+  return (
+    <View role="columnheader" aria-sort={direction} style={[styles.cell, getCellLayout(column)]}>
+      {sortKey ? (
+        <Touchable
+          onPress={() => onSortChange(direction === 'ascending' ? `-${sortKey}` : sortKey)}
+          style={styles.sortButton}
+          activeStyle={styles.activeSortButton}
+        >
+          {title}
+          {direction && (
+            <Icon name={direction === 'ascending' ? 'arrow-up' : 'arrow-down'} size={14} />
+          )}
+        </Touchable>
+      ) : (
+        <View style={column.isTitleHidden && styles.hiddenTitle}>{title}</View>
+      )}
+    </View>
+  );
+}
+
+export function DataTableHeader({ columns, sort, onSortChange, selectionState, onToggleAll }) {
+  const styles = useStyles();
+  return (
+    <View role="row" style={[styles.row, styles.header]}>
+      {onToggleAll && (
+        <View role="columnheader">
+          <Checkbox
+            label="Select all"
+            isLabelHidden
+            value={selectionState}
+            onChange={onToggleAll}
+          />
+        </View>
+      )}
+      {columns.map((column) => (
+        <HeaderCell key={column.title} column={column} sort={sort} onSortChange={onSortChange} />
+      ))}
+    </View>
+  );
+}
+
+function BodyCell({ column, row }) {
+  const styles = useStyles();
+  const content = column.render(row);
+  const isText = typeof content === 'string' || typeof content === 'number';
+  return (
+    <View role="cell" style={[styles.cell, getCellLayout(column)]}>
+      {isText ? (
+        <Text numberOfLines={2} isTabular={column.align === 'right'} style={styles.text}>
+          {content}
+        </Text>
+      ) : (
+        <View style={styles.content}>{content}</View>
+      )}
+    </View>
+  );
+}
+
+export const DataTableRow = memo(function DataTableRow({
+  row,
+  columns,
+  selectionLabel,
+  isSelected,
+  onToggle,
+  onPress,
+}) {
+  const styles = useStyles();
+  const Row = onPress ? Touchable : View;
+  return (
+    <Row
+      role="row"
+      accessible={false}
+      style={[styles.row, isSelected && styles.selected]}
+      {...(onPress && { onPress: () => onPress(row) })}
+    >
+      {onToggle && (
+        <View role="cell">
+          <Checkbox
+            label={selectionLabel}
+            isLabelHidden
+            value={isSelected}
+            onChange={() => onToggle(row)}
+          />
+        </View>
+      )}
+      {columns.map((column) => (
+        <BodyCell key={column.title} column={column} row={row} />
+      ))}
+    </Row>
+  );
+});
+
+const useStyles = createStyles(({ colors, sizes, spacing }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 56,
+    paddingHorizontal: spacing.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+  },
+  header: { minHeight: sizes.touch, backgroundColor: colors.subtle },
+  selected: { backgroundColor: colors.accentSoft },
+  cell: { paddingHorizontal: spacing.sm },
+  text: { maxWidth: '100%', fontSize: 14 },
+  content: { maxWidth: '100%', paddingVertical: spacing.xs },
+  sortButton: { flexDirection: 'row', alignItems: 'center', gap: 4, minHeight: sizes.touch },
+  activeSortButton: { opacity: 0.75 },
+  hiddenTitle: { width: 1, overflow: 'hidden' },
+}));

@@ -1,0 +1,61 @@
+import { useEffect, useId } from 'react';
+import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+
+import { createStyles } from '../../theme/index.js';
+import { useOverlays } from './OverlayContext.js';
+
+/** Fills its parent and calls `onPress` for a tap or click. It is not a keyboard focus stop. */
+export function Backdrop({ isDimmed, onPress }) {
+  const styles = useStyles();
+  return (
+    <View
+      aria-hidden
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={() => onPress()}
+      style={[StyleSheet.absoluteFill, isDimmed && styles.dimmed]}
+    />
+  );
+}
+
+/** Registers an open overlay and renders a pending confirmation while it is the top one. */
+function ConfirmationSlot() {
+  const overlayId = useId();
+  const { registerOverlay, topOverlayId, confirmDialog } = useOverlays();
+  useEffect(() => registerOverlay(overlayId), [registerOverlay, overlayId]);
+  return topOverlayId === overlayId ? confirmDialog : null;
+}
+
+/** A modal layer. The backdrop, Escape and Android's back button call `onClose`. */
+export function Overlay({
+  label,
+  onClose,
+  isDimmed = true,
+  hostsConfirmations = true,
+  children,
+  style,
+}) {
+  const styles = useStyles();
+  return (
+    <Modal
+      aria-label={label}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={() => onClose()}
+    >
+      <Backdrop isDimmed={isDimmed} onPress={onClose} />
+      <KeyboardAvoidingView behavior="padding" style={styles.layer}>
+        <View onAccessibilityEscape={() => onClose()} style={[styles.layer, style]}>
+          {children}
+        </View>
+      </KeyboardAvoidingView>
+      {hostsConfirmations && <ConfirmationSlot />}
+    </Modal>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  dimmed: { backgroundColor: colors.scrim },
+  layer: { flex: 1, pointerEvents: 'box-none' },
+}));

@@ -1,0 +1,110 @@
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStyles, useTheme } from '../../theme/index.js';
+import { IconBadge } from './IconBadge.js';
+import { IconButton } from './IconButton.js';
+import { Overlay } from './Overlay.js';
+import { SlideIn } from './SlideIn.js';
+import { Inline } from './Stack.js';
+import { Text } from './Text.js';
+import { useIsWide } from './useIsWide.js';
+
+/**
+ * A bottom sheet on phones; on wide windows a centred dialog or a side panel (`variant`).
+ * @param {object} props
+ * @param {boolean} [props.isOpen] Defaults to true, for a sheet that is mounted conditionally.
+ * @param {() => void} props.onClose
+ * @param {string} props.title
+ * @param {'dialog'|'panel'} [props.variant]
+ * @param {import('react').ReactNode} [props.footer] Buttons, laid out in a row.
+ * @param {boolean} [props.isScrollable] False gives an unpadded, tall body for a list.
+ */
+export function Sheet({
+  isOpen = true,
+  onClose,
+  title,
+  subtitle,
+  icon,
+  tone,
+  variant = 'dialog',
+  footer,
+  isScrollable = true,
+  hostsConfirmations,
+  children,
+}) {
+  const styles = useStyles();
+  const { spacing } = useTheme();
+  const insets = useSafeAreaInsets();
+  const layout = useIsWide() ? variant : 'bottom';
+  if (!isOpen) {
+    return null;
+  }
+  const safeArea = {
+    paddingTop: layout === 'panel' ? insets.top : 0,
+    paddingBottom: Math.max(layout === 'dialog' ? 0 : insets.bottom, spacing.lg),
+  };
+
+  return (
+    <Overlay
+      label={title}
+      onClose={onClose}
+      hostsConfirmations={hostsConfirmations}
+      style={[styles[`${layout}Layer`], layout !== 'panel' && { paddingTop: insets.top + 24 }]}
+    >
+      <SlideIn
+        axis={layout === 'panel' ? 'x' : 'y'}
+        style={[
+          styles.surface,
+          styles[layout],
+          !isScrollable && layout !== 'panel' && styles.tall,
+          safeArea,
+        ]}
+      >
+        <Inline gap="md" style={styles.header}>
+          {icon && <IconBadge icon={icon} tone={tone} />}
+          <View style={styles.titles}>
+            <Text variant="heading" headingLevel={2}>
+              {title}
+            </Text>
+            {Boolean(subtitle) && <Text variant="secondary">{subtitle}</Text>}
+          </View>
+          <IconButton icon="x" label="Close" color="caption" onPress={() => onClose()} />
+        </Inline>
+        {isScrollable ? (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={styles.list}>{children}</View>
+        )}
+        {footer && (
+          <Inline shouldWrap style={styles.footer}>
+            {footer}
+          </Inline>
+        )}
+      </SlideIn>
+    </Overlay>
+  );
+}
+
+const useStyles = createStyles(({ colors, radius, shadows, sizes, spacing }) => ({
+  bottomLayer: { justifyContent: 'flex-end', alignItems: 'center' },
+  dialogLayer: { justifyContent: 'center', alignItems: 'center', paddingBottom: spacing.xl },
+  panelLayer: { alignItems: 'flex-end' },
+  surface: { flexShrink: 1, backgroundColor: colors.card, boxShadow: shadows.overlay },
+  bottom: {
+    width: '100%',
+    maxWidth: 640,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  dialog: { width: 480, paddingHorizontal: spacing.xs, borderRadius: radius.sheet },
+  panel: { flexGrow: 1, width: sizes.panel, paddingHorizontal: spacing.sm },
+  tall: { height: 620 },
+  header: { paddingLeft: spacing.lg, paddingRight: spacing.xs, paddingTop: spacing.md },
+  titles: { flex: 1 },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  list: { flex: 1 },
+  footer: { justifyContent: 'flex-end', paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+}));

@@ -1,0 +1,103 @@
+import {
+  CommonActions,
+  NavigationContainer,
+  StackActions,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { useEffect, useMemo, useRef, useState } from 'react';
+
+import { ROUTES } from '../config/routes.js';
+import { useAuth } from '../context/AuthContext.js';
+import { createNavigationTheme, useTheme } from '../theme/index.js';
+import { ADMIN_SCREENS } from './adminScreens.js';
+import { AUTH_SCREENS, LINK_SCREENS } from './authScreens.js';
+import { COMMON_SCREENS } from './commonScreens.js';
+import { EMPLOYEE_SCREENS } from './employeeScreens.js';
+import { LaunchScreen } from './LaunchScreen.js';
+import { createDefaultState, createLinkingConfig, LINK_PREFIXES, parsePath } from './linking.js';
+import { isTabScreen } from './screenList.js';
+import { StackNavigator } from './StackNavigator.js';
+
+const SCREENS_BY_ROLE = {
+  signedOut: [...AUTH_SCREENS, ...LINK_SCREENS],
+  employee: [...EMPLOYEE_SCREENS, ...COMMON_SCREENS, ...LINK_SCREENS],
+  admin: [...ADMIN_SCREENS, ...COMMON_SCREENS, ...LINK_SCREENS],
+};
+
+const DOCUMENT_TITLE = {
+  formatter: (options) => (options?.title ? `${options.title} · Daymark` : 'Daymark'),
+};
+
+/**
+ * The navigation of one account. `launchRef` outlives it and holds `hasLaunched` and the
+ * `deferredPath` that a signed-out user tried to open.
+ */
+function AccountNavigation({ role, launchRef }) {
+  const theme = useTheme();
+  const navigationRef = useNavigationContainerRef();
+  const screens = SCREENS_BY_ROLE[role];
+
+  // Only the first account starts from the launch URL; it belongs to no later one.
+  const [initialState] = useState(() => {
+    const { hasLaunched, deferredPath } = launchRef.current;
+    const deferredState = deferredPath && parsePath(deferredPath, screens);
+    return hasLaunched ? deferredState || createDefaultState(screens) : undefined;
+  });
+  useEffect(() => {
+    if (role !== 'signedOut') {
+      launchRef.current = { hasLaunched: true, hasSignedIn: true };
+    }
+    launchRef.current.hasLaunched = true;
+  }, [launchRef, role]);
+
+  const linking = useMemo(
+    () => ({
+      prefixes: LINK_PREFIXES,
+      config: createLinkingConfig(screens),
+      getStateFromPath(path) {
+        const state = parsePath(path, screens);
+        if (!state && !launchRef.current.hasSignedIn) {
+          launchRef.current.deferredPath = path;
+        }
+        return state ?? createDefaultState(screens);
+      },
+    }),
+    [launchRef, screens],
+  );
+
+  // React Navigation does not look for a tab from a pushed screen, so such actions end here.
+  function redirectUnhandledAction({ type, payload }) {
+    const isTab = screens.some((screen) => isTabScreen(screen) && screen.name === payload?.name);
+    if (isTab) {
+      const params = { screen: payload.name, params: payload.params };
+      navigationRef.dispatch(StackActions.popTo(ROUTES.Tabs, params));
+    } else if (type === 'GO_BACK') {
+      navigationRef.dispatch(CommonActions.reset(createDefaultState(screens)));
+    }
+  }
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={useMemo(() => createNavigationTheme(theme), [theme])}
+      linking={linking}
+      initialState={initialState}
+      documentTitle={DOCUMENT_TITLE}
+      fallback={<LaunchScreen />}
+      onUnhandledAction={redirectUnhandledAction}
+    >
+      <StackNavigator screens={screens} />
+    </NavigationContainer>
+  );
+}
+
+/** Shows the screens of the signed-in user's role, and starts afresh when the user changes. */
+export function RootNavigator() {
+  const { status, user } = useAuth();
+  const launchRef = useRef({ hasLaunched: false, hasSignedIn: false });
+  if (status === 'restoring') {
+    return <LaunchScreen />;
+  }
+  const role = user?.role ?? 'signedOut';
+  return <AccountNavigation key={`${role}:${user?.id}`} role={role} launchRef={launchRef} />;
+}

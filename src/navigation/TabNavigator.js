@@ -1,0 +1,53 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import { useIsWide } from '../components/ui/index.js';
+import { ROUTES } from '../config/routes.js';
+import { useAuth } from '../context/AuthContext.js';
+import { ScreenFrame } from './ScreenFrame.js';
+import { TabBar } from './TabBar.js';
+
+const Tab = createBottomTabNavigator();
+
+function TabFrame({ screen, navigation, children }) {
+  const isPhone = !useIsWide();
+  const { user } = useAuth();
+  const hasBackButton = isPhone && screen.isUnderMore;
+  const account = user && { name: user.name, onPress: () => navigation.navigate(ROUTES.Profile) };
+  return (
+    <ScreenFrame
+      isTab
+      title={screen.title}
+      hasTabBar={isPhone}
+      account={isPhone && !hasBackButton ? account : undefined}
+      onBack={hasBackButton ? () => navigation.navigate(ROUTES.More) : undefined}
+    >
+      {children}
+    </ScreenFrame>
+  );
+}
+
+export function TabNavigator({ screens }) {
+  const isWide = useIsWide();
+  const renderTabBar = (props) => (isWide ? null : <TabBar {...props} screens={screens} />);
+  return (
+    <Tab.Navigator
+      backBehavior="fullHistory"
+      tabBar={renderTabBar}
+      screenOptions={{ headerShown: false }}
+    >
+      {screens.map((screen) => (
+        <Tab.Screen
+          key={screen.name}
+          name={screen.name}
+          component={screen.component}
+          options={{ title: screen.title }}
+          layout={({ children, navigation }) => (
+            <TabFrame screen={screen} navigation={navigation}>
+              {children}
+            </TabFrame>
+          )}
+        />
+      ))}
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,2 @@
+/** @type {import('./screenList.js').ScreenEntry[]} */
+export const EMPLOYEE_SCREENS = [];

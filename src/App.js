@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -17,20 +18,21 @@ const renderRecoveryPage = (content) => <DetailPage title="Daymark">{content}</D
 
 /** @param {{adapters: import('./adapters/contract.js').Adapters}} props */
 export function App({ adapters }) {
+  // Held here because AppProviders remounts the navigator whenever the user changes.
+  const launchRef = useRef({});
   configureClock(adapters.device.uses24HourClock());
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
         <ThemeProvider>
           <ThemedStatusBar />
-          <AppProviders adapters={adapters}>
-            <OverlayProvider>
-              {/* Inside the providers, so that unsent work keeps syncing after a render error. */}
-              <ErrorBoundary renderPage={renderRecoveryPage}>
-                <RootNavigator />
-              </ErrorBoundary>
-            </OverlayProvider>
-          </AppProviders>
+          <OverlayProvider>
+            <ErrorBoundary renderPage={renderRecoveryPage}>
+              <AppProviders adapters={adapters}>
+                <RootNavigator launchRef={launchRef} />
+              </AppProviders>
+            </ErrorBoundary>
+          </OverlayProvider>
         </ThemeProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

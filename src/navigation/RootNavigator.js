@@ -4,7 +4,7 @@ import {
   StackActions,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import { ROUTES } from '../config/routes.js';
 import { useAuth } from '../context/AuthContext.js';
@@ -13,7 +13,6 @@ import { ADMIN_SCREENS } from './adminScreens.js';
 import { AUTH_SCREENS, LINK_SCREENS } from './authScreens.js';
 import { COMMON_SCREENS } from './commonScreens.js';
 import { EMPLOYEE_SCREENS } from './employeeScreens.js';
-import { LaunchScreen } from './LaunchScreen.js';
 import { createDefaultState, createLinkingConfig, LINK_PREFIXES, parsePath } from './linking.js';
 import { isTabScreen } from './screenList.js';
 import { StackNavigator } from './StackNavigator.js';
@@ -29,7 +28,7 @@ const DOCUMENT_TITLE = {
 };
 
 /**
- * The navigation of one account. `launchRef` outlives it and holds `hasLaunched` and the
+ * The navigation of one account. `launchRef` outlives it and holds `hasLaunched`, `hasSignedIn` and the
  * `deferredPath` that a signed-out user tried to open.
  */
 function AccountNavigation({ role, launchRef }) {
@@ -83,7 +82,6 @@ function AccountNavigation({ role, launchRef }) {
       linking={linking}
       initialState={initialState}
       documentTitle={DOCUMENT_TITLE}
-      fallback={<LaunchScreen />}
       onUnhandledAction={redirectUnhandledAction}
     >
       <StackNavigator screens={screens} />
@@ -91,13 +89,8 @@ function AccountNavigation({ role, launchRef }) {
   );
 }
 
-/** Shows the screens of the signed-in user's role, and starts afresh when the user changes. */
-export function RootNavigator() {
-  const { status, user } = useAuth();
-  const launchRef = useRef({ hasLaunched: false, hasSignedIn: false });
-  if (status === 'restoring') {
-    return <LaunchScreen />;
-  }
-  const role = user?.role ?? 'signedOut';
-  return <AccountNavigation key={`${role}:${user?.id}`} role={role} launchRef={launchRef} />;
+/** Shows the screens of the user's role, and starts afresh when the role changes. */
+export function RootNavigator({ launchRef }) {
+  const role = useAuth().user?.role ?? 'signedOut';
+  return <AccountNavigation key={role} role={role} launchRef={launchRef} />;
 }

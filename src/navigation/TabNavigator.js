@@ -12,7 +12,7 @@ function TabFrame({ screen, navigation, children }) {
   const isPhone = !useIsWide();
   const { user } = useAuth();
   const hasBackButton = isPhone && screen.isUnderMore;
-  const account = user && { name: user.name, onPress: () => navigation.navigate(ROUTES.Profile) };
+  const account = { name: user.name, onPress: () => navigation.navigate(ROUTES.Profile) };
   return (
     <ScreenFrame
       isTab

@@ -14,7 +14,8 @@ function applyStep(definition, { db, user }, visitId, { sentAt, ...payload }) {
 function checkPhotosExist(db, photoKeys) {
   const missingKeys = photoKeys.filter((photoKey) => !db.photos.find(photoKey));
   if (missingKeys.length > 0) {
-    throw new HttpError(422, 'photos_missing', 'Photos are missing.', { photoKeys: missingKeys });
+    const fields = Object.fromEntries(missingKeys.map((key) => [key, 'Upload this again.']));
+    throw new HttpError(422, 'photos_missing', 'Photos are missing.', fields);
   }
 }
 

@@ -60,7 +60,7 @@ export async function sendOperation(operation, dependencies) {
       throw error;
     }
     // The server deletes photos that nothing has referenced for a long time.
-    const missingKeys = error.fields.photoKeys;
+    const missingKeys = Object.keys(error.fields);
     const presentKeys = listPhotoKeys(operation).filter((key) => !missingKeys.includes(key));
     if (!(await uploadPhotos(operation, presentKeys, dependencies))) {
       throw new ApiError({

@@ -54,8 +54,7 @@ export function createSyncQueue({ adapters, api, userId, isOnline, saveResult, o
         attemptCounts.set(operation.id, (attemptCounts.get(operation.id) ?? 0) + 1);
         return 'postponed';
       }
-      const [fieldMessage] = Object.values(error.fields);
-      const message = typeof fieldMessage === 'string' ? fieldMessage : error.message;
+      const message = Object.values(error.fields)[0] ?? error.message;
       await operations.update(operation.id, { failure: { code: error.code, message } });
       onRejected(operation, error);
       return 'rejected';

@@ -5,7 +5,9 @@ from daymark.auth import jobs as auth_jobs
 from daymark.auth import routes as auth_routes
 from daymark.checklists import routes as checklist_routes
 from daymark.jobs import DAILY, PeriodicJob
+from daymark.office_logs import routes as office_log_routes
 from daymark.organization import routes as organization_routes
+from daymark.personal_tasks import routes as task_routes
 from daymark.photos import jobs as photo_jobs
 from daymark.photos import routes as photo_routes
 from daymark.sites import routes as site_routes
@@ -19,11 +21,13 @@ BLUEPRINTS = [
     auth_routes.blueprint,
     checklist_routes.blueprint,
     health.blueprint,
+    office_log_routes.blueprint,
     organization_routes.blueprint,
     photo_routes.blueprint,
     series_routes.blueprint,
     site_routes.blueprint,
     step_routes.blueprint,
+    task_routes.blueprint,
     user_routes.blueprint,
     visit_routes.blueprint,
 ]

@@ -66,6 +66,33 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "office_logs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=True),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_edited", sa.Boolean(), nullable=False),
+        sa.Column("is_deleted", sa.Boolean(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("ends_at > starts_at", name=op.f("ck_office_logs_end_after_start")),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_office_logs_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_office_logs")),
+    )
+    op.create_index(
+        op.f("ix_office_logs_starts_at_id"), "office_logs", ["starts_at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_office_logs_user_id_starts_at"),
+        "office_logs",
+        ["user_id", "starts_at"],
+        unique=False,
+    )
+    op.create_table(
         "organization",
         sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
@@ -86,6 +113,30 @@ def upgrade() -> None:
             name=op.f("fk_organization_default_template_id"),
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_organization")),
+    )
+    op.create_table(
+        "personal_tasks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("notes", sa.Text(), nullable=True),
+        sa.Column("due_date", sa.Date(), nullable=True),
+        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_edited", sa.Boolean(), nullable=False),
+        sa.Column("is_deleted", sa.Boolean(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_personal_tasks_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_personal_tasks")),
+    )
+    op.create_index(
+        op.f("ix_personal_tasks_user_id_completed_at_id"),
+        "personal_tasks",
+        ["user_id", "completed_at", "id"],
+        unique=False,
     )
     op.create_table(
         "photos",

@@ -13,11 +13,28 @@ export const DISPLAY_STATUSES = {
   completed: { label: 'Completed', tone: 'success' },
   not_completed: { label: 'Not completed', tone: 'danger' },
   cancelled: { label: 'Cancelled', tone: 'neutral' },
+  reassigned: { label: 'Reassigned', tone: 'neutral' },
 };
 
-/** Whether work remains: the visit is not completed, cancelled or reported as not completed. */
+/** Whether work remains. `isReassigned` marks an employee's visit that now has another assignee. */
 export function isOpenVisit(visit) {
-  return UNFINISHED_STATUSES.includes(visit.status) && !visit.incompleteReason;
+  return (
+    UNFINISHED_STATUSES.includes(visit.status) && !visit.incompleteReason && !visit.isReassigned
+  );
+}
+
+/**
+ * Returns the employee's next step: `verify`, `start`, `checklist` or null. A checklist that was
+ * started before an admin closed the visit can still be submitted.
+ */
+export function getNextStep(visit) {
+  if (visit.submission || visit.incompleteReport) {
+    return null;
+  }
+  if (!isOpenVisit(visit)) {
+    return visit.conflict && visit.verification?.startedAt ? 'checklist' : null;
+  }
+  return { planned: 'verify', verified: 'start', in_progress: 'checklist' }[visit.status];
 }
 
 /** Returns `mismatch`, `location_unavailable` or null. It outlasts the `verified` status. */
@@ -30,6 +47,9 @@ export function getLocationFlag(visit) {
 
 /** Returns a key of `DISPLAY_STATUSES`. `now` is a Date or epoch milliseconds. */
 export function getDisplayStatus(visit, now) {
+  if (visit.isReassigned) {
+    return 'reassigned';
+  }
   if (!UNFINISHED_STATUSES.includes(visit.status)) {
     return visit.status;
   }

@@ -1,4 +1,4 @@
-import { getDisplayStatus, getLocationFlag, isOpenVisit } from './visitStatus';
+import { getDisplayStatus, getLocationFlag, getNextStep, isOpenVisit } from './visitStatus';
 
 const NOW = new Date('2027-01-12T10:15:00Z');
 
@@ -13,6 +13,7 @@ test.each([
   [{ status: 'in_progress', incompleteReason: 'unsafe' }, 'not_completed'],
   [{ status: 'cancelled', incompleteReason: 'unsafe' }, 'cancelled'],
   [{ status: 'completed', mismatch: true }, 'completed'],
+  [{ status: 'completed', isReassigned: true }, 'reassigned'],
 ])('displays %j as %s', (visit, expected) => {
   expect(getDisplayStatus(visit, NOW)).toBe(expected);
 });
@@ -29,4 +30,16 @@ test.each([
   [{ status: 'cancelled' }, false],
 ])('decides whether %j is open', (visit, expected) => {
   expect(isOpenVisit(visit)).toBe(expected);
+});
+
+test.each([
+  [{ status: 'planned' }, 'verify'],
+  [{ status: 'verified' }, 'start'],
+  [{ status: 'in_progress' }, 'checklist'],
+  [{ status: 'completed', submission: {} }, null],
+  [{ status: 'planned', isReassigned: true }, null],
+  [{ status: 'cancelled', conflict: {}, verification: { startedAt: null } }, null],
+  [{ status: 'cancelled', conflict: {}, verification: { startedAt: NOW } }, 'checklist'],
+])('finds the next step of %j to be %s', (visit, expected) => {
+  expect(getNextStep(visit)).toBe(expected);
 });

@@ -1,0 +1,68 @@
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { useApi } from '../../context/ApiContext';
+import { useAuth } from '../../context/AuthContext';
+import { getScheduleRange, sortVisitsByStart } from '../../domain/schedule';
+import { useRecordsWithOperations } from '../operations';
+
+// The key holds no date, so the cached schedule still opens offline on a later day.
+const SCHEDULE_KEY = ['visits', 'mine'];
+// Push events deliver changes sooner. Polling covers a lost event and the change of day.
+const POLL_INTERVAL_MS = 5 * 60_000;
+
+/** Returns the server's copy of the employee's schedule, without queued operations. */
+export function useScheduleQuery() {
+  const api = useApi();
+  return useQuery({
+    queryKey: SCHEDULE_KEY,
+    queryFn: ({ signal }) => {
+      const { from, to } = getScheduleRange(new Date());
+      const params = { from: from.toISOString(), to: to.toISOString() };
+      return api.get('/visits/mine', { params, signal });
+    },
+    refetchInterval: POLL_INTERVAL_MS,
+  });
+}
+
+/** Applies the queued operations and marks the visits that now belong to someone else. */
+function useEmployeeVisits(serverVisits) {
+  const userId = useAuth().user?.id;
+  const visits = useRecordsWithOperations('visits', serverVisits);
+  return useMemo(
+    () =>
+      visits.map((visit) =>
+        visit.assigneeId === userId ? visit : { ...visit, isReassigned: true },
+      ),
+    [visits, userId],
+  );
+}
+
+/**
+ * Returns the employee's visits in time order, with queued work applied: today, the next 14 days
+ * and unfinished earlier ones. `query` gives the loading and error state.
+ */
+export function useMyVisits() {
+  const query = useScheduleQuery();
+  const unsortedVisits = useEmployeeVisits(query.data?.items);
+  const visits = useMemo(() => sortVisitsByStart(unsortedVisits), [unsortedVisits]);
+  return { visits, query };
+}
+
+/** Returns one visit from the schedule, or from the server when it is outside the schedule. */
+export function useMyVisit(visitId) {
+  const api = useApi();
+  const { visits, query: scheduleQuery } = useMyVisits();
+  const scheduledVisit = visits.find((visit) => visit.id === visitId);
+  const query = useQuery({
+    queryKey: ['visits', 'detail', visitId],
+    queryFn: ({ signal }) => api.get(`/visits/${visitId}`, { signal }),
+    enabled: !scheduledVisit && !scheduleQuery.isPending,
+  });
+  // A cached copy must not outlive a reassignment, which the server reports as 403 or 404.
+  const isRefused = query.error?.isRetryable === false;
+  const fetchedVisits = useEmployeeVisits(
+    useMemo(() => (query.data && !isRefused ? [query.data] : []), [query.data, isRefused]),
+  );
+  return { visit: scheduledVisit ?? fetchedVisits.find((visit) => visit.id === visitId), query };
+}

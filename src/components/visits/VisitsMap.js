@@ -1,0 +1,41 @@
+import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { isOpenVisit } from '../../domain/visitStatus.js';
+import { MapView } from '../map/MapView.js';
+import { Card } from '../ui/index.js';
+
+function createMarker(visit, index, isNumbered) {
+  const marker = { id: visit.id, lat: visit.site.lat, lng: visit.site.lng };
+  if (visit.status === 'completed') {
+    return { ...marker, kind: 'completed', tone: 'success' };
+  }
+  const tone = isOpenVisit(visit) ? 'accent' : 'neutral';
+  return { ...marker, tone, ...(isNumbered ? { kind: 'stop', label: index + 1 } : { kind: 'site' }) };
+}
+
+/** A map that fills the space beside a list of visits. */
+export function VisitsMap({ visits, isNumbered = false, selectedId, onVisitPress }) {
+  const markers = useMemo(
+    () => visits.map((visit, index) => createMarker(visit, index, isNumbered)),
+    [visits, isNumbered],
+  );
+
+  return (
+    <Card isPadded={false} style={styles.fill}>
+      <MapView
+        hasControls
+        accessibilityLabel="Map of your visits"
+        markers={markers}
+        selectedId={selectedId}
+        fitKey={markers.length}
+        onMarkerPress={onVisitPress}
+        style={styles.fill}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

@@ -1,0 +1,38 @@
+import { useState } from 'react';
+
+import { GroupedList, Section } from '../../../components/ui/index.js';
+import { VisitRow } from '../../../components/visits/VisitRow.js';
+
+const COLLAPSED_ROW_COUNT = 3;
+
+/** Unfinished visits from earlier days, newest first. */
+export function EarlierVisits({ visits, now, onVisitPress }) {
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (visits.length === 0) {
+    return null;
+  }
+  const toggleLabel = isExpanded ? 'Show fewer' : `Show all ${visits.length}`;
+
+  return (
+    <Section
+      title="Unfinished from earlier days"
+      actionLabel={visits.length > COLLAPSED_ROW_COUNT ? toggleLabel : undefined}
+      onAction={() => setIsExpanded(!isExpanded)}
+    >
+      <GroupedList>
+        {visits
+          .toReversed()
+          .slice(0, isExpanded ? undefined : COLLAPSED_ROW_COUNT)
+          .map((visit) => (
+            <VisitRow
+              key={visit.id}
+              hasDate
+              visit={visit}
+              now={now}
+              onPress={() => onVisitPress(visit.id)}
+            />
+          ))}
+      </GroupedList>
+    </Section>
+  );
+}

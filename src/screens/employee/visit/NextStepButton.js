@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { Button, showToast } from '../../../components/ui/index.js';
+import { ROUTES } from '../../../config/routes.js';
+import { getNextStep } from '../../../domain/visitStatus.js';
+import { useVisitSteps } from '../../../hooks/visits/visitSteps.js';
+
+/** The primary action of a visit: Verify location, then Start, then Checklist. */
+export function NextStepButton({ visit, isLocating = false, onVerify }) {
+  const navigation = useNavigation();
+  const { startVisit } = useVisitSteps();
+  const [isStarting, setIsStarting] = useState(false);
+  const openChecklist = () => navigation.navigate(ROUTES.Checklist, { visitId: visit.id });
+
+  async function handleStart() {
+    setIsStarting(true);
+    try {
+      await startVisit(visit);
+      openChecklist();
+    } catch (error) {
+      showToast({ message: error.message, tone: 'danger' });
+    }
+    setIsStarting(false);
+  }
+
+  const buttonProps = {
+    verify: { label: 'Verify location', icon: 'crosshair', onPress: () => onVerify() },
+    start: { label: 'Start', icon: 'play', onPress: handleStart },
+    checklist: { label: 'Checklist', icon: 'clipboard', onPress: openChecklist },
+  }[getNextStep(visit)];
+
+  return buttonProps ? (
+    <Button shouldGrow isLoading={isLocating || isStarting} {...buttonProps} />
+  ) : null;
+}

@@ -11,7 +11,11 @@ function createMarker(visit, index, isNumbered) {
     return { ...marker, kind: 'completed', tone: 'success' };
   }
   const tone = isOpenVisit(visit) ? 'accent' : 'neutral';
-  return { ...marker, tone, ...(isNumbered ? { kind: 'stop', label: index + 1 } : { kind: 'site' }) };
+  return {
+    ...marker,
+    tone,
+    ...(isNumbered ? { kind: 'stop', label: index + 1 } : { kind: 'site' }),
+  };
 }
 
 /** A map that fills the space beside a list of visits. */

@@ -17,7 +17,13 @@ export function DayProgress({ visits }) {
       <Inline shouldWrap style={styles.heading}>
         <Text weight="semibold">{`${doneCount} of ${formatCount(totalCount, 'visit')} done`}</Text>
       </Inline>
-      <ProgressBar isSegmented label="Visits done" tone="success" value={doneCount} max={totalCount} />
+      <ProgressBar
+        isSegmented
+        label="Visits done"
+        tone="success"
+        value={doneCount}
+        max={totalCount}
+      />
     </Card>
   );
 }

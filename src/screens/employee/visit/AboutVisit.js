@@ -60,7 +60,9 @@ export function AboutVisit({ visit }) {
           <ListRow
             icon="rotate-ccw"
             title={`Last visit ${formatDate(lastVisit.completedAt)}`}
-            subtitle={lastVisit.unexpectedAnswer ? 'Some answers were flagged' : 'All checks passed'}
+            subtitle={
+              lastVisit.unexpectedAnswer ? 'Some answers were flagged' : 'All checks passed'
+            }
             onPress={() => navigation.push(ROUTES.Visit, { visitId: lastVisit.id })}
           />
         )}

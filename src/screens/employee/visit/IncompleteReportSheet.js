@@ -33,7 +33,12 @@ function ReasonField({ error, ...chipProps }) {
 function PhotoField({ value, onChange }) {
   return (
     <Field label="Photo (optional)">
-      <PhotoInput title="What stopped the visit" photoKeys={value} maxCount={1} onChange={onChange} />
+      <PhotoInput
+        title="What stopped the visit"
+        photoKeys={value}
+        maxCount={1}
+        onChange={onChange}
+      />
     </Field>
   );
 }

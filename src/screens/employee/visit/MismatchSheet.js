@@ -1,6 +1,14 @@
 import { useState } from 'react';
 
-import { Banner, Button, ChoiceChips, Sheet, Stack, Text, TextField } from '../../../components/ui/index.js';
+import {
+  Banner,
+  Button,
+  ChoiceChips,
+  Sheet,
+  Stack,
+  Text,
+  TextField,
+} from '../../../components/ui/index.js';
 import { TEXT_LIMITS, validateLength } from '../../../domain/limits.js';
 import { formatDistance } from '../../../utils/format.js';
 

@@ -21,7 +21,9 @@ export function StepIndicator({ step }) {
         const isCurrent = index === currentIndex;
         return (
           <View key={label} style={styles.step}>
-            <View style={[styles.bar, index < currentIndex && styles.done, isCurrent && styles.current]} />
+            <View
+              style={[styles.bar, index < currentIndex && styles.done, isCurrent && styles.current]}
+            />
             <Text variant="caption" {...(isCurrent && { color: 'text', weight: 'semibold' })}>
               {label}
             </Text>

@@ -1,8 +1,8 @@
-import { useContext, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAdapters } from '../../context/AdaptersContext.js';
-import { MapTokenContext } from '../../context/MapTokenContext.js';
+import { useOrganization } from '../../hooks/organization.js';
 import { createStyles, useTheme } from '../../theme/index.js';
 import { getMapColors } from '../../theme/mapColors.js';
 import { MapControls } from './MapControls.js';
@@ -65,7 +65,8 @@ export function MapView({
   children,
 }) {
   const { Map: PlatformMap } = useAdapters();
-  const accessToken = useContext(MapTokenContext);
+  const organization = useOrganization();
+  const accessToken = organization.data?.mapboxToken;
   const { isDark } = useTheme();
   const styles = useStyles();
   const [size, setSize] = useState(null);
@@ -120,7 +121,7 @@ export function MapView({
           />
         </View>
       )}
-      {(accessToken === null || basemap.hasFailed) && (
+      {((!accessToken && !organization.isPending) || basemap.hasFailed) && (
         <MapPlaceholder
           padding={padding}
           onRetry={basemap.hasFailed && isInteractive ? basemap.retry : undefined}

@@ -10,6 +10,7 @@ from daymark.organization import routes as organization_routes
 from daymark.personal_tasks import routes as task_routes
 from daymark.photos import jobs as photo_jobs
 from daymark.photos import routes as photo_routes
+from daymark.site_imports import routes as site_import_routes
 from daymark.sites import routes as site_routes
 from daymark.users import routes as user_routes
 from daymark.visits import routes as visit_routes
@@ -25,6 +26,7 @@ BLUEPRINTS = [
     organization_routes.blueprint,
     photo_routes.blueprint,
     series_routes.blueprint,
+    site_import_routes.blueprint,
     site_routes.blueprint,
     step_routes.blueprint,
     task_routes.blueprint,

@@ -4,14 +4,17 @@ from uuid import UUID
 from daymark.api import ApiBlueprint
 from daymark.pagination import Page
 from daymark.permissions import get_current_user, require_admin, require_user
-from daymark.sites import service
+from daymark.sites import service, summaries
 from daymark.sites.models import Site
 from daymark.sites.schemas import (
     NewSiteSchema,
     SiteChangesSchema,
+    SiteFilterSchema,
     SiteListSchema,
+    SitePinListSchema,
     SiteQuerySchema,
     SiteSchema,
+    SiteSummaryListSchema,
 )
 
 blueprint = ApiBlueprint("sites", __name__)
@@ -50,3 +53,21 @@ def get_site(site_id: UUID) -> Site:
 def update_site(changes: dict[str, Any], site_id: UUID) -> Site:
     """Change, archive or restore a site. A new position or radius increments its version."""
     return service.update_site(service.get_site(site_id), changes)
+
+
+@blueprint.get("/site-summaries")
+@require_admin
+@blueprint.arguments(SiteQuerySchema, location="query")
+@blueprint.response(200, SiteSummaryListSchema)
+def list_site_summaries(query: dict[str, Any]) -> dict[str, Any]:
+    """List sites by name, each with its last completed visit and its next open one."""
+    return summaries.list_site_summaries(query)
+
+
+@blueprint.get("/site-pins")
+@require_admin
+@blueprint.arguments(SiteFilterSchema, location="query")
+@blueprint.response(200, SitePinListSchema)
+def list_site_pins(query: dict[str, Any]) -> Page:
+    """List the position of every matching site."""
+    return Page(summaries.list_site_pins(query), None)

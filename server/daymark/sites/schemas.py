@@ -38,9 +38,37 @@ class SiteSchema(BaseSchema):
 SiteListSchema = create_list_schema(SiteSchema)
 
 
-class SiteQuerySchema(PageQuerySchema):
+class SiteSummarySchema(BaseSchema):
+    id = fields.UUID(required=True, attribute="site.id")
+    name = fields.String(required=True, attribute="site.name")
+    address = fields.String(required=True, attribute="site.address")
+    external_id = fields.String(required=True, allow_none=True, attribute="site.external_id")
+    last_visit_at = Timestamp(required=True, allow_none=True)
+    next_visit_at = Timestamp(required=True, allow_none=True)
+
+
+class SiteSummaryListSchema(BaseSchema):
+    items = fields.List(fields.Nested(SiteSummarySchema), required=True)
+    next_cursor = fields.String(required=True, allow_none=True)
+    total_count = fields.Integer(required=True)
+
+
+class SitePinSchema(BaseSchema):
+    id = fields.UUID(required=True)
+    lat = Latitude(required=True)
+    lng = Longitude(required=True)
+
+
+SitePinListSchema = create_list_schema(SitePinSchema)
+
+
+class SiteFilterSchema(BaseSchema):
     search = Text(load_default="")
     is_archived = fields.Boolean(load_default=False)
+
+
+class SiteQuerySchema(SiteFilterSchema, PageQuerySchema):
+    pass
 
 
 class SiteOptionalFieldsSchema(BaseSchema):

@@ -7,12 +7,13 @@ from sqlalchemy.exc import IntegrityError
 
 from daymark.clock import get_current_time
 from daymark.concurrency import check_unchanged
-from daymark.database import db
+from daymark.database import db, match_any
 from daymark.errors import ConflictError, InvalidInputError, NotFoundError
 from daymark.pagination import Page, fetch_page
-from daymark.push.events import notify_everyone
+from daymark.push.events import notify_change, notify_everyone
 from daymark.search import match_search
 from daymark.sites.models import Site, SiteVersion
+from daymark.visits.models import Visit
 
 VERSIONED_ATTRIBUTES = ("lat", "lng", "radius_m")
 EXTERNAL_ID_MESSAGE = "Another site already has this ID."
@@ -72,8 +73,16 @@ def update_site(site: Site, changes: dict[str, Any]) -> Site:
         # The schema enforces every other constraint of the table.
         raise InvalidInputError(EXTERNAL_ID_MESSAGE, {"externalId": EXTERNAL_ID_MESSAGE}) from error
     record_site_versions(Site.id == site.id)
-    notify_everyone("sites")
+    notify_site_changes([site.id])
     return site
+
+
+def notify_site_changes(site_ids: list[UUID]) -> None:
+    """A visit embeds its site, so the people due at these sites also refetch their visits."""
+    is_at_site = match_any(Visit.site_id, site_ids)
+    assignee_ids = select(Visit.assignee_id).where(is_at_site, Visit.is_open).distinct()
+    notify_change("visits", db.session.scalars(assignee_ids))
+    notify_everyone("sites")
 
 
 def record_site_versions(*conditions: ColumnElement[bool]) -> None:

@@ -54,7 +54,7 @@ def reference_photos(photo_keys: set[UUID], user: User) -> None:
         .values(is_referenced=True)
         .returning(Photo.id)
     )
-    missing_keys = photo_keys - set(filter(has_files, stored_keys))
+    missing_keys = photo_keys - {key for key in stored_keys if has_files(key)}
     if missing_keys:
         fields = {str(key): "This photo has not arrived." for key in missing_keys}
         raise ApiError(422, "photos_missing", "Some photos have not arrived yet.", fields)

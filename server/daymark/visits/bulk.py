@@ -8,6 +8,7 @@ from uuid import UUID
 from sqlalchemy import select, update
 from sqlalchemy.orm import selectinload
 
+from daymark.clock import get_current_time
 from daymark.database import db
 from daymark.errors import ApiError, ConflictError, NotFoundError
 from daymark.push.events import notify_change
@@ -71,9 +72,10 @@ def change_visits(items: list[BulkItem], admin: User) -> BulkResult:
 
     with db.session.no_autoflush:
         mark_series_exceptions(visit for visit, _ in changed_visits)
-    db.session.flush()
     assignee_ids = set()
     for visit, before in changed_visits:
+        # After a batched UPDATE, SQLAlchemy gives every object the first row's `onupdate` value.
+        visit.updated_at = get_current_time()
         result.undo.append({"id": visit.id, "updated_at": visit.updated_at, **before})
         assignee_ids |= {visit.assignee_id, before["assignee_id"]}
     notify_change("visits", assignee_ids)

@@ -36,6 +36,8 @@ def describe_rows(visits: Sequence[Visit]) -> list[Description]:
             *Visit.__table__.columns,
             Site.name.label("site_name"),
             Site.address.label("site_address"),
+            Site.lat.label("site_lat"),
+            Site.lng.label("site_lng"),
             User.name.label("assignee_name"),
             ChecklistTemplateVersion.name.label("template_name"),
             match_status("missed").label("is_missed"),

@@ -46,6 +46,8 @@ class AgendaSchema(BaseSchema):
 class VisitRowSchema(AgendaVisitSchema):
     site_id = fields.UUID(required=True)
     site_address = fields.String()
+    site_lat = fields.Float()
+    site_lng = fields.Float()
     assignee_id = fields.UUID(required=True)
     assignee_name = fields.String()
     notes = fields.String(allow_none=True)

@@ -6,6 +6,7 @@ import { isOpenVisit } from './visitStatus';
 export const UPCOMING_DAY_COUNT = 14;
 
 const getStartTime = (visit) => new Date(visit.scheduledStart).getTime();
+const startsInRange = (visit, { from, to }) => getStartTime(visit) >= from && getStartTime(visit) < to;
 
 /** Returns the half-open range of today and the upcoming days, in the device's time zone. */
 export function getScheduleRange(now) {
@@ -19,6 +20,11 @@ export function sortVisitsByStart(visits) {
 
 export function selectDayVisits(visits, day) {
   return visits.filter((visit) => isSameDay(getStartTime(visit), day));
+}
+
+export function selectUpcomingVisits(visits, now) {
+  const range = getScheduleRange(now);
+  return visits.filter((visit) => startsInRange(visit, range));
 }
 
 /** Returns the open visits that were scheduled before `day`. */
@@ -51,20 +57,19 @@ export function groupVisitsByDay(visits) {
  * `range` count as added or removed, so a day that enters or leaves the schedule is no change.
  */
 export function countScheduleChanges(previousVisits, visits, { userId, range }) {
-  const isInRange = (visit) => getStartTime(visit) >= range.from && getStartTime(visit) < range.to;
   const previousById = new Map(previousVisits.map((visit) => [visit.id, visit]));
   const currentById = new Map(visits.map((visit) => [visit.id, visit]));
   const counts = { added: 0, moved: 0, cancelled: 0, removed: 0 };
 
   for (const visit of visits) {
-    if (!previousById.has(visit.id) && visit.createdBy !== userId && isInRange(visit)) {
+    if (!previousById.has(visit.id) && visit.createdBy !== userId && startsInRange(visit, range)) {
       counts.added += isOpenVisit(visit) ? 1 : 0;
     }
   }
   for (const previous of previousVisits.filter(isOpenVisit)) {
     const current = currentById.get(previous.id);
     if (!current) {
-      counts.removed += isInRange(previous) ? 1 : 0;
+      counts.removed += startsInRange(previous, range) ? 1 : 0;
     } else if (current.status === 'cancelled') {
       counts.cancelled += 1;
     } else if (current.assigneeId !== previous.assigneeId) {

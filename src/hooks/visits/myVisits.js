@@ -64,5 +64,6 @@ export function useMyVisit(visitId) {
   const fetchedVisits = useEmployeeVisits(
     useMemo(() => (query.data && !isRefused ? [query.data] : []), [query.data, isRefused]),
   );
-  return { visit: scheduledVisit ?? fetchedVisits.find((visit) => visit.id === visitId), query };
+  const visit = scheduledVisit ?? fetchedVisits.find(({ id }) => id === visitId);
+  return { visit, isRefused, query };
 }

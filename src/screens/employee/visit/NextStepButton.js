@@ -7,7 +7,7 @@ import { getNextStep } from '../../../domain/visitStatus.js';
 import { useVisitSteps } from '../../../hooks/visits/visitSteps.js';
 
 /** The primary action of a visit: Verify location, then Start, then Checklist. */
-export function NextStepButton({ visit, isLocating = false, onVerify }) {
+export function NextStepButton({ visit, isLocating = false, shouldGrow = true, onVerify }) {
   const navigation = useNavigation();
   const { startVisit } = useVisitSteps();
   const [isStarting, setIsStarting] = useState(false);
@@ -31,6 +31,6 @@ export function NextStepButton({ visit, isLocating = false, onVerify }) {
   }[getNextStep(visit)];
 
   return buttonProps ? (
-    <Button shouldGrow isLoading={isLocating || isStarting} {...buttonProps} />
+    <Button shouldGrow={shouldGrow} isLoading={isLocating || isStarting} {...buttonProps} />
   ) : null;
 }

@@ -1,0 +1,134 @@
+import { useNavigation } from '@react-navigation/native';
+import { differenceInMinutes } from 'date-fns';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import {
+  Banner,
+  Button,
+  GroupedList,
+  IconBadge,
+  ListRow,
+  NumberStrip,
+  PageLayout,
+  Section,
+  Stack,
+  Text,
+  useIsWide,
+} from '../../../components/ui/index.js';
+import { TimeLabel } from '../../../components/visits/TimeLabel.js';
+import { useDeviceLinks } from '../../../components/visits/useDeviceLinks.js';
+import { ROUTES } from '../../../config/routes.js';
+import { collectPhotoKeys } from '../../../domain/checklistAnswers.js';
+import { selectDayVisits, selectNextVisit } from '../../../domain/schedule.js';
+import { useTemplateVersion } from '../../../hooks/templates.js';
+import { useNow } from '../../../hooks/useNow.js';
+import { useMyVisits } from '../../../hooks/visits/myVisits.js';
+import { createStyles } from '../../../theme/index.js';
+import { formatDuration } from '../../../utils/format.js';
+import { VisitLoader } from '../visit/VisitLoader.js';
+import { ConflictNotice, UnsentWorkNotice } from '../visit/VisitNotices.js';
+import { VisitScreen } from '../visit/VisitScreen.js';
+
+function VisitNumbers({ visit }) {
+  const itemCount = useTemplateVersion(visit.templateId, visit.templateVersion).data?.items.length;
+  const { answers, submittedAt } = visit.submission;
+  const minutes = differenceInMinutes(submittedAt, visit.verification?.verifiedAt);
+
+  return (
+    <NumberStrip
+      items={[
+        { label: 'On site', value: formatDuration(Math.max(minutes, 1)) },
+        { label: 'Answered', value: itemCount && `${answers.length} of ${itemCount}` },
+        { label: 'Photos', value: collectPhotoKeys(answers).length },
+      ]}
+    />
+  );
+}
+
+function NextVisit() {
+  const navigation = useNavigation();
+  const { openDirections } = useDeviceLinks();
+  const visit = selectNextVisit(selectDayVisits(useMyVisits().visits, useNow()));
+  if (!visit) {
+    return null;
+  }
+
+  return (
+    <Section title="Next">
+      <GroupedList>
+        <ListRow
+          title={visit.site.name}
+          subtitle={visit.site.address}
+          leading={<TimeLabel time={visit.scheduledStart} />}
+          onPress={() => navigation.replace(ROUTES.Visit, { visitId: visit.id })}
+          action={
+            <Button
+              label="Navigate"
+              icon="navigation"
+              variant="secondary"
+              size="small"
+              onPress={() => openDirections(visit.site)}
+            />
+          }
+        />
+      </GroupedList>
+    </Section>
+  );
+}
+
+function CompletionPage({ visit, onDone }) {
+  const styles = useStyles();
+  const isWide = useIsWide();
+
+  return (
+    <PageLayout
+      style={{ paddingTop: useSafeAreaInsets().top }}
+      footer={<Button label="Back to Today" shouldGrow={!isWide} onPress={onDone} />}
+    >
+      <Stack gap="xs" style={styles.hero}>
+        <View style={styles.ring}>
+          <IconBadge icon="check" tone="success" size={88} />
+        </View>
+        <Text variant="largeTitle" headingLevel={1} align="center">
+          {visit.conflict ? 'Checklist submitted' : 'Visit completed'}
+        </Text>
+        <Text color="textSecondary" align="center">
+          {visit.site.name}
+        </Text>
+      </Stack>
+      <VisitNumbers visit={visit} />
+      <ConflictNotice visit={visit} />
+      {visit.syncStatus ? (
+        <UnsentWorkNotice visit={visit} />
+      ) : (
+        <Banner tone="success" title="Sent." message="Your supervisor can see it now." />
+      )}
+      <NextVisit />
+    </PageLayout>
+  );
+}
+
+export function VisitCompletedScreen({ navigation, route }) {
+  return (
+    <VisitLoader visitId={route.params.visitId} title="Visit">
+      {(visit) =>
+        visit.submission ? (
+          <CompletionPage visit={visit} onDone={() => navigation.navigate(ROUTES.Today)} />
+        ) : (
+          <VisitScreen navigation={navigation} route={route} />
+        )
+      }
+    </VisitLoader>
+  );
+}
+
+const useStyles = createStyles(({ radius, spacing, tones }) => ({
+  hero: { alignItems: 'center', paddingTop: 56, paddingBottom: spacing.md },
+  ring: {
+    marginBottom: spacing.md,
+    borderRadius: radius.round,
+    borderWidth: 2,
+    borderColor: tones.success.border,
+  },
+}));

@@ -1,0 +1,77 @@
+import { useMemo } from 'react';
+import { ScrollView } from 'react-native';
+
+import { OfflineBanner } from '../../../components/sync/OfflineBanner.js';
+import {
+  FLOATING_ACTION_CLEARANCE,
+  QueryView,
+  Skeleton,
+  SkeletonList,
+  TabPage,
+  usePullToRefresh,
+} from '../../../components/ui/index.js';
+import { VisitsMap } from '../../../components/visits/VisitsMap.js';
+import { ROUTES } from '../../../config/routes.js';
+import { selectDayVisits, selectEarlierOpenVisits, selectNextVisit } from '../../../domain/schedule.js';
+import { useNow } from '../../../hooks/useNow.js';
+import { useMyVisits } from '../../../hooks/visits/myVisits.js';
+import { useOfflinePrefetch } from '../../../hooks/visits/offlineData.js';
+import { createStyles } from '../../../theme/index.js';
+import { formatLongDate } from '../../../utils/format.js';
+import { ListBesideMap } from '../ListBesideMap.js';
+import { DayProgress } from './DayProgress.js';
+import { EarlierVisits } from './EarlierVisits.js';
+import { NextVisitCard } from './NextVisitCard.js';
+import { ScheduleChangeNotice } from './ScheduleChangeNotice.js';
+import { TodayAgenda } from './TodayAgenda.js';
+
+const SKELETON = (
+  <>
+    <Skeleton height={62} />
+    <Skeleton height={168} />
+    <SkeletonList />
+  </>
+);
+
+export function TodayScreen({ navigation }) {
+  const styles = useStyles();
+  const now = useNow();
+  const { visits, query } = useMyVisits();
+  const refreshProps = usePullToRefresh(query.refetch);
+  useOfflinePrefetch();
+
+  const todayVisits = useMemo(() => selectDayVisits(visits, now), [visits, now]);
+  const nextVisit = selectNextVisit(todayVisits);
+  const openVisit = (visitId) => navigation.navigate(ROUTES.Visit, { visitId });
+
+  const renderDay = () => (
+    <>
+      <DayProgress visits={todayVisits} />
+      {nextVisit && <NextVisitCard visit={nextVisit} now={now} />}
+      <TodayAgenda visits={todayVisits} now={now} onVisitPress={openVisit} />
+      <EarlierVisits visits={selectEarlierOpenVisits(visits, now)} now={now} onVisitPress={openVisit} />
+    </>
+  );
+
+  return (
+    <TabPage title="Today" subtitle={formatLongDate(now)} width="full" isScrollable={false}>
+      <ListBesideMap
+        map={
+          <VisitsMap isNumbered visits={todayVisits} selectedId={nextVisit?.id} onVisitPress={openVisit} />
+        }
+      >
+        <ScrollView contentContainerStyle={styles.content} {...refreshProps}>
+          <OfflineBanner />
+          <ScheduleChangeNotice />
+          <QueryView query={query} skeleton={SKELETON}>
+            {renderDay}
+          </QueryView>
+        </ScrollView>
+      </ListBesideMap>
+    </TabPage>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  content: { gap: spacing.md, paddingBottom: FLOATING_ACTION_CLEARANCE },
+}));

@@ -1,0 +1,131 @@
+import { addDays, roundToNearestMinutes } from 'date-fns';
+import { useForm } from 'react-hook-form';
+
+import {
+  Banner,
+  Button,
+  Card,
+  DateField,
+  DetailPage,
+  EmptyState,
+  FormField,
+  QueryView,
+  SearchPicker,
+  showToast,
+  Stack,
+  Text,
+  TimeField,
+  useIsWide,
+  useLeaveGuard,
+} from '../../../components/ui/index.js';
+import { getScheduleRange, UPCOMING_DAY_COUNT } from '../../../domain/schedule.js';
+import { useSiteDirectory } from '../../../hooks/siteDirectory.js';
+import { useDefaultTemplate } from '../../../hooks/visits/offlineData.js';
+import { useVisitSteps } from '../../../hooks/visits/visitSteps.js';
+import { combineDateAndTime } from '../../../utils/dates.js';
+import { formatDateTime } from '../../../utils/format.js';
+import { matchesSearch } from '../../../utils/search.js';
+
+const TITLE = 'Plan a visit';
+
+function useSiteOptions(search) {
+  const { sites, query } = useSiteDirectory();
+  const items = sites
+    .filter((site) => !search || matchesSearch(search, site.name, site.address))
+    .map((site) => ({ id: site.id, name: site.name, description: site.address, site }));
+  return { items, query };
+}
+
+function createDefaultValues() {
+  const start = roundToNearestMinutes(new Date(), { nearestTo: 15, roundingMethod: 'ceil' });
+  return { siteOption: null, date: start, time: start };
+}
+
+function PlanVisitForm({ template, navigation }) {
+  const isWide = useIsWide();
+  const { planVisit } = useVisitSteps();
+  const { control, handleSubmit, setError, formState } = useForm({
+    defaultValues: createDefaultValues(),
+  });
+  const allowLeave = useLeaveGuard(formState.isDirty);
+  const range = getScheduleRange(new Date());
+  const validateDate = (date) =>
+    (date >= range.from && date < range.to) ||
+    `Choose today or one of the next ${UPCOMING_DAY_COUNT} days`;
+
+  async function saveVisit({ siteOption: { site }, date, time }) {
+    const scheduledStart = combineDateAndTime(date, time);
+    try {
+      await planVisit({ site, scheduledStart, template });
+    } catch (error) {
+      setError('root', { message: error.message });
+      return;
+    }
+    showToast({ message: `Visit planned: ${formatDateTime(scheduledStart)}`, tone: 'success' });
+    allowLeave();
+    navigation.goBack();
+  }
+
+  return (
+    <DetailPage
+      title={TITLE}
+      footer={
+        <Button
+          label="Add visit"
+          shouldGrow={!isWide}
+          isLoading={formState.isSubmitting}
+          onPress={handleSubmit(saveVisit)}
+        />
+      }
+    >
+      <Card>
+        <Stack gap="lg">
+          <FormField
+            component={SearchPicker}
+            control={control}
+            name="siteOption"
+            label="Site"
+            placeholder="Choose a site"
+            emptyMessage="Your supervisor hasn’t added any sites yet."
+            useItems={useSiteOptions}
+            rules={{ required: 'Choose a site' }}
+          />
+          <FormField
+            component={DateField}
+            control={control}
+            name="date"
+            label="Date"
+            minimumDate={range.from}
+            maximumDate={addDays(range.to, -1)}
+            rules={{ validate: validateDate }}
+          />
+          <FormField component={TimeField} control={control} name="time" label="Time" />
+          <Text variant="secondary">{`The visit uses the checklist “${template.name}”.`}</Text>
+        </Stack>
+      </Card>
+      {formState.errors.root && <Banner tone="danger" message={formState.errors.root.message} />}
+    </DetailPage>
+  );
+}
+
+export function PlanVisitScreen({ navigation }) {
+  const { template, query } = useDefaultTemplate();
+
+  if (template) {
+    return <PlanVisitForm template={template} navigation={navigation} />;
+  }
+  return (
+    <DetailPage title={TITLE}>
+      <QueryView query={query}>
+        {() => (
+          <EmptyState
+            icon="clipboard"
+            tone="neutral"
+            title="You can’t plan visits yet"
+            message="Ask your supervisor to choose a default checklist."
+          />
+        )}
+      </QueryView>
+    </DetailPage>
+  );
+}

@@ -1,0 +1,147 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { buildItem } from '../../../../test/factories/templates';
+import { buildStartedFields, chooseOption, pressButton, renderVisit } from '../../../../test/renderVisit';
+
+const STOCKED = buildItem({ id: 'stocked', label: 'Stocked?', required: true, expectedAnswer: true });
+const FRIDGE = buildItem({ id: 'fridge', label: 'Fridge', type: 'number' });
+const SHELF = buildItem({ id: 'shelf', label: 'Shelf', type: 'photo' });
+
+const renderChecklist = (items) =>
+  renderVisit({ items, visit: buildStartedFields(), path: '/visits/:id/checklist' });
+const typeText = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+
+async function submitAndReadAnswers({ server }) {
+  await pressButton('Submit');
+  await screen.findByText(/^Sent\./);
+  return server.db.submissions.list()[0].answers;
+}
+
+async function takePhoto(buttonName = 'Add photo: Shelf') {
+  await pressButton(buttonName);
+  await pressButton('Take picture');
+}
+
+test('acceptance check 6: a blank required item blocks Submit until it is answered', async () => {
+  const { getStoredVisit, server } = await renderChecklist([FRIDGE, STOCKED]);
+
+  await pressButton('Submit');
+  expect(await screen.findByText('Answer this to submit')).toBeOnTheScreen();
+  expect(server.listRequests('POST /submissions')).toHaveLength(0);
+
+  await chooseOption('Yes');
+  expect(screen.queryByText('Answer this to submit')).not.toBeOnTheScreen();
+  await pressButton('Submit');
+
+  expect(await screen.findByText('Visit completed')).toBeOnTheScreen();
+  await waitFor(() => expect(getStoredVisit().status).toBe('completed'));
+});
+
+test('submits 12,5 as 12.5 after the app was closed', async () => {
+  const app = await renderChecklist([FRIDGE]);
+  await typeText('Fridge', '12,5');
+
+  await app.restart();
+
+  expect(await screen.findByLabelText('Fridge')).toHaveDisplayValue('12,5');
+  expect(await submitAndReadAnswers(app)).toEqual([{ itemId: 'fridge', value: 12.5 }]);
+});
+
+test('asks which number an ambiguous comma means', async () => {
+  const app = await renderChecklist([FRIDGE]);
+  await typeText('Fridge', '1,234');
+
+  await pressButton('Submit');
+  expect(await screen.findByText('Did you mean 1234 or 1.234?')).toBeOnTheScreen();
+  await pressButton('I mean 1234');
+  await pressButton('Change sign: Fridge');
+
+  expect(await submitAndReadAnswers(app)).toEqual([{ itemId: 'fridge', value: -1234 }]);
+});
+
+test('an unexpected answer invites a note', async () => {
+  const app = await renderChecklist([STOCKED]);
+
+  await chooseOption('No');
+  await typeText('Note: Stocked?', 'Delivery is late');
+
+  expect(await submitAndReadAnswers(app)).toEqual([
+    { itemId: 'stocked', value: false, note: 'Delivery is late' },
+  ]);
+});
+
+test('submits a choice, a text and a drawn signature', async () => {
+  const app = await renderChecklist([
+    buildItem({ id: 'state', label: 'State', type: 'choice', options: ['Good', 'Poor'] }),
+    buildItem({ id: 'comment', label: 'Comment', type: 'text' }),
+    buildItem({ id: 'manager', label: 'Manager', type: 'signature' }),
+  ]);
+
+  await chooseOption('Poor');
+  await typeText('Comment', ' Needs paint ');
+  await pressButton('Sign: Manager');
+  const pad = screen.getByTestId('signature-pad');
+  fireEvent(pad, 'layout', { nativeEvent: { layout: { width: 300 } } });
+  fireEvent(pad, 'responderGrant', { nativeEvent: { pageX: 30, pageY: 510, locationX: 10, locationY: 10 } });
+  fireEvent(pad, 'responderMove', { nativeEvent: { pageX: 120, pageY: 550 } });
+  fireEvent(pad, 'responderRelease');
+  await pressButton('Done');
+
+  expect(await submitAndReadAnswers(app)).toEqual([
+    { itemId: 'state', value: 'Poor' },
+    { itemId: 'comment', value: 'Needs paint' },
+    { itemId: 'manager', value: 'M20 20L20 20L200 100' },
+  ]);
+});
+
+test('takes at most five photos for an item', async () => {
+  await renderChecklist([SHELF]);
+
+  for (let count = 1; count <= 5; count += 1) {
+    await takePhoto();
+    await screen.findByRole('button', { name: `View photo ${count}: Shelf` });
+  }
+
+  expect(screen.queryByRole('button', { name: 'Add photo: Shelf' })).not.toBeOnTheScreen();
+});
+
+test('a retaken photo replaces the first file', async () => {
+  const { files } = (await renderChecklist([SHELF])).adapters.photos;
+  await takePhoto();
+  await pressButton('View photo 1: Shelf');
+  const [firstName] = files.keys();
+
+  await takePhoto('Retake');
+
+  await waitFor(() => expect(files.has(firstName)).toBe(false));
+  expect(files.size).toBe(1);
+});
+
+test('removes a photo and its file after a confirmation', async () => {
+  const { files } = (await renderChecklist([SHELF])).adapters.photos;
+  await takePhoto();
+
+  await pressButton('View photo 1: Shelf');
+  await pressButton('Remove');
+  await pressButton('Remove photo');
+
+  await waitFor(() => expect(files.size).toBe(0));
+  expect(screen.getByText('0 of 1 answered')).toBeOnTheScreen();
+});
+
+test('says when a draft could not be saved, and keeps the answer', async () => {
+  const { adapters } = await renderChecklist([STOCKED]);
+  await screen.findByText('Stocked?');
+  adapters.storage.isFull = true;
+
+  await chooseOption('Yes');
+
+  expect(await screen.findByText(/Not saved/)).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: 'Yes' })).toBeChecked();
+});
+
+test('does not open before the visit is started', async () => {
+  await renderVisit({ path: '/visits/:id/checklist' });
+
+  expect(await screen.findByText('Start the visit first')).toBeOnTheScreen();
+});

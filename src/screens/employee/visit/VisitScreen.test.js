@@ -1,0 +1,75 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { buildSite } from '../../../../test/factories/sites';
+import { buildItem } from '../../../../test/factories/templates';
+import { renderApp } from '../../../../test/renderApp';
+import { buildStartedFields, chooseOption, pressButton, renderVisit } from '../../../../test/renderVisit';
+import { createId } from '../../../utils/ids';
+
+const path = '/visits/:id';
+
+async function openIncompleteReport() {
+  await pressButton('More actions');
+  fireEvent.press(await screen.findByText('Can’t complete'));
+}
+
+test("shows the site's access notes and calls its contact", async () => {
+  const site = buildSite({ contactPhone: '01632 960123', accessNotes: 'Ring at the side door' });
+  const { adapters } = await renderVisit({ path, visit: { site } });
+
+  await pressButton('Call');
+
+  expect(adapters.links.openDialer).toHaveBeenCalledWith('01632 960123');
+  expect(screen.getByText('Ring at the side door')).toBeOnTheScreen();
+});
+
+test("summarizes the employee's last visit to the site", async () => {
+  const lastVisit = { id: createId(), completedAt: '2020-01-05T12:00:00Z', unexpectedAnswer: false };
+  await renderVisit({ path, visit: { lastVisit } });
+
+  expect(await screen.findByRole('button', { name: /Last visit/ })).toHaveTextContent(/All checks passed/);
+});
+
+test('reports a visit that cannot be completed, with a photo', async () => {
+  const { getStoredVisit, server } = await renderVisit({ path });
+
+  await openIncompleteReport();
+  await chooseOption('Site closed');
+  await pressButton(/Add photo/);
+  await pressButton('Take picture');
+  await screen.findByRole('button', { name: /View photo 1/ });
+  await pressButton('Send report');
+
+  expect(await screen.findByText('Not completed')).toBeOnTheScreen();
+  await waitFor(() => expect(getStoredVisit().incompleteReason).toBe('site_closed'));
+  expect(getStoredVisit().incompleteReport.photoKey).toBe(server.db.photos.list()[0].id);
+  expect(screen.queryByRole('button', { name: 'Verify location' })).not.toBeOnTheScreen();
+});
+
+test('requires a reason for not completing a visit', async () => {
+  await renderVisit({ path });
+
+  await openIncompleteReport();
+  await pressButton('Send report');
+
+  expect(await screen.findByText('Choose a reason')).toBeOnTheScreen();
+});
+
+test('shows a completed visit read-only', async () => {
+  const items = [buildItem({ id: 'fridge', label: 'Fridge', type: 'number', unit: '°C', max: 8 })];
+  const submission = {
+    answers: [{ itemId: 'fridge', value: 12.5, note: 'Door was open' }],
+    submittedAt: new Date().toJSON(),
+  };
+  await renderVisit({ path, items, visit: { ...buildStartedFields(), status: 'completed', submission } });
+
+  expect(await screen.findByText('12.5 °C')).toBeOnTheScreen();
+  expect(screen.getByText('Expected at most 8 °C · “Door was open”')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Checklist|More actions/ })).not.toBeOnTheScreen();
+});
+
+test('explains a visit that is not on the schedule', async () => {
+  await renderApp({ url: `/visits/${createId()}` });
+
+  expect(await screen.findByText('This visit isn’t on your schedule')).toBeOnTheScreen();
+});

@@ -6,7 +6,8 @@ import { isOpenVisit } from './visitStatus';
 export const UPCOMING_DAY_COUNT = 14;
 
 const getStartTime = (visit) => new Date(visit.scheduledStart).getTime();
-const startsInRange = (visit, { from, to }) => getStartTime(visit) >= from && getStartTime(visit) < to;
+const startsInRange = (visit, { from, to }) =>
+  getStartTime(visit) >= from && getStartTime(visit) < to;
 
 /** Returns the half-open range of today and the upcoming days, in the device's time zone. */
 export function getScheduleRange(now) {

@@ -2,7 +2,11 @@ import { useCallback, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { Button, DetailPage, Text, useIsWide } from '../../../components/ui/index.js';
-import { buildSubmissionAnswers, isAnswered, validateAnswer } from '../../../domain/checklistAnswers.js';
+import {
+  buildSubmissionAnswers,
+  isAnswered,
+  validateAnswer,
+} from '../../../domain/checklistAnswers.js';
 import { useChecklistDraft } from '../../../hooks/visits/checklistDraft.js';
 import { ignoreError } from '../../../utils/async.js';
 import { formatCount } from '../../../utils/format.js';
@@ -50,7 +54,14 @@ export function ChecklistForm({ visit, items, isSubmitting, onSubmit }) {
           </Text>
         )
       }
-      footer={<Button label="Submit" shouldGrow={!isWide} isLoading={isSubmitting} onPress={submitAnswers} />}
+      footer={
+        <Button
+          label="Submit"
+          shouldGrow={!isWide}
+          isLoading={isSubmitting}
+          onPress={submitAnswers}
+        />
+      }
     >
       <ChecklistItems
         {...{ items, answers, errorTarget }}

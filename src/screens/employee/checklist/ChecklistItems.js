@@ -34,7 +34,11 @@ export function ChecklistItems({ items, answers, errorTarget, onChange, onScroll
   return (
     <Stack ref={listRef} collapsable={false}>
       {items.slice(0, mountedCount).map((item, index) => (
-        <View key={item.id} ref={index === errorTarget?.index ? targetRef : undefined} collapsable={false}>
+        <View
+          key={item.id}
+          ref={index === errorTarget?.index ? targetRef : undefined}
+          collapsable={false}
+        >
           <ChecklistItemCard
             item={item}
             answer={answers[item.id]}

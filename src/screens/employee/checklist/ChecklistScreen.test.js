@@ -1,15 +1,26 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildItem } from '../../../../test/factories/templates';
-import { buildStartedFields, chooseOption, pressButton, renderVisit } from '../../../../test/renderVisit';
+import {
+  buildStartedFields,
+  chooseOption,
+  pressButton,
+  renderVisit,
+} from '../../../../test/renderVisit';
 
-const STOCKED = buildItem({ id: 'stocked', label: 'Stocked?', required: true, expectedAnswer: true });
+const STOCKED = buildItem({
+  id: 'stocked',
+  label: 'Stocked?',
+  required: true,
+  expectedAnswer: true,
+});
 const FRIDGE = buildItem({ id: 'fridge', label: 'Fridge', type: 'number' });
 const SHELF = buildItem({ id: 'shelf', label: 'Shelf', type: 'photo' });
 
 const renderChecklist = (items) =>
   renderVisit({ items, visit: buildStartedFields(), path: '/visits/:id/checklist' });
-const typeText = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+const typeText = async (label, text) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
 
 async function submitAndReadAnswers({ server }) {
   await pressButton('Submit');
@@ -82,7 +93,9 @@ test('submits a choice, a text and a drawn signature', async () => {
   await pressButton('Sign: Manager');
   const pad = screen.getByTestId('signature-pad');
   fireEvent(pad, 'layout', { nativeEvent: { layout: { width: 300 } } });
-  fireEvent(pad, 'responderGrant', { nativeEvent: { pageX: 30, pageY: 510, locationX: 10, locationY: 10 } });
+  fireEvent(pad, 'responderGrant', {
+    nativeEvent: { pageX: 30, pageY: 510, locationX: 10, locationY: 10 },
+  });
   fireEvent(pad, 'responderMove', { nativeEvent: { pageX: 120, pageY: 550 } });
   fireEvent(pad, 'responderRelease');
   await pressButton('Done');

@@ -1,14 +1,21 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildItem } from '../../../../test/factories/templates';
-import { buildStartedFields, chooseOption, pressButton, renderVisit } from '../../../../test/renderVisit';
+import {
+  buildStartedFields,
+  chooseOption,
+  pressButton,
+  renderVisit,
+} from '../../../../test/renderVisit';
 import { createId } from '../../../utils/ids';
 
 /** Opens Today, waits until the checklist is prefetched, and disconnects. */
 async function renderOffline(options) {
   const app = await renderVisit(options);
   await screen.findByText('Agenda');
-  await waitFor(() => expect([...app.adapters.storage.values.keys()].join()).toMatch('templateVersions'));
+  await waitFor(() =>
+    expect([...app.adapters.storage.values.keys()].join()).toMatch('templateVersions'),
+  );
   await app.setOnline(false);
   return app;
 }

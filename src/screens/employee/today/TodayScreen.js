@@ -12,7 +12,11 @@ import {
 } from '../../../components/ui/index.js';
 import { VisitsMap } from '../../../components/visits/VisitsMap.js';
 import { ROUTES } from '../../../config/routes.js';
-import { selectDayVisits, selectEarlierOpenVisits, selectNextVisit } from '../../../domain/schedule.js';
+import {
+  selectDayVisits,
+  selectEarlierOpenVisits,
+  selectNextVisit,
+} from '../../../domain/schedule.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { useMyVisits } from '../../../hooks/visits/myVisits.js';
 import { useOfflinePrefetch } from '../../../hooks/visits/offlineData.js';
@@ -49,7 +53,11 @@ export function TodayScreen({ navigation }) {
       <DayProgress visits={todayVisits} />
       {nextVisit && <NextVisitCard visit={nextVisit} now={now} />}
       <TodayAgenda visits={todayVisits} now={now} onVisitPress={openVisit} />
-      <EarlierVisits visits={selectEarlierOpenVisits(visits, now)} now={now} onVisitPress={openVisit} />
+      <EarlierVisits
+        visits={selectEarlierOpenVisits(visits, now)}
+        now={now}
+        onVisitPress={openVisit}
+      />
     </>
   );
 
@@ -57,7 +65,12 @@ export function TodayScreen({ navigation }) {
     <TabPage title="Today" subtitle={formatLongDate(now)} width="full" isScrollable={false}>
       <ListBesideMap
         map={
-          <VisitsMap isNumbered visits={todayVisits} selectedId={nextVisit?.id} onVisitPress={openVisit} />
+          <VisitsMap
+            isNumbered
+            visits={todayVisits}
+            selectedId={nextVisit?.id}
+            onVisitPress={openVisit}
+          />
         }
       >
         <ScrollView contentContainerStyle={styles.content} {...refreshProps}>

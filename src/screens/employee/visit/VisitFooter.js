@@ -18,7 +18,12 @@ export function VisitFooter({ visit, isLocating, onVerify }) {
           onPress={() => openDialer(site.contactPhone)}
         />
       )}
-      <IconButton {...iconProps} icon="navigation" label="Navigate" onPress={() => openDirections(site)} />
+      <IconButton
+        {...iconProps}
+        icon="navigation"
+        label="Navigate"
+        onPress={() => openDirections(site)}
+      />
       <NextStepButton {...{ visit, isLocating, onVerify }} shouldGrow={!isWide} />
     </>
   );

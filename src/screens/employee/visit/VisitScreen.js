@@ -37,7 +37,11 @@ function VisitPage({ visit, navigation, shouldVerify }) {
 
   const locationCard = <LocationCard visit={visit} check={check} onCancelCheck={clearCheck} />;
   const footer = (
-    <VisitFooter visit={visit} isLocating={check?.outcome === 'locating'} onVerify={verifyLocation} />
+    <VisitFooter
+      visit={visit}
+      isLocating={check?.outcome === 'locating'}
+      onVerify={verifyLocation}
+    />
   );
 
   return (
@@ -59,7 +63,12 @@ function VisitPage({ visit, navigation, shouldVerify }) {
         </Stack>
         {isWide && <View style={styles.column}>{locationCard}</View>}
       </Inline>
-      <MismatchSheet check={check} onRetry={verifyLocation} onContinue={saveRemark} onClose={clearCheck} />
+      <MismatchSheet
+        check={check}
+        onRetry={verifyLocation}
+        onContinue={saveRemark}
+        onClose={clearCheck}
+      />
       <LocationBlockedSheet check={check} onRetry={verifyLocation} onClose={clearCheck} />
     </DetailPage>
   );
@@ -69,7 +78,12 @@ export function VisitScreen({ navigation, route: { params } }) {
   return (
     <VisitLoader visitId={params.visitId} title="Visit">
       {(visit) => (
-        <VisitPage key={visit.id} visit={visit} navigation={navigation} shouldVerify={params.action === 'verify'} />
+        <VisitPage
+          key={visit.id}
+          visit={visit}
+          navigation={navigation}
+          shouldVerify={params.action === 'verify'}
+        />
       )}
     </VisitLoader>
   );

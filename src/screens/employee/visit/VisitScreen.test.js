@@ -3,7 +3,12 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildSite } from '../../../../test/factories/sites';
 import { buildItem } from '../../../../test/factories/templates';
 import { renderApp } from '../../../../test/renderApp';
-import { buildStartedFields, chooseOption, pressButton, renderVisit } from '../../../../test/renderVisit';
+import {
+  buildStartedFields,
+  chooseOption,
+  pressButton,
+  renderVisit,
+} from '../../../../test/renderVisit';
 import { createId } from '../../../utils/ids';
 
 const path = '/visits/:id';
@@ -24,10 +29,16 @@ test("shows the site's access notes and calls its contact", async () => {
 });
 
 test("summarizes the employee's last visit to the site", async () => {
-  const lastVisit = { id: createId(), completedAt: '2020-01-05T12:00:00Z', unexpectedAnswer: false };
+  const lastVisit = {
+    id: createId(),
+    completedAt: '2020-01-05T12:00:00Z',
+    unexpectedAnswer: false,
+  };
   await renderVisit({ path, visit: { lastVisit } });
 
-  expect(await screen.findByRole('button', { name: /Last visit/ })).toHaveTextContent(/All checks passed/);
+  expect(await screen.findByRole('button', { name: /Last visit/ })).toHaveTextContent(
+    /All checks passed/,
+  );
 });
 
 test('reports a visit that cannot be completed, with a photo', async () => {
@@ -61,7 +72,11 @@ test('shows a completed visit read-only', async () => {
     answers: [{ itemId: 'fridge', value: 12.5, note: 'Door was open' }],
     submittedAt: new Date().toJSON(),
   };
-  await renderVisit({ path, items, visit: { ...buildStartedFields(), status: 'completed', submission } });
+  await renderVisit({
+    path,
+    items,
+    visit: { ...buildStartedFields(), status: 'completed', submission },
+  });
 
   expect(await screen.findByText('12.5 °C')).toBeOnTheScreen();
   expect(screen.getByText('Expected at most 8 °C · “Door was open”')).toBeOnTheScreen();

@@ -4,7 +4,8 @@ import { chooseOption, pressButton, renderVisit } from '../../../../test/renderV
 
 const renderPlannedVisit = (options) => renderVisit({ path: '/visits/:id', ...options });
 const getContinueButton = () => screen.getByRole('button', { name: 'Continue' });
-const typeRemark = async (text) => fireEvent.changeText(await screen.findByLabelText('Remark'), text);
+const typeRemark = async (text) =>
+  fireEvent.changeText(await screen.findByLabelText('Remark'), text);
 
 afterEach(() => jest.useRealTimers());
 
@@ -16,7 +17,9 @@ test('acceptance check 4: verifying 80 m from the site enables Start', async () 
 
   expect(await screen.findByRole('button', { name: 'Start' })).toBeEnabled();
   expect(screen.getByText('Verified')).toBeOnTheScreen();
-  await waitFor(() => expect(getStoredVisit()).toMatchObject({ status: 'verified', mismatch: false }));
+  await waitFor(() =>
+    expect(getStoredVisit()).toMatchObject({ status: 'verified', mismatch: false }),
+  );
 });
 
 test('acceptance check 5: verifying 2 km away requires a remark of 5 characters', async () => {
@@ -33,7 +36,10 @@ test('acceptance check 5: verifying 2 km away requires a remark of 5 characters'
   expect(await screen.findByText('Mismatch')).toBeOnTheScreen();
   expect(screen.queryByText('Verified')).not.toBeOnTheScreen();
   await waitFor(() =>
-    expect(getStoredVisit().verification).toMatchObject({ mismatch: true, mismatchRemark: 'Moved' }),
+    expect(getStoredVisit().verification).toMatchObject({
+      mismatch: true,
+      mismatchRemark: 'Moved',
+    }),
   );
 });
 

@@ -18,7 +18,11 @@ import {
 import { VisitRow } from '../../../components/visits/VisitRow.js';
 import { VisitsMap } from '../../../components/visits/VisitsMap.js';
 import { ROUTES } from '../../../config/routes.js';
-import { groupVisitsByDay, selectUpcomingVisits, UPCOMING_DAY_COUNT } from '../../../domain/schedule.js';
+import {
+  groupVisitsByDay,
+  selectUpcomingVisits,
+  UPCOMING_DAY_COUNT,
+} from '../../../domain/schedule.js';
 import { DISPLAY_STATUSES, getDisplayStatus } from '../../../domain/visitStatus.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { useMyVisits } from '../../../hooks/visits/myVisits.js';
@@ -27,7 +31,14 @@ import { createStyles } from '../../../theme/index.js';
 import { formatCount, formatRelativeDay } from '../../../utils/format.js';
 import { ListBesideMap } from '../ListBesideMap.js';
 
-const FILTER_STATUSES = ['planned', 'verified', 'in_progress', 'completed', 'not_completed', 'cancelled'];
+const FILTER_STATUSES = [
+  'planned',
+  'verified',
+  'in_progress',
+  'completed',
+  'not_completed',
+  'cancelled',
+];
 const STATUS_OPTIONS = [
   { value: '', label: 'All statuses' },
   ...FILTER_STATUSES.map((value) => ({ value, label: DISPLAY_STATUSES[value].label })),
@@ -92,12 +103,22 @@ export function VisitsScreen({ navigation, route }) {
   );
 
   return (
-    <TabPage title="Visits" subtitle={`Next ${UPCOMING_DAY_COUNT} days`} width="full" isScrollable={false}>
+    <TabPage
+      title="Visits"
+      subtitle={`Next ${UPCOMING_DAY_COUNT} days`}
+      width="full"
+      isScrollable={false}
+    >
       <ListBesideMap map={<VisitsMap visits={listedVisits} onVisitPress={openVisit} />}>
         <Stack style={styles.toolbar}>
           <OfflineBanner />
           <Inline shouldWrap style={styles.controls}>
-            <FilterSelect label="Status" options={STATUS_OPTIONS} value={status} onChange={setStatus} />
+            <FilterSelect
+              label="Status"
+              options={STATUS_OPTIONS}
+              value={status}
+              onChange={setStatus}
+            />
             <Button
               label="Plan a visit"
               icon="plus"

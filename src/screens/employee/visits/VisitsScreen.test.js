@@ -12,11 +12,19 @@ const user = buildUser();
 
 function buildOwnVisit(name, dayOffset, overrides) {
   const scheduledStart = addDays(new Date(), dayOffset).toJSON();
-  return buildVisit({ assigneeId: user.id, site: buildSite({ name }), scheduledStart, ...overrides });
+  return buildVisit({
+    assigneeId: user.id,
+    site: buildSite({ name }),
+    scheduledStart,
+    ...overrides,
+  });
 }
 
 function renderWithDefaultTemplate(url) {
-  const records = { sites: [buildSite()], templates: [buildTemplate({ isDefault: true, version: 3 })] };
+  const records = {
+    sites: [buildSite()],
+    templates: [buildTemplate({ isDefault: true, version: 3 })],
+  };
   return renderApp({ url, records });
 }
 
@@ -25,7 +33,10 @@ test('groups the next 14 days by date', async () => {
   await renderApp({ user, url: '/visits', records: { visits } });
 
   expect(await screen.findByRole('heading', { name: 'Tomorrow' })).toBeOnTheScreen();
-  expect(screen.getAllByText(/^Day /).map((name) => name.props.children)).toEqual(['Day 1', 'Day 14']);
+  expect(screen.getAllByText(/^Day /).map((name) => name.props.children)).toEqual([
+    'Day 1',
+    'Day 14',
+  ]);
 });
 
 test('filters by status until the filter is cleared', async () => {
@@ -50,7 +61,9 @@ test('counts a mismatch as verified in the filter', async () => {
 
 test('plans a visit offline with the default template version that the device holds', async () => {
   const { server, adapters, setOnline, restart } = await renderWithDefaultTemplate('/visits');
-  await waitFor(() => expect([...adapters.storage.values.keys()].join()).toMatch('templateVersions'));
+  await waitFor(() =>
+    expect([...adapters.storage.values.keys()].join()).toMatch('templateVersions'),
+  );
   await setOnline(false);
   await restart();
 

@@ -4,7 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ErrorBoundary } from './components/ErrorBoundary.js';
-import { DetailPage, OverlayProvider } from './components/ui/index.js';
+import { DetailPage, OverlayProvider, showToast } from './components/ui/index.js';
 import { AppProviders } from './context/AppProviders.js';
 import { RootNavigator } from './navigation/RootNavigator.js';
 import { ThemeProvider, useTheme } from './theme/index.js';
@@ -12,6 +12,13 @@ import { configureClock } from './utils/format.js';
 
 function ThemedStatusBar() {
   return <StatusBar barStyle={useTheme().isDark ? 'light-content' : 'dark-content'} />;
+}
+
+function showRejectionToast({ title, subject }) {
+  showToast({
+    tone: 'danger',
+    message: `${title} not sent: ${subject}. It’s kept on this device.`,
+  });
 }
 
 const renderRecoveryPage = (content) => <DetailPage title="Daymark">{content}</DetailPage>;
@@ -28,7 +35,7 @@ export function App({ adapters }) {
           <ThemedStatusBar />
           <OverlayProvider>
             <ErrorBoundary renderPage={renderRecoveryPage}>
-              <AppProviders adapters={adapters}>
+              <AppProviders adapters={adapters} onOperationRejected={showRejectionToast}>
                 <RootNavigator launchRef={launchRef} />
               </AppProviders>
             </ErrorBoundary>

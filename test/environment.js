@@ -1,9 +1,9 @@
-import { createMemoryServer } from '../dev/memoryServer';
-import { createSessionRecord } from '../dev/memoryServer/routes/auth';
-import { createSessionStorage } from '../src/services/session/sessionStorage';
-import { createTestAdapters } from './adapters';
-import { buildOrganization } from './factories/organization';
-import { buildUser } from './factories/users';
+import { createMemoryServer } from '../dev/memoryServer/index.js';
+import { createSessionRecord } from '../dev/memoryServer/routes/auth.js';
+import { createSessionStorage } from '../src/services/session/sessionStorage.js';
+import { createTestAdapters } from './adapters/index.js';
+import { buildOrganization } from './factories/organization.js';
+import { buildUser } from './factories/users.js';
 
 const servers = [];
 

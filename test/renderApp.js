@@ -1,8 +1,8 @@
 import { act, render } from '@testing-library/react-native';
 import { Dimensions, Linking } from 'react-native';
 
-import { App } from '../src/App';
-import { createEnvironment } from './environment';
+import { App } from '../src/App.js';
+import { createEnvironment } from './environment.js';
 
 export const PHONE_WIDTH = 390;
 export const DESKTOP_WIDTH = 1440;

@@ -1,4 +1,4 @@
-import { HttpError } from './HttpError';
+import { HttpError } from './HttpError.js';
 
 /** Records by ID, in insertion order. */
 export function createCollection() {

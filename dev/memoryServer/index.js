@@ -1,8 +1,8 @@
-import { createDatabase } from './collection';
-import { HttpError } from './HttpError';
-import { checkRequestBody, checkResponseBody } from './openApi';
-import { findRoute } from './router';
-import { createSocketServer } from './sockets';
+import { createDatabase } from './collection.js';
+import { HttpError } from './HttpError.js';
+import { checkRequestBody, checkResponseBody } from './openApi.js';
+import { findRoute } from './router.js';
+import { createSocketServer } from './sockets.js';
 
 const PUBLIC_PATH = /^\/(auth\/(?!invite$|password$)|health$)/;
 

@@ -1,9 +1,9 @@
-import { useServices } from './ServicesContext';
+import { useServices } from './ServicesContext.js';
 
 /**
  * Returns the signed-in user's API client, or one without a token when signed out.
  *
- * @returns {import('../services/api/api').Api}
+ * @returns {import('../services/api/api.js').Api}
  */
 export function useApi() {
   return useServices().api;

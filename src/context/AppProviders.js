@@ -1,28 +1,17 @@
 import { focusManager, onlineManager, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 import { AppState } from 'react-native';
-import Toast from 'react-native-toast-message';
 
-import { createApi } from '../services/api/api';
-import { createQueryClient } from '../services/cache/queryClient';
-import { createSession } from '../services/session/session';
-import { getDefinition } from '../services/sync/operations';
-import { createUserServices } from '../services/userServices';
-import { AdaptersContext } from './AdaptersContext';
-import { SessionContext, useAuth } from './AuthContext';
-import { ServicesContext } from './ServicesContext';
-
-function showRejectionToast({ type, payload }) {
-  const { title, subject } = getDefinition(type).describe(payload);
-  Toast.show({
-    type: 'error',
-    text1: `${title} not sent: ${subject}`,
-    text2: "It's still on this device. Open Sync to retry or discard it.",
-  });
-}
+import { createApi } from '../services/api/api.js';
+import { createQueryClient } from '../services/cache/queryClient.js';
+import { createSession } from '../services/session/session.js';
+import { createUserServices } from '../services/userServices.js';
+import { AdaptersContext } from './AdaptersContext.js';
+import { SessionContext, useAuth } from './AuthContext.js';
+import { ServicesContext } from './ServicesContext.js';
 
 /** Returns the user's services, or null while their stored state is loading. */
-function useUserServices(adapters, session, userId) {
+function useUserServices(adapters, session, userId, onRejected) {
   const [state, setState] = useState({ services: null, error: null });
 
   useEffect(() => {
@@ -30,7 +19,6 @@ function useUserServices(adapters, session, userId) {
       return undefined;
     }
     let isCurrent = true;
-    const onRejected = showRejectionToast;
     const services = createUserServices({ adapters, session, userId, onRejected });
     services.restore().then(
       () => {
@@ -46,7 +34,7 @@ function useUserServices(adapters, session, userId) {
       services.stop();
       setState({ services: null, error: null });
     };
-  }, [adapters, session, userId]);
+  }, [adapters, session, userId, onRejected]);
 
   if (state.error) {
     throw state.error;
@@ -54,9 +42,9 @@ function useUserServices(adapters, session, userId) {
   return userId && state.services?.userId === userId ? state.services : null;
 }
 
-function ServicesProvider({ adapters, session, children }) {
+function ServicesProvider({ adapters, session, onRejected, children }) {
   const { status, user } = useAuth();
-  const userServices = useUserServices(adapters, session, user?.id);
+  const userServices = useUserServices(adapters, session, user?.id, onRejected);
   const publicServices = useMemo(
     () => ({ api: createApi(session, null), queryClient: createQueryClient() }),
     [session],
@@ -77,8 +65,9 @@ function ServicesProvider({ adapters, session, children }) {
 /**
  * Provides the adapters, the session and the signed-in user's services. `children` render once
  * stored state has loaded, and remount whenever the user changes, so no state crosses accounts.
+ * `onOperationRejected` must be a stable function.
  */
-export function AppProviders({ adapters, children }) {
+export function AppProviders({ adapters, onOperationRejected, children }) {
   const [session] = useState(() => createSession(adapters));
 
   useEffect(() => session.start(), [session]);
@@ -104,7 +93,7 @@ export function AppProviders({ adapters, children }) {
   return (
     <AdaptersContext value={adapters}>
       <SessionContext value={session}>
-        <ServicesProvider adapters={adapters} session={session}>
+        <ServicesProvider adapters={adapters} session={session} onRejected={onOperationRejected}>
           {children}
         </ServicesProvider>
       </SessionContext>

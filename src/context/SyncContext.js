@@ -1,7 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { useMemo, useSyncExternalStore } from 'react';
 
-import { useServices } from './ServicesContext';
+import { useServices } from './ServicesContext.js';
 
 const subscribeToNetwork = (listener) => onlineManager.subscribe(listener);
 const getIsOnline = () => onlineManager.isOnline();

@@ -1,4 +1,4 @@
-import { countCharacters } from '../utils/text';
+import { countCharacters } from '../utils/text.js';
 
 /** Text lengths that the server accepts, in code points after trimming. */
 export const TEXT_LIMITS = {

@@ -1,4 +1,4 @@
-import { validateLength } from './limits';
+import { validateLength } from './limits.js';
 
 describe('validateLength', () => {
   test('counts an emoji as one character', () => {

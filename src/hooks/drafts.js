@@ -1,6 +1,6 @@
 import { useMemo, useSyncExternalStore } from 'react';
 
-import { useServices } from '../context/ServicesContext';
+import { useServices } from '../context/ServicesContext.js';
 
 /**
  * Returns the signed-in user's draft under `key`, undefined when there is none. `saveDraft` takes

@@ -1,7 +1,9 @@
 import { useMemo, useSyncExternalStore } from 'react';
 
-import { useServices } from '../context/ServicesContext';
-import { applyPendingOperations } from '../services/sync/applyPendingOperations';
+import { useServices } from '../context/ServicesContext.js';
+import { useSync } from '../context/SyncContext.js';
+import { applyPendingOperations } from '../services/sync/applyPendingOperations.js';
+import { describeOperation, listPhotoKeys } from '../services/sync/operations/index.js';
 
 const NO_RECORDS = [];
 
@@ -20,4 +22,29 @@ export function useRecordsWithOperations(resource, records = NO_RECORDS) {
       ),
     [resource, records, operations],
   );
+}
+
+/** Returns the queued operations as the Sync screen lists them. */
+export function useOperationSummaries() {
+  const { operations } = useSync();
+  return useMemo(() => {
+    const failedRecordIds = new Set();
+    return operations.map((operation) => {
+      const { id, recordId, createdAt, failure, uploadedPhotoKeys } = operation;
+      const isBlocked = failedRecordIds.has(recordId);
+      if (failure) {
+        failedRecordIds.add(recordId);
+      }
+      return {
+        id,
+        recordId,
+        createdAt,
+        failure,
+        isBlocked,
+        photoCount: listPhotoKeys(operation).length,
+        uploadedPhotoCount: uploadedPhotoKeys.length,
+        ...describeOperation(operation),
+      };
+    });
+  }, [operations]);
 }

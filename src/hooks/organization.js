@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { useApi } from '../context/ApiContext';
+import { useApi } from '../context/ApiContext.js';
 
 export function useOrganization() {
   const api = useApi();

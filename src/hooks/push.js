@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 
-import { useServices } from '../context/ServicesContext';
+import { useServices } from '../context/ServicesContext.js';
 
 /** Calls `listener` with the data of each `eventName` that the server pushes. */
 export function usePushEvent(eventName, listener) {

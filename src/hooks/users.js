@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { useApi } from '../context/ApiContext';
-import { useAuth } from '../context/AuthContext';
-import { fetchAllPages } from '../services/api/fetchAllPages';
+import { useApi } from '../context/ApiContext.js';
+import { useAuth } from '../context/AuthContext.js';
+import { fetchAllPages } from '../services/api/fetchAllPages.js';
 
 /** Returns a query of all users that match `filters` (`role`, `active`), by name. Admins only. */
 export function useUsers(filters = {}) {

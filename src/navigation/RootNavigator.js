@@ -8,6 +8,7 @@ import { useEffect, useMemo, useState } from 'react';
 
 import { ROUTES } from '../config/routes.js';
 import { useAuth } from '../context/AuthContext.js';
+import { useOwnUserUpdates } from '../hooks/users.js';
 import { createNavigationTheme, useTheme } from '../theme/index.js';
 import { ADMIN_SCREENS } from './adminScreens.js';
 import { AUTH_SCREENS, LINK_SCREENS } from './authScreens.js';
@@ -28,26 +29,39 @@ const DOCUMENT_TITLE = {
 };
 
 /**
- * The navigation of one account. `launchRef` outlives it and holds `hasLaunched`, `hasSignedIn` and the
- * `deferredPath` that a signed-out user tried to open.
+ * The navigation of one account. `launchRef` outlives it and holds `hasLaunched`, `hasSignedIn`,
+ * the `deferredPath` that a signed-out user tried to open, and the `lastView` to which a user
+ * returns after their session expired.
  */
 function AccountNavigation({ role, launchRef }) {
   const theme = useTheme();
+  const { user, sessionEnd } = useAuth();
   const navigationRef = useNavigationContainerRef();
   const screens = SCREENS_BY_ROLE[role];
 
   // Only the first account starts from the launch URL; it belongs to no later one.
   const [initialState] = useState(() => {
-    const { hasLaunched, deferredPath } = launchRef.current;
+    const { hasLaunched, deferredPath, lastView } = launchRef.current;
+    if (lastView && lastView.userId === user?.id && lastView.role === role) {
+      return lastView.state;
+    }
     const deferredState = deferredPath && parsePath(deferredPath, screens);
     return hasLaunched ? deferredState || createDefaultState(screens) : undefined;
   });
   useEffect(() => {
     if (role !== 'signedOut') {
-      launchRef.current = { hasLaunched: true, hasSignedIn: true };
+      Object.assign(launchRef.current, { hasSignedIn: true, deferredPath: undefined });
+    } else if (!sessionEnd) {
+      launchRef.current.lastView = undefined;
     }
     launchRef.current.hasLaunched = true;
-  }, [launchRef, role]);
+  }, [launchRef, role, sessionEnd]);
+
+  function recordView() {
+    if (user) {
+      launchRef.current.lastView = { userId: user.id, role, state: navigationRef.getRootState() };
+    }
+  }
 
   const linking = useMemo(
     () => ({
@@ -82,6 +96,8 @@ function AccountNavigation({ role, launchRef }) {
       linking={linking}
       initialState={initialState}
       documentTitle={DOCUMENT_TITLE}
+      onReady={recordView}
+      onStateChange={recordView}
       onUnhandledAction={redirectUnhandledAction}
     >
       <StackNavigator screens={screens} />
@@ -91,6 +107,7 @@ function AccountNavigation({ role, launchRef }) {
 
 /** Shows the screens of the user's role, and starts afresh when the role changes. */
 export function RootNavigator({ launchRef }) {
+  useOwnUserUpdates();
   const role = useAuth().user?.role ?? 'signedOut';
   return <AccountNavigation key={role} role={role} launchRef={launchRef} />;
 }

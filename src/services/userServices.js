@@ -1,15 +1,15 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 
-import { ignoreError } from '../utils/async';
-import { createApi } from './api/api';
-import { createInvalidator } from './cache/invalidator';
-import { createQueryClient } from './cache/queryClient';
-import { createQueryPersister } from './cache/queryPersister';
-import { updateCachedRecord } from './cache/updateCachedRecord';
-import { createPushClient } from './push/pushClient';
-import { createDraftStore } from './sync/draftStore';
-import { createSyncQueue } from './sync/syncQueue';
-import { createTracker } from './tracking/tracker';
+import { ignoreError } from '../utils/async.js';
+import { createApi } from './api/api.js';
+import { createInvalidator } from './cache/invalidator.js';
+import { createQueryClient } from './cache/queryClient.js';
+import { createQueryPersister } from './cache/queryPersister.js';
+import { updateCachedRecord } from './cache/updateCachedRecord.js';
+import { createPushClient } from './push/pushClient.js';
+import { createDraftStore } from './sync/draftStore.js';
+import { createSyncQueue } from './sync/syncQueue.js';
+import { createTracker } from './tracking/tracker.js';
 
 /** Returns the services of one signed-in user: API client, cache, queue, drafts, push, tracker. */
 export function createUserServices({ adapters, session, userId, onRejected }) {

@@ -7,8 +7,3 @@ export function countCharacters(text) {
 export function trimToNull(text) {
   return text?.trim() || null;
 }
-
-/** Returns "1 change" or "2 changes". */
-export function formatCount(count, singular, plural = `${singular}s`) {
-  return `${count.toLocaleString()} ${count === 1 ? singular : plural}`;
-}

@@ -1,6 +1,6 @@
 import { Button, View } from 'react-native';
 
-import { SAMPLE_IMAGE } from './sampleImage';
+import { SAMPLE_IMAGE } from './sampleImage.js';
 
 export function Camera({ onCapture, onClose }) {
   return (

@@ -1,7 +1,7 @@
-import { Camera, DateTimeInput, Map } from './components';
-import { createMemoryLocation } from './location';
-import { createMemoryTransport } from './network';
-import { createServiceAdapters } from './serviceAdapters';
+import { Camera, DateTimeInput, Map } from './components.js';
+import { createMemoryLocation } from './location.js';
+import { createMemoryTransport } from './network.js';
+import { createServiceAdapters } from './serviceAdapters.js';
 
 const createAsyncMock = () => jest.fn(async () => null);
 

@@ -1,6 +1,6 @@
 import { AxiosError } from 'axios';
 
-import { createStore } from '../../src/utils/store';
+import { createStore } from '../../src/utils/store.js';
 
 /**
  * An in-memory `network` adapter, and the link that requests travel over. `setOnline(false)` fails

@@ -1,6 +1,6 @@
-import { createSerialRunner } from '../../src/utils/async';
-import { createMemoryNetwork } from './network';
-import { createMemoryCredentials, createMemoryPhotos, createMemoryStorage } from './storage';
+import { createSerialRunner } from '../../src/utils/async.js';
+import { createMemoryNetwork } from './network.js';
+import { createMemoryCredentials, createMemoryPhotos, createMemoryStorage } from './storage.js';
 
 function createMemoryLocks() {
   const runners = {};

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { HttpError } from '../HttpError';
+import { HttpError } from '../HttpError.js';
 
 export const MEMORY_SERVER_PASSWORD = 'memory-server-password';
 

@@ -1,4 +1,4 @@
-import { toDateKey } from '../../../src/utils/dates';
+import { toDateKey } from '../../../src/utils/dates.js';
 
 const EMPTY_PATH = { distanceM: 0, segments: [], stops: [], isPurged: false };
 const NONE_DROPPED = {

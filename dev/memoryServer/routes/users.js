@@ -1,4 +1,4 @@
-import { createPage } from '../collection';
+import { createPage } from '../collection.js';
 
 export const routes = {
   'GET /users': ({ db, query }) =>

@@ -1,10 +1,10 @@
-import { createVisit } from '../../../src/services/sync/operations/createVisit';
-import { reportIncompleteVisit } from '../../../src/services/sync/operations/reportIncompleteVisit';
-import { startVisit } from '../../../src/services/sync/operations/startVisit';
-import { submitChecklist } from '../../../src/services/sync/operations/submitChecklist';
-import { verifyVisit } from '../../../src/services/sync/operations/verifyVisit';
-import { isInRange } from '../collection';
-import { HttpError } from '../HttpError';
+import { createVisit } from '../../../src/services/sync/operations/createVisit.js';
+import { reportIncompleteVisit } from '../../../src/services/sync/operations/reportIncompleteVisit.js';
+import { startVisit } from '../../../src/services/sync/operations/startVisit.js';
+import { submitChecklist } from '../../../src/services/sync/operations/submitChecklist.js';
+import { verifyVisit } from '../../../src/services/sync/operations/verifyVisit.js';
+import { isInRange } from '../collection.js';
+import { HttpError } from '../HttpError.js';
 
 // The stored result of a step is the app's own prediction of it, so that no rule is copied here.
 function applyStep(definition, { db, user }, visitId, { sentAt, ...payload }) {

@@ -43,12 +43,16 @@ def test_replay_creates_no_second_log(employee_client, body):
     assert list_titles(employee_client) == ["Weekly report"]
 
 
-def test_concurrent_replays_create_one_log(sign_in, employee, organization):
+def test_concurrent_replays_create_one_log(app, sign_in, employee, organization):
     clients = [sign_in(employee) for _ in range(4)]
     body = build_body()
 
+    def post_log(client):
+        with app.app_context():
+            return client.post("/office-logs", json=body)
+
     with ThreadPoolExecutor() as executor:
-        responses = list(executor.map(lambda each: each.post("/office-logs", json=body), clients))
+        responses = list(executor.map(post_log, clients))
 
     assert {response.status_code for response in responses} == {201}
     assert list_titles(clients[0]) == ["Weekly report"]

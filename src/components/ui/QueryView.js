@@ -9,13 +9,14 @@ export function QueryView({ query, skeleton = <SkeletonList />, children }) {
   if (query.data !== undefined) {
     return children(query.data);
   }
-  if (query.fetchStatus === 'paused') {
+  if (query.error?.code === 'network_error') {
     return (
       <ErrorState
         icon="wifi-off"
         tone="warning"
         title="You’re offline"
         message="This will load when you reconnect."
+        onRetry={query.refetch}
       />
     );
   }

@@ -1,6 +1,6 @@
 import axios from 'axios';
 
-import { ApiError, createNetworkError, createUnexpectedResponseError } from './ApiError';
+import { ApiError, createNetworkError, createUnexpectedResponseError } from './ApiError.js';
 
 const DEFAULT_TIMEOUT_MS = 20_000;
 const NO_CONTENT = 204;

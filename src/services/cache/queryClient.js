@@ -1,6 +1,6 @@
 import { onlineManager, QueryClient } from '@tanstack/react-query';
 
-import { CACHE_LIFETIME_MS } from './queryPersister';
+import { CACHE_LIFETIME_MS } from './queryPersister.js';
 
 const STALE_TIME_MS = 30_000;
 const MAX_RETRY_COUNT = 2;

@@ -1,5 +1,5 @@
-import { getBackoffDelayMs } from '../../utils/async';
-import { openSocket } from './openSocket';
+import { getBackoffDelayMs } from '../../utils/async.js';
+import { openSocket } from './openSocket.js';
 
 /**
  * Returns a connection that delivers the server's events. It also emits `reconnected`, after

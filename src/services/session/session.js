@@ -1,10 +1,10 @@
-import { createSerialRunner, ignoreError, shareConcurrentCalls } from '../../utils/async';
-import { createStore } from '../../utils/store';
-import { createSignedOutError } from '../api/ApiError';
-import { createHttpClient } from '../api/httpClient';
-import { clearPersistedQueries } from '../cache/queryPersister';
-import { createOperationStorage } from '../sync/operationStorage';
-import { createSessionStorage } from './sessionStorage';
+import { createSerialRunner, ignoreError, shareConcurrentCalls } from '../../utils/async.js';
+import { createStore } from '../../utils/store.js';
+import { createSignedOutError } from '../api/ApiError.js';
+import { createHttpClient } from '../api/httpClient.js';
+import { clearPersistedQueries } from '../cache/queryPersister.js';
+import { createOperationStorage } from '../sync/operationStorage.js';
+import { createSessionStorage } from './sessionStorage.js';
 
 /**
  * @typedef {object} SessionState

@@ -1,4 +1,4 @@
-import { getDefinition } from './operations';
+import { getDefinition } from './operations/index.js';
 
 /**
  * Returns `records` as they will be once `operations` are delivered. Records that an operation
@@ -6,7 +6,7 @@ import { getDefinition } from './operations';
  * `syncStatus`: `failed` if the server rejected one of its operations, otherwise `pending`.
  *
  * @param {object[]} records
- * @param {import('./operationStorage').Operation[]} operations Those of the records' resource.
+ * @param {import('./operationStorage.js').Operation[]} operations Those of the records' resource.
  */
 export function applyPendingOperations(records, operations) {
   if (operations.length === 0) {

@@ -1,6 +1,6 @@
-import { createSerialRunner } from '../../utils/async';
-import { createStore } from '../../utils/store';
-import { createUserStorage } from '../userStorage';
+import { createSerialRunner } from '../../utils/async.js';
+import { createStore } from '../../utils/store.js';
+import { createUserStorage } from '../userStorage.js';
 
 /** Returns a user's drafts by key. Reads are synchronous; writes reach storage in call order. */
 export function createDraftStore(storage, userId) {

@@ -1,4 +1,4 @@
-import { createUserStorage } from '../userStorage';
+import { createUserStorage } from '../userStorage.js';
 
 /**
  * @typedef {object} Operation

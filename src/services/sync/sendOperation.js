@@ -1,6 +1,6 @@
-import { ApiError, createUnexpectedResponseError } from '../api/ApiError';
-import { TRANSFER_TIMEOUT_MS } from '../api/httpClient';
-import { getDefinition, listPhotoKeys } from './operations';
+import { ApiError, createUnexpectedResponseError } from '../api/ApiError.js';
+import { TRANSFER_TIMEOUT_MS } from '../api/httpClient.js';
+import { getDefinition, listPhotoKeys } from './operations/index.js';
 
 function checkEcho(response, id) {
   if (response?.id !== id) {
@@ -48,7 +48,7 @@ async function sendRecord({ type, payload, recordId }, api) {
  * Sends an operation's photos, then the operation. Resolves to the record as the server now has
  * it, or null if it is deleted, and only after the API's own JSON has echoed the ID.
  *
- * @param {import('./operationStorage').Operation} operation
+ * @param {import('./operationStorage.js').Operation} operation
  * @param {object} dependencies `api`, the `photos` adapter and `saveProgress(uploadedPhotoKeys)`.
  */
 export async function sendOperation(operation, dependencies) {

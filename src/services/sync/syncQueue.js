@@ -1,7 +1,7 @@
-import { getBackoffDelayMs, ignoreError } from '../../utils/async';
-import { createOperationList } from './operationList';
-import { getDefinition, listPhotoKeys } from './operations';
-import { sendOperation } from './sendOperation';
+import { getBackoffDelayMs, ignoreError } from '../../utils/async.js';
+import { createOperationList } from './operationList.js';
+import { describeOperation, getDefinition, listPhotoKeys } from './operations/index.js';
+import { sendOperation } from './sendOperation.js';
 
 // After this many attempts, an operation no longer delays those of other records.
 const MAX_BLOCKING_ATTEMPTS = 3;
@@ -13,7 +13,7 @@ const MAX_BLOCKING_ATTEMPTS = 3;
  * @param {() => boolean} dependencies.isOnline
  * @param {(operation: object, result: object) => Promise<void>} dependencies.saveResult Resolves
  *   once the read cache holding the result is persisted.
- * @param {(operation: object, error: Error) => void} dependencies.onRejected
+ * @param {(description: {title: string, subject: string}) => void} dependencies.onRejected
  */
 export function createSyncQueue({ adapters, api, userId, isOnline, saveResult, onRejected }) {
   const operations = createOperationList(adapters, userId);
@@ -56,7 +56,7 @@ export function createSyncQueue({ adapters, api, userId, isOnline, saveResult, o
       }
       const message = Object.values(error.fields)[0] ?? error.message;
       await operations.update(operation.id, { failure: { code: error.code, message } });
-      onRejected(operation, error);
+      onRejected(describeOperation(operation));
       return 'rejected';
     }
   }
@@ -102,9 +102,10 @@ export function createSyncQueue({ adapters, api, userId, isOnline, saveResult, o
     if (needsRetry && !isStopped) {
       retryTimer = setTimeout(sendIfOnline, getBackoffDelayMs(failedRunCount));
     }
+    return needsRetry;
   }
 
-  /** Attempts delivery now, whatever the network state. Never rejects. */
+  /** Attempts delivery now, whatever the network state. Resolves to whether a retry is due. */
   function sendNow() {
     clearTimeout(retryTimer);
     isRunRequested = true;

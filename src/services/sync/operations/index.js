@@ -1,8 +1,8 @@
-import { createVisit } from './createVisit';
-import { reportIncompleteVisit } from './reportIncompleteVisit';
-import { startVisit } from './startVisit';
-import { submitChecklist } from './submitChecklist';
-import { verifyVisit } from './verifyVisit';
+import { createVisit } from './createVisit.js';
+import { reportIncompleteVisit } from './reportIncompleteVisit.js';
+import { startVisit } from './startVisit.js';
+import { submitChecklist } from './submitChecklist.js';
+import { verifyVisit } from './verifyVisit.js';
 
 /**
  * @typedef {object} OperationDefinition
@@ -11,7 +11,7 @@ import { verifyVisit } from './verifyVisit';
  * @property {(payload: object) => {title: string, subject: string}} describe For the Sync screen.
  * @property {(record: object | undefined, payload: object, userId: string) => object | undefined}
  *   apply Returns the record as it will be after delivery; undefined when there is none.
- * @property {(api: import('../../api/api').Api, payload: object, sentAt: string) => Promise<object>}
+ * @property {(api: import('../../api/api.js').Api, payload: object, sentAt: string) => Promise<object>}
  *   send Must be idempotent. The response must echo `payload.id`, or else the record's ID.
  * @property {(response: object) => object | null} [getRecord] When the response is not the record.
  * @property {(payload: object) => string[]} [getPhotoKeys] Photos to upload first.
@@ -41,4 +41,8 @@ export function getDefinition(type) {
 
 export function listPhotoKeys({ type, payload }) {
   return getDefinition(type).getPhotoKeys?.(payload) ?? [];
+}
+
+export function describeOperation({ type, payload }) {
+  return getDefinition(type).describe(payload);
 }

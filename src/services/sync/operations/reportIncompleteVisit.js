@@ -1,4 +1,4 @@
-import { defineVisitStep } from './visitStep';
+import { defineVisitStep } from './visitStep.js';
 
 /** Payload: `{visitId, siteName, reason, note, photoKey, reportedAt}`; `photoKey` may be null. */
 export const reportIncompleteVisit = defineVisitStep({

@@ -1,4 +1,4 @@
-import { advanceStatus, defineVisitStep } from './visitStep';
+import { advanceStatus, defineVisitStep } from './visitStep.js';
 
 /** Payload: `{visitId, siteName, startedAt}`. */
 export const startVisit = defineVisitStep({

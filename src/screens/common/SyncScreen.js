@@ -1,0 +1,150 @@
+import { useState } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+
+import {
+  Banner,
+  Button,
+  DetailPage,
+  EmptyState,
+  GroupedListCell,
+  Inline,
+  ListRow,
+  showToast,
+  Stack,
+  StatusChip,
+  Text,
+  useConfirm,
+  useIsWide,
+} from '../../components/ui/index.js';
+import { useSync } from '../../context/SyncContext.js';
+import { useOperationSummaries } from '../../hooks/operations.js';
+import { formatCount, formatDateTime, joinDetails } from '../../utils/format.js';
+
+function OperationRow({ summary, onRetry, onDiscard }) {
+  const { title, subject, createdAt, failure, isBlocked, photoCount, uploadedPhotoCount } = summary;
+  const photoProgress =
+    photoCount > 0 && `${uploadedPhotoCount} of ${formatCount(photoCount, 'photo')} uploaded`;
+  const waitingLabel = isBlocked ? 'On hold' : 'Waiting';
+  return (
+    <ListRow
+      title={subject}
+      subtitle={joinDetails(title, formatDateTime(createdAt), photoProgress)}
+      trailing={
+        !failure && <StatusChip label={waitingLabel} tone={isBlocked ? 'warning' : 'neutral'} />
+      }
+    >
+      {failure && (
+        <Stack gap="sm" style={styles.failure}>
+          <Text variant="secondary" color="danger">
+            Not sent. {failure.message}
+          </Text>
+          <Inline shouldWrap>
+            <Button
+              label="Retry"
+              aria-label={`Retry ${subject}`}
+              icon="refresh-cw"
+              variant="secondary"
+              size="small"
+              onPress={onRetry}
+            />
+            <Button
+              label="Discard"
+              aria-label={`Discard ${subject}`}
+              variant="dangerOutline"
+              size="small"
+              onPress={onDiscard}
+            />
+          </Inline>
+        </Stack>
+      )}
+    </ListRow>
+  );
+}
+
+export function SyncScreen() {
+  const { isOnline, retry, discard, sendNow } = useSync();
+  const summaries = useOperationSummaries();
+  const confirm = useConfirm();
+  const isWide = useIsWide();
+  const [isSending, setIsSending] = useState(false);
+  const canSend = summaries.some(({ failure, isBlocked }) => !failure && !isBlocked);
+
+  async function sendChanges() {
+    setIsSending(true);
+    const hasPostponed = await sendNow();
+    setIsSending(false);
+    if (hasPostponed) {
+      showToast({ tone: 'warning', message: 'Couldn’t send yet. Daymark will keep trying.' });
+    }
+  }
+
+  async function confirmDiscard({ id, recordId, title, subject }) {
+    const laterCount = summaries.filter(
+      (summary) => summary.recordId === recordId && summary.isBlocked,
+    ).length;
+    const laterChanges = laterCount > 0 ? ` and ${formatCount(laterCount, 'later change')}` : '';
+    const isConfirmed = await confirm({
+      title: `Discard “${subject}”?`,
+      message: `This change (${title})${laterChanges} will be deleted from this device and never sent.`,
+      confirmLabel: 'Discard',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await discard(id).catch(() => showToast({ tone: 'danger', message: 'Couldn’t discard it.' }));
+    }
+  }
+
+  if (summaries.length === 0) {
+    return (
+      <DetailPage title="Sync">
+        <EmptyState
+          icon="check"
+          tone="success"
+          title="Everything is sent"
+          message="Work you do without a connection waits here and sends by itself."
+        />
+      </DetailPage>
+    );
+  }
+  return (
+    <DetailPage
+      title="Sync"
+      isScrollable={false}
+      footer={
+        canSend && (
+          <Button
+            label="Send now"
+            shouldGrow={!isWide}
+            isLoading={isSending}
+            onPress={sendChanges}
+          />
+        )
+      }
+    >
+      <Banner
+        tone={isOnline ? 'info' : 'warning'}
+        icon={isOnline ? 'smartphone' : 'wifi-off'}
+        title={isOnline ? undefined : 'Offline.'}
+        message="These changes stay on this device until they are sent."
+      />
+      <FlatList
+        data={summaries}
+        contentContainerStyle={styles.list}
+        renderItem={({ item, index }) => (
+          <GroupedListCell index={index} rowCount={summaries.length}>
+            <OperationRow
+              summary={item}
+              onRetry={() => retry(item.id)}
+              onDiscard={() => confirmDiscard(item)}
+            />
+          </GroupedListCell>
+        )}
+      />
+    </DetailPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingBottom: 24 },
+  failure: { paddingVertical: 4 },
+});

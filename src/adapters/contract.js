@@ -18,6 +18,8 @@
  * @property {import('react').ComponentType<CameraProps>} Camera
  * @property {import('react').ComponentType<DateTimeInputProps>} DateTimeInput
  * @property {import('react').ComponentType<object>} Map Used only by `components/map/`.
+ * @property {import('axios').AxiosAdapter} [httpAdapter] Replaces the HTTP transport.
+ * @property {Function} [openSocket] Replaces the Socket.IO client.
  */
 
 /** @typedef {() => void} Unsubscribe */

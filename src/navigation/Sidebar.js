@@ -7,6 +7,7 @@ import { Avatar, Icon, Inline, ListRow, Logo, Text, Touchable } from '../compone
 import { ROUTES } from '../config/routes.js';
 import { useAuth } from '../context/AuthContext.js';
 import { createStyles } from '../theme/index.js';
+import { AppUpdateBanner } from './AppUpdateBanner.js';
 
 /** Returns the name of the tab that is open, or that lies beneath the pushed screens. */
 function useCurrentTabName(navigation) {
@@ -78,6 +79,7 @@ export function Sidebar({ screens }) {
           </Fragment>
         ))}
       </ScrollView>
+      <AppUpdateBanner style={styles.update} />
       <ListRow
         role="link"
         aria-label={`Profile: ${user.name}`}
@@ -113,5 +115,6 @@ const useStyles = createStyles(({ colors, radius, sizes, spacing }) => ({
   },
   currentLink: { backgroundColor: colors.accentSoft },
   linkText: { flex: 1 },
+  update: { margin: spacing.md },
   account: { borderTopWidth: 1, borderTopColor: colors.divider },
 }));

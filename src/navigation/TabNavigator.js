@@ -3,6 +3,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsWide } from '../components/ui/index.js';
 import { ROUTES } from '../config/routes.js';
 import { useAuth } from '../context/AuthContext.js';
+import { AppUpdateBanner } from './AppUpdateBanner.js';
 import { ScreenFrame } from './ScreenFrame.js';
 import { TabBar } from './TabBar.js';
 
@@ -28,7 +29,13 @@ function TabFrame({ screen, navigation, children }) {
 
 export function TabNavigator({ screens }) {
   const isWide = useIsWide();
-  const renderTabBar = (props) => (isWide ? null : <TabBar {...props} screens={screens} />);
+  const renderTabBar = (props) =>
+    isWide ? null : (
+      <>
+        <AppUpdateBanner style={{ borderRadius: 0 }} />
+        <TabBar {...props} screens={screens} />
+      </>
+    );
   return (
     <Tab.Navigator
       backBehavior="fullHistory"

@@ -1,8 +1,14 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
-import { useInputBoxStyles } from '../../components/ui/Field.js';
-import { Button, Icon, Sheet, Text, Touchable } from '../../components/ui/index.js';
+import {
+  Button,
+  Icon,
+  Sheet,
+  Text,
+  Touchable,
+  useInputBoxStyles,
+} from '../../components/ui/index.js';
 import { createStyles, useTheme } from '../../theme/index.js';
 import { formatShortDate, formatTime } from '../../utils/format.js';
 import { mergeDateTime } from '../shared/mergeDateTime.js';

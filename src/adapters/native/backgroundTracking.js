@@ -1,4 +1,5 @@
 import { AppState } from 'react-native';
+import { createSerialRunner } from '../../utils/async.js';
 import { hasPermission } from './locationPermission.js';
 import {
   hideSharingNotification,
@@ -18,13 +19,13 @@ async function checkCanStart() {
 }
 
 /** @returns {import('../contract.js').BackgroundTracking} */
-export function createBackgroundTracking(locationWatch, locks) {
+export function createBackgroundTracking(locationWatch) {
   /** The text of the ongoing notification; null while stopped. */
   let activeText = null;
   let hasRequestedNotifications = false;
 
   // Calls run in order, so that a stop is never overtaken by the start before it.
-  const runInOrder = (task) => locks.runExclusive('backgroundTracking', task);
+  const runInOrder = createSerialRunner();
 
   // Asked once a launch: on Android even a refused request pauses and resumes the app, and a
   // caller that starts on every resume would loop. Tracking works without this permission.

@@ -14,7 +14,7 @@ import { NativeMap } from './map/NativeMap.js';
 import { NativeDateTimeInput } from './NativeDateTimeInput.js';
 import { createNetwork } from './network.js';
 import { registerNotificationHandlers } from './notifications.js';
-import { createPhotos } from './photos.js';
+import { photos } from './photos.js';
 
 /**
  * Call it once, while the entry module loads.
@@ -23,17 +23,16 @@ import { createPhotos } from './photos.js';
  */
 export function createNativeAdapters({ apiBaseUrl }) {
   registerNotificationHandlers();
-  const locks = createLocks();
   const locationWatch = createLocationWatch();
   return {
     apiBaseUrl,
     storage: createAsyncStorage('daymark'),
     credentials,
     network: createNetwork(apiBaseUrl),
-    locks,
+    locks: createLocks(),
     location: createLocation(locationWatch),
-    backgroundTracking: createBackgroundTracking(locationWatch, locks),
-    photos: createPhotos(locks),
+    backgroundTracking: createBackgroundTracking(locationWatch),
+    photos,
     documents,
     links,
     device,

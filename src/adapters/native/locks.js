@@ -1,16 +1,10 @@
+import { createSerialRunner } from '../../utils/async.js';
+
 /** @returns {import('../contract.js').Locks} */
 export function createLocks() {
-  const lastTasksByName = new Map();
+  const runnersByName = {};
   return {
-    runExclusive(name, task) {
-      const result = (lastTasksByName.get(name) ?? Promise.resolve()).then(() => task());
-      // The caller receives the rejection; the next task only waits for it.
-      lastTasksByName.set(
-        name,
-        result.catch(() => {}),
-      );
-      return result;
-    },
+    runExclusive: (name, task) => (runnersByName[name] ??= createSerialRunner())(task),
     broadcast: () => {},
     subscribe: () => () => {},
   };

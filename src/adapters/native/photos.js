@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 import ReactNativeBlobUtil from 'react-native-blob-util';
+import { shareConcurrentCalls } from '../../utils/async.js';
 import { convertToUri } from '../shared/convertToUri.js';
 import { convertPathToUri, storeUri } from './files.js';
 
@@ -8,7 +9,8 @@ import { convertPathToUri, storeUri } from './files.js';
 const getDirectory = () => `${ReactNativeBlobUtil.fs.dirs.DocumentDir}/photos`;
 const getPath = (userId, name) => `${getDirectory()}/${userId}_${name}.jpg`;
 
-async function createDirectory() {
+// Shared, because mkdir rejects if a concurrent call has just created the directory.
+const ensureDirectory = shareConcurrentCalls(async () => {
   if (await ReactNativeBlobUtil.fs.exists(getDirectory())) {
     return;
   }
@@ -16,36 +18,33 @@ async function createDirectory() {
   if (Platform.OS === 'ios') {
     await ReactNativeBlobUtil.ios.excludeFromBackupKey(getDirectory());
   }
-}
+});
 
 async function getUri(userId, name) {
   const path = getPath(userId, name);
   return (await ReactNativeBlobUtil.fs.exists(path)) ? convertPathToUri(path) : null;
 }
 
-/** @returns {import('../contract.js').Photos} */
-export function createPhotos(locks) {
-  return {
-    async save(userId, name, image) {
-      // mkdir rejects if a concurrent call has just created the directory.
-      await locks.runExclusive('photoDirectory', createDirectory);
-      await storeUri(image.uri, getPath(userId, name));
-    },
+/** @type {import('../contract.js').Photos} */
+export const photos = {
+  async save(userId, name, image) {
+    await ensureDirectory();
+    await storeUri(image.uri, getPath(userId, name));
+  },
 
-    getUri,
+  getUri,
 
-    // Existence is checked because React Native reports a missing file as a network error.
-    async getFormPart(userId, name) {
-      const uri = await getUri(userId, name);
-      return uri && { uri, name: `${name}.jpg`, type: 'image/jpeg' };
-    },
+  // Existence is checked because React Native reports a missing file as a network error.
+  async getFormPart(userId, name) {
+    const uri = await getUri(userId, name);
+    return uri && { uri, name: `${name}.jpg`, type: 'image/jpeg' };
+  },
 
-    async remove(userId, name) {
-      if (await getUri(userId, name)) {
-        await ReactNativeBlobUtil.fs.unlink(getPath(userId, name));
-      }
-    },
+  async remove(userId, name) {
+    if (await getUri(userId, name)) {
+      await ReactNativeBlobUtil.fs.unlink(getPath(userId, name));
+    }
+  },
 
-    convertToUri,
-  };
-}
+  convertToUri,
+};

@@ -1,8 +1,7 @@
 import { format, isValid, parse } from 'date-fns';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useInputBoxStyles } from '../../components/ui/Field.js';
-import { Icon } from '../../components/ui/index.js';
+import { Icon, useInputBoxStyles } from '../../components/ui/index.js';
 import { useTheme } from '../../theme/index.js';
 import { mergeDateTime } from '../shared/mergeDateTime.js';
 import './dateTimeInput.css';

@@ -1,3 +1,5 @@
+import { ignoreError } from '../../utils/async.js';
+
 const UPDATE_CHECK_INTERVAL_MS = 60 * 60 * 1000;
 
 /**
@@ -22,7 +24,7 @@ export function createAppUpdates(registerServiceWorker) {
     onRegisteredSW(_url, registration) {
       // Browsers check only on page loads, and a dashboard stays open for days. A check that fails
       // offline is repeated at the next interval.
-      setInterval(() => registration?.update().catch(() => {}), UPDATE_CHECK_INTERVAL_MS);
+      setInterval(() => registration?.update().catch(ignoreError), UPDATE_CHECK_INTERVAL_MS);
     },
   });
 

@@ -14,7 +14,7 @@ export { DateField, TimeField } from './DateTimeFields.js';
 export { DetailPage } from './DetailPage.js';
 export { Divider } from './Divider.js';
 export { EmptyState, ErrorState, NoResults } from './EmptyState.js';
-export { Field, FieldError } from './Field.js';
+export { Field, FieldError, useInputBoxStyles } from './Field.js';
 export { FilterSelect } from './FilterSelect.js';
 export { FormField, FormTextField } from './FormField.js';
 export { GroupedList, GroupedListCell } from './GroupedList.js';

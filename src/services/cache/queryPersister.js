@@ -17,6 +17,13 @@ export function clearPersistedQueries(storage, userId) {
   return createQueryStorage(storage, userId).clear();
 }
 
+/** Further pages load on demand, and restoring them would make each start refetch them all. */
+function keepFirstPage(data) {
+  return data?.pageParams
+    ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
+    : data;
+}
+
 /**
  * Persists each query that holds data under its own key, unless its `meta.persist` is false.
  * TanStack's persister writes the whole cache as one value, and cannot be awaited after a change.
@@ -35,8 +42,15 @@ export function createQueryPersister({ queryClient, storage, userId }) {
     if (!entry) {
       return queryStorage.remove(query.queryHash);
     }
+    const data = keepFirstPage(entry.state.data);
     // A failed refetch does not make the data any less usable after a restart.
-    const state = { ...entry.state, status: 'success', error: null, fetchFailureReason: null };
+    const state = {
+      ...entry.state,
+      data,
+      status: 'success',
+      error: null,
+      fetchFailureReason: null,
+    };
     const value = { ...entry, state, promise: undefined, formatVersion: FORMAT_VERSION };
     try {
       return await queryStorage.write(query.queryHash, value, { maxLength: MAX_QUERY_LENGTH });

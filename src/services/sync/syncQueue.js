@@ -25,6 +25,8 @@ export function createSyncQueue({ adapters, api, userId, isOnline, saveResult, o
   let retryTimer = null;
 
   const findOperation = (id) => operations.getState().find((operation) => operation.id === id);
+  const listRecordOperations = (recordId) =>
+    operations.getState().filter((operation) => operation.recordId === recordId);
 
   async function removeWithPhotos(operation) {
     await operations.remove(operation.id);
@@ -32,6 +34,13 @@ export function createSyncQueue({ adapters, api, userId, isOnline, saveResult, o
     await Promise.all(
       listPhotoKeys(operation).map((key) => adapters.photos.remove(userId, key).catch(ignoreError)),
     );
+  }
+
+  /** The last goes first, so that an interruption never leaves one without its predecessors. */
+  async function removeAll(removedOperations) {
+    for (const operation of removedOperations.toReversed()) {
+      await removeWithPhotos(operation);
+    }
   }
 
   /** @returns {Promise<'sent' | 'rejected' | 'postponed'>} */
@@ -129,11 +138,9 @@ export function createSyncQueue({ adapters, api, userId, isOnline, saveResult, o
     /** Resolves once the operation is stored. Rejects with a StorageError if it is not. */
     async enqueue(type, payload) {
       const operation = await operations.add(type, payload);
-      if (getDefinition(type).replacesRecord) {
-        const replacedOperations = operations
-          .getState()
-          .filter(({ recordId, failure }) => failure && recordId === operation.recordId);
-        await Promise.all(replacedOperations.map(removeWithPhotos)).catch(ignoreError);
+      const earlierOperations = listRecordOperations(operation.recordId).slice(0, -1);
+      if (getDefinition(type).isDeletion && earlierOperations.some(({ failure }) => failure)) {
+        await removeAll(earlierOperations).catch(ignoreError);
       }
       sendIfOnline();
       return operation;
@@ -147,12 +154,7 @@ export function createSyncQueue({ adapters, api, userId, isOnline, saveResult, o
     /** Removes an operation and the later ones on its record, which depend on it. */
     async discard(id) {
       const { recordId, sequence } = findOperation(id) ?? {};
-      const discardedOperations = operations
-        .getState()
-        .filter((operation) => operation.recordId === recordId && operation.sequence >= sequence);
-      for (const operation of discardedOperations.toReversed()) {
-        await removeWithPhotos(operation);
-      }
+      await removeAll(listRecordOperations(recordId).filter((other) => other.sequence >= sequence));
     },
 
     stop() {

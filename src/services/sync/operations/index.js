@@ -1,7 +1,9 @@
 import { createVisit } from './createVisit.js';
+import { createOfficeLog, deleteOfficeLog, updateOfficeLog } from './officeLog.js';
 import { reportIncompleteVisit } from './reportIncompleteVisit.js';
 import { startVisit } from './startVisit.js';
 import { submitChecklist } from './submitChecklist.js';
+import { createTask, deleteTask, updateTask } from './task.js';
 import { verifyVisit } from './verifyVisit.js';
 
 /**
@@ -15,7 +17,7 @@ import { verifyVisit } from './verifyVisit.js';
  *   send Must be idempotent. The response must echo `payload.id`, or else the record's ID.
  * @property {(response: object) => object | null} [getRecord] When the response is not the record.
  * @property {(payload: object) => string[]} [getPhotoKeys] Photos to upload first.
- * @property {boolean} [replacesRecord] Whether it makes rejected operations on its record obsolete.
+ * @property {boolean} [isDeletion] It then replaces rejected operations on its record.
  */
 
 // The keys are stored on devices as each operation's `type`: renaming one strands queued work.
@@ -25,6 +27,12 @@ const DEFINITIONS = {
   startVisit,
   submitChecklist,
   reportIncompleteVisit,
+  createOfficeLog,
+  updateOfficeLog,
+  deleteOfficeLog,
+  createTask,
+  updateTask,
+  deleteTask,
 };
 
 export function isKnownType(type) {

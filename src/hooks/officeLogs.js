@@ -1,0 +1,62 @@
+import { useQuery } from '@tanstack/react-query';
+import { subDays } from 'date-fns';
+import { useMemo } from 'react';
+
+import { useApi } from '../context/ApiContext.js';
+import { useServices } from '../context/ServicesContext.js';
+import { toLocalTimestamp } from '../domain/officeLogs.js';
+import { fetchAllPages } from '../services/api/fetchAllPages.js';
+import { getDayRange, toDateKey } from '../utils/dates.js';
+import { createId } from '../utils/ids.js';
+import { useDraft } from './drafts.js';
+import { useRecordsWithOperations } from './operations.js';
+
+/** Returns the signed-in user's `logs` of today or yesterday in time order, and their `query`. */
+export function useMyOfficeLogs(day) {
+  const api = useApi();
+  const dateKey = toDateKey(day);
+  // The key has no date, so that the query still holds data when a new day starts offline.
+  const query = useQuery({
+    queryKey: ['officeLogs', 'mine'],
+    queryFn: ({ signal }) => {
+      const params = getDayRange(subDays(Date.now(), 1), 2);
+      return fetchAllPages(api, '/office-logs', { params, signal });
+    },
+  });
+  const allLogs = useRecordsWithOperations('officeLogs', query.data);
+  const logs = useMemo(
+    () =>
+      allLogs
+        .filter((log) => toDateKey(log.start) === dateKey)
+        .sort((first, second) => Date.parse(first.start) - Date.parse(second.start)),
+    [allLogs, dateKey],
+  );
+  return { logs, query };
+}
+
+/** Returns a query of everyone's logs that start in a half-open range. Admins only. */
+export function useTeamOfficeLogs({ from, to }) {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['officeLogs', 'team', from, to],
+    queryFn: ({ signal }) => fetchAllPages(api, '/office-logs', { params: { from, to }, signal }),
+    meta: { persist: false },
+  });
+}
+
+/** The log being written: `{title, description, start}`. `start` is set while work is running. */
+export function useOfficeLogDraft() {
+  return useDraft('officeLog');
+}
+
+/** Each action resolves once the change is stored on the device, or rejects with a StorageError. */
+export function useOfficeLogActions() {
+  const { queue } = useServices();
+  const getEditTime = () => toLocalTimestamp(Date.now());
+  return {
+    createLog: (fields) => queue.enqueue('createOfficeLog', { id: createId(), ...fields }),
+    updateLog: (record, changes) =>
+      queue.enqueue('updateOfficeLog', { record, changes, editedAt: getEditTime() }),
+    deleteLog: (record) => queue.enqueue('deleteOfficeLog', { record, editedAt: getEditTime() }),
+  };
+}

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from daymark.database import Base, UuidPrimaryKey
+from daymark.database import Base, UuidPrimaryKey, create_enum_type
 
 
 class EndReason(StrEnum):
@@ -28,10 +28,10 @@ class SharingPeriod(UuidPrimaryKey, Base):
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
     # No foreign key: a backlog is still judged by its period after the session row is deleted.
-    session_id: Mapped[UUID | None]
+    session_id: Mapped[UUID]
     started_at: Mapped[dt.datetime]
     ended_at: Mapped[dt.datetime | None]
-    end_reason: Mapped[str | None]
+    end_reason: Mapped[EndReason | None] = mapped_column(create_enum_type(EndReason))
 
 
 class LocationPing(Base):

@@ -1,0 +1,92 @@
+"""Reads a user's recorded pings, paths and daily distances."""
+
+from collections.abc import Collection, Sequence
+from dataclasses import dataclass
+from datetime import UTC, date, datetime, time, timedelta
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Row, select, update
+
+from daymark.database import db
+from daymark.locations.models import DailyDistance, LocationPing
+from daymark.locations.path import Ping, Stop, build_path, measure_path_distance_m
+from daymark.pagination import Page, fetch_page
+
+ONE_DAY = timedelta(days=1)
+
+
+@dataclass(frozen=True)
+class DailyPath:
+    distance_m: int
+    segments: list[list[Ping]]
+    stops: list[Stop]
+    is_purged: bool
+
+
+def list_pings(user_id: UUID, day: date, *, cursor: str | None, limit: int) -> Page:
+    statement = select(LocationPing).where(*_match_day(user_id, day))
+    return fetch_page(statement, [LocationPing.recorded_at], cursor=cursor, limit=limit)
+
+
+def get_daily_path(user_id: UUID, day: date) -> DailyPath:
+    stored_day = db.session.get(DailyDistance, (user_id, day))
+    if stored_day is not None and stored_day.is_purged:
+        return DailyPath(stored_day.distance_m, segments=[], stops=[], is_purged=True)
+    path = build_path(_read_pings(user_id, day))
+    return DailyPath(path.distance_m, path.segments, path.stops, is_purged=False)
+
+
+def list_daily_distances(
+    first_day: date, last_day: date, user_ids: Collection[UUID] | None = None
+) -> Sequence[Row[Any]]:
+    """Return `(user_id, date, distance_m)` for each day with pings, equal to that day's path."""
+    conditions = [DailyDistance.date.between(first_day, last_day)]
+    if user_ids is not None:
+        conditions.append(DailyDistance.user_id.in_(user_ids))
+    measure_outdated_days(*conditions)
+    columns = (DailyDistance.user_id, DailyDistance.date, DailyDistance.distance_m)
+    return db.session.execute(select(*columns).where(*conditions)).all()
+
+
+def measure_outdated_days(*conditions: ColumnElement[bool]) -> None:
+    """Measure the days that match `conditions` and gained pings since their last measurement.
+
+    A ping that arrives meanwhile leaves the two counts different, so no lock is needed.
+    """
+    outdated_days = db.session.execute(
+        select(DailyDistance.user_id, DailyDistance.date)
+        .where(DailyDistance.ping_count != DailyDistance.measured_ping_count)
+        .where(~DailyDistance.is_purged, *conditions)
+        .order_by(DailyDistance.user_id, DailyDistance.date)
+    ).all()
+    measurements = [_measure_day(user_id, day) for user_id, day in outdated_days]
+    if measurements:
+        db.session.execute(update(DailyDistance), measurements)
+
+
+def _measure_day(user_id: UUID, day: date) -> dict[str, Any]:
+    pings = _read_pings(user_id, day)
+    return {
+        "user_id": user_id,
+        "date": day,
+        "distance_m": measure_path_distance_m(pings),
+        "measured_ping_count": len(pings),
+    }
+
+
+def _read_pings(user_id: UUID, day: date) -> list[Ping]:
+    statement = select(
+        LocationPing.lat, LocationPing.lng, LocationPing.accuracy_m, LocationPing.recorded_at
+    ).where(*_match_day(user_id, day))
+    return [Ping(*row) for row in db.session.execute(statement)]
+
+
+def _match_day(user_id: UUID, day: date) -> list[ColumnElement[bool]]:
+    # The range contains `day` in every time zone, and lets the query use the primary key.
+    utc_midnight = datetime.combine(day, time.min, UTC)
+    return [
+        LocationPing.user_id == user_id,
+        LocationPing.recorded_at.between(utc_midnight - ONE_DAY, utc_midnight + 2 * ONE_DAY),
+        LocationPing.local_date == day,
+    ]

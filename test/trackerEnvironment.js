@@ -19,7 +19,8 @@ export async function startTracker({ time = '10:00:00', isEnabled = true } = {})
   jest.useFakeTimers({ now: new Date(`2027-01-11T${time}Z`) });
   const { server, adapters, user } = await createEnvironment();
   const session = createSession(adapters);
-  await session.restore();
+  session.start();
+  await advanceSeconds(0);
 
   async function createRunningTracker() {
     const tracker = createTracker({ adapters, api: createApi(session, user.id), userId: user.id });

@@ -1,0 +1,121 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { useOrganization } from '../../hooks/organization.js';
+import { useSharing } from '../../hooks/sharing.js';
+import { useNow } from '../../hooks/useNow.js';
+import { createStyles } from '../../theme/index.js';
+import { Banner, Card, IconBadge, Inline, showToast, Switch, Text } from '../ui/index.js';
+import { SharingExplanation } from './SharingExplanation.js';
+import { describeSharing } from './sharingLabels.js';
+
+const SWITCHED_OFF_KINDS = ['off', 'paused'];
+
+const showError = (error) => showToast({ tone: 'danger', message: error.message });
+
+/** Says how to resolve what stops sharing, if anything does. */
+function Remedy({ sharing }) {
+  const styles = useStyles();
+  const { status, signalProblem, openSettings, startSharing } = sharing;
+
+  async function requestPermission() {
+    if ((await startSharing()) !== 'granted') {
+      await openSettings?.('denied');
+    }
+  }
+
+  if (status.kind === 'permissionNeeded') {
+    return (
+      <Banner
+        tone="warning"
+        icon="lock"
+        message={
+          openSettings
+            ? 'Allow precise location for Daymark to start sharing.'
+            : 'Allow location for this site in your browser, then try again.'
+        }
+        actionLabel={openSettings ? 'Allow' : 'Try again'}
+        onAction={() => requestPermission().catch(showError)}
+        style={styles.remedy}
+      />
+    );
+  }
+  if (signalProblem === 'servicesOff' && openSettings) {
+    return (
+      <Banner
+        tone="warning"
+        icon="settings"
+        message="Turn on location to share your position."
+        actionLabel="Open settings"
+        onAction={() => openSettings('servicesOff').catch(showError)}
+        style={styles.remedy}
+      />
+    );
+  }
+  return null;
+}
+
+/** The location sharing switch, with the current status and its reason. */
+export function SharingCard({ style }) {
+  const styles = useStyles();
+  const sharing = useSharing();
+  const organization = useOrganization().data;
+  const now = useNow();
+  const [isExplanationOpen, setIsExplanationOpen] = useState(false);
+  const { status, isBackgroundSupported } = sharing;
+  if (!status) {
+    return null;
+  }
+  const { text, tone, icon } = describeSharing(sharing, now);
+
+  function handleSwitchChange(isOn) {
+    if (status.kind === 'off') {
+      setIsExplanationOpen(true);
+    } else {
+      (isOn ? sharing.startSharing() : sharing.pauseSharing()).catch(showError);
+    }
+  }
+
+  function acceptExplanation() {
+    setIsExplanationOpen(false);
+    sharing.startSharing().catch(showError);
+  }
+
+  return (
+    <Card isPadded={false} style={style}>
+      <Inline gap="md" style={styles.row}>
+        <IconBadge icon={icon} tone={tone} size={36} />
+        <View style={styles.texts}>
+          <Text variant="bodyStrong">Location sharing</Text>
+          <Text variant="secondary" color={tone} aria-live="polite">
+            {text}
+          </Text>
+          {status.kind === 'sharing' && !isBackgroundSupported && (
+            <Text variant="caption">Only while this tab is open</Text>
+          )}
+        </View>
+        <Switch
+          label="Location sharing"
+          isLabelHidden
+          value={!SWITCHED_OFF_KINDS.includes(status.kind)}
+          onChange={handleSwitchChange}
+        />
+      </Inline>
+      <Remedy sharing={sharing} />
+      {isExplanationOpen && (
+        <SharingExplanation
+          organization={organization}
+          isBackgroundSupported={isBackgroundSupported}
+          onAccept={acceptExplanation}
+          onClose={() => setIsExplanationOpen(false)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  row: { paddingVertical: 10, paddingHorizontal: spacing.lg },
+  texts: { flex: 1 },
+  remedy: { margin: spacing.md, marginTop: 0 },
+}));

@@ -1,0 +1,154 @@
+import { useState } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStyles } from '../../theme/index.js';
+import { MapSheet } from '../map/MapSheet.js';
+import { MapView } from '../map/MapView.js';
+import { AccountButton, Inline, SearchField, Stack, Text, useIsWide } from '../ui/index.js';
+
+const COLLAPSED_SHEET_RATIO = 0.42;
+const SEARCH_BAR_HEIGHT = 68;
+const CARD_WIDTH = 400;
+const CARD_CLEARANCE = 200;
+
+function TitleRow({ title, status, variant }) {
+  const styles = useStyles();
+  return (
+    <Inline shouldWrap style={styles.titleRow}>
+      <Text variant={variant} headingLevel={1}>
+        {title}
+      </Text>
+      {status}
+    </Inline>
+  );
+}
+
+function WideLayout({ title, status, search, toolbar, list, card, mapProps }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const padding = { top: insets.top, bottom: insets.bottom + (card ? CARD_CLEARANCE : 0) };
+  return (
+    <View style={styles.wide}>
+      <View style={[styles.panel, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+        <Stack gap="sm" style={styles.panelHeader}>
+          <TitleRow title={title} status={status} variant="title" />
+          <View style={styles.gutter}>
+            <SearchField {...search} />
+          </View>
+          {toolbar}
+        </Stack>
+        {list}
+      </View>
+      <MapView {...mapProps} shouldCluster hasControls padding={padding} style={styles.fill}>
+        {card && <View style={[styles.floatingCard, { marginBottom: insets.bottom }]}>{card}</View>}
+      </MapView>
+    </View>
+  );
+}
+
+function PhoneLayout({ title, status, search, toolbar, list, card, mapProps }) {
+  const styles = useStyles();
+  const topInset = useSafeAreaInsets().top;
+  const [height, setHeight] = useState(0);
+  const [cardHeight, setCardHeight] = useState(0);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const top = topInset + SEARCH_BAR_HEIGHT;
+  const collapsedHeight = Math.round(height * COLLAPSED_SHEET_RATIO);
+  const padding = { top, bottom: card ? cardHeight : collapsedHeight };
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <View style={styles.fill} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+        <MapView {...mapProps} shouldCluster hasControls padding={padding} style={styles.fill} />
+        <Inline style={[styles.searchBar, { top: topInset }]}>
+          <View style={styles.searchField}>
+            <SearchField {...search} onFocus={() => setIsExpanded(true)} />
+          </View>
+          <AccountButton />
+        </Inline>
+        {/* The sheet stays mounted behind a card, which keeps the list's scroll position. */}
+        <View style={card && styles.hidden}>
+          <MapSheet
+            height={isExpanded ? height - top : collapsedHeight}
+            isExpanded={isExpanded}
+            onExpandedChange={setIsExpanded}
+            header={
+              <Stack gap="xs" style={styles.sheetHeader}>
+                <TitleRow title={title} status={status} variant="heading" />
+                {toolbar}
+              </Stack>
+            }
+          >
+            {list}
+          </MapSheet>
+        </View>
+        {card && (
+          <ScrollView
+            style={styles.dockedCard}
+            onLayout={({ nativeEvent }) => setCardHeight(nativeEvent.layout.height)}
+          >
+            {card}
+          </ScrollView>
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/**
+ * A searchable list of people beside a map, or on phones in a sheet over it.
+ *
+ * @param {object} props
+ * @param {string} props.title
+ * @param {import('react').ReactNode} props.status Shown opposite the title.
+ * @param {{label: string, value: string, onChangeText: Function}} props.search
+ * @param {import('react').ReactNode} [props.toolbar] Filters and banners above the list.
+ * @param {import('react').ReactNode} props.list
+ * @param {import('react').ReactNode} [props.card] The selected person.
+ * @param {object} props.mapProps Passed to `MapView`.
+ */
+export function PeopleMapLayout(props) {
+  const Layout = useIsWide() ? WideLayout : PhoneLayout;
+  return <Layout {...props} />;
+}
+
+const useStyles = createStyles(({ colors, radius, shadows, spacing }) => ({
+  fill: { flex: 1 },
+  hidden: { display: 'none' },
+  wide: { flex: 1, flexDirection: 'row' },
+  gutter: { paddingHorizontal: spacing.lg },
+  titleRow: { justifyContent: 'space-between', minHeight: 32, paddingHorizontal: spacing.lg },
+  panel: {
+    width: 340,
+    borderRightWidth: 1,
+    borderRightColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  panelHeader: { paddingTop: 20, paddingBottom: spacing.sm },
+  sheetHeader: { paddingBottom: spacing.xs },
+  searchBar: { position: 'absolute', right: 0, left: 0, margin: spacing.md },
+  searchField: { flex: 1, borderRadius: radius.control, boxShadow: shadows.floating },
+  floatingCard: {
+    position: 'absolute',
+    bottom: spacing.xxl,
+    left: spacing.lg,
+    width: CARD_WIDTH,
+    maxWidth: '90%',
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+    boxShadow: shadows.overlay,
+  },
+  dockedCard: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    left: 0,
+    maxHeight: '60%',
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.card,
+    boxShadow: shadows.overlay,
+  },
+}));

@@ -51,7 +51,9 @@ def read_live_snapshot(*, is_admin: bool, user_ids: Collection[UUID] | None = No
     organization = get_organization()
     periods = list_working_periods(organization, now, now)
     items = _list_positions(periods[0].start, user_ids) if periods else []
-    snapshot = LiveSnapshot(now, get_local_date(organization, now), bool(periods), items, not_sharing=[])
+    snapshot = LiveSnapshot(
+        now, get_local_date(organization, now), bool(periods), items, not_sharing=[]
+    )
     if not is_admin:
         return snapshot
     return replace(snapshot, not_sharing=_list_not_sharing(snapshot, user_ids))

@@ -2,13 +2,13 @@ from datetime import datetime
 
 import pytest
 from sqlalchemy import select, update
-from tests.factories.visits import VisitFactory
 
 from daymark.auth.models import AuthSession
 from daymark.database import db
 from daymark.locations.models import LiveLocation
 from daymark.locations.sharing import end_sharing
 from tests.factories.users import UserFactory
+from tests.factories.visits import VisitFactory
 from tests.support.locations import SharingDevice, create_ping, parse_time
 
 

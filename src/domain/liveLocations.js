@@ -1,3 +1,5 @@
+import { matchesSearch } from '../utils/search';
+
 const NO_CONTACT_AFTER_MS = 15 * 60_000;
 const nameCollator = new Intl.Collator(undefined, { sensitivity: 'base' });
 
@@ -53,11 +55,16 @@ export function getLiveState(position, serverNow) {
   return ageMs > NO_CONTACT_AFTER_MS ? 'no_contact' : position.state;
 }
 
+/** Returns the people whose name or current site matches `search`, by name. */
+export function filterPeople(people, search) {
+  return people
+    .filter(({ name, siteName }) => !search || matchesSearch(search, name, siteName))
+    .sort(compareNames);
+}
+
 /** The ID breaks ties, so that an update never swaps two rows. */
-export function sortPeopleByName(people) {
-  return [...people].sort(
-    (a, b) => nameCollator.compare(a.name, b.name) || (a.userId < b.userId ? -1 : 1),
-  );
+function compareNames(a, b) {
+  return nameCollator.compare(a.name, b.name) || (a.userId < b.userId ? -1 : 1);
 }
 
 function indexByUserId(people) {

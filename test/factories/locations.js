@@ -31,11 +31,12 @@ export function buildNotSharingUser({ userId = createId(), ...overrides } = {}) 
 
 /** Returns a `paths` record of two segments with a gap between them. */
 export function buildPath({ userId, date, ...overrides }) {
+  const toTimestamp = (time) => new Date(`${date}T${time}`).toJSON();
   const buildPoint = (lat, time) => ({
     lat,
     lng: -74,
     accuracyM: 10,
-    recordedAt: new Date(`${date}T${time}`).toJSON(),
+    recordedAt: toTimestamp(time),
   });
   return {
     id: `${userId}/${date}`,
@@ -45,6 +46,7 @@ export function buildPath({ userId, date, ...overrides }) {
       [buildPoint(40.72, '10:00'), buildPoint(40.73, '10:10')],
     ],
     stops: [],
+    gaps: [{ start: toTimestamp('09:10'), end: toTimestamp('10:00') }],
     isPurged: false,
     ...overrides,
   };

@@ -1,6 +1,6 @@
 import { toDateKey } from '../../../src/utils/dates.js';
 
-const EMPTY_PATH = { distanceM: 0, segments: [], stops: [], isPurged: false };
+const EMPTY_PATH = { distanceM: 0, segments: [], stops: [], gaps: [], isPurged: false };
 const NONE_DROPPED = {
   invalid: 0,
   inaccurate: 0,

@@ -10,18 +10,10 @@ from sqlalchemy import ColumnElement, Row, select, update
 
 from daymark.database import db
 from daymark.locations.models import DailyDistance, LocationPing
-from daymark.locations.path import Ping, Stop, build_path, measure_path_distance_m
+from daymark.locations.path import Path, Ping, build_path, measure_path_distance_m
 from daymark.pagination import Page, fetch_page
 
 ONE_DAY = timedelta(days=1)
-
-
-@dataclass(frozen=True)
-class DailyPath:
-    distance_m: int
-    segments: list[list[Ping]]
-    stops: list[Stop]
-    is_purged: bool
 
 
 def list_pings(user_id: UUID, day: date, *, cursor: str | None, limit: int) -> Page:
@@ -29,12 +21,11 @@ def list_pings(user_id: UUID, day: date, *, cursor: str | None, limit: int) -> P
     return fetch_page(statement, [LocationPing.recorded_at], cursor=cursor, limit=limit)
 
 
-def get_daily_path(user_id: UUID, day: date) -> DailyPath:
+def get_daily_path(user_id: UUID, day: date) -> Path:
     stored_day = db.session.get(DailyDistance, (user_id, day))
     if stored_day is not None and stored_day.is_purged:
-        return DailyPath(stored_day.distance_m, segments=[], stops=[], is_purged=True)
-    path = build_path(_read_pings(user_id, day))
-    return DailyPath(path.distance_m, path.segments, path.stops, is_purged=False)
+        return Path(stored_day.distance_m, segments=[], stops=[], gaps=[], is_purged=True)
+    return build_path(_read_pings(user_id, day))
 
 
 def list_daily_distances(

@@ -31,18 +31,27 @@ class Stop:
     left_at: datetime
 
 
+class Gap(NamedTuple):
+    start: datetime
+    end: datetime
+
+
 @dataclass(frozen=True)
 class Path:
     distance_m: int
     segments: list[list[Ping]]
     stops: list[Stop]
+    gaps: list[Gap]
+    # True when retention has left only the distance.
+    is_purged: bool = False
 
 
 def build_path(pings: Iterable[Ping]) -> Path:
     runs = _split_valid_pings(pings)
     segments = [_remove_jitter(run) for run in runs]
     stops = [stop for run in runs for stop in _find_stops(run)]
-    return Path(_sum_distance_m(segments), segments, stops)
+    gaps = [Gap(before[-1].recorded_at, after[0].recorded_at) for before, after in pairwise(runs)]
+    return Path(_sum_distance_m(segments), segments, stops, gaps)
 
 
 def measure_path_distance_m(pings: Iterable[Ping]) -> int:

@@ -6,7 +6,7 @@ from daymark.locations import history
 from daymark.locations.ingest import PingReceipt, store_pings
 from daymark.locations.live import LiveSnapshot, read_live_snapshot
 from daymark.locations.models import SharingPeriod
-from daymark.locations.path import Ping
+from daymark.locations.path import Path, Ping
 from daymark.locations.schemas import (
     DayQuerySchema,
     LiveSnapshotSchema,
@@ -63,7 +63,7 @@ def get_live_locations() -> LiveSnapshot:
 @require_user
 @blueprint.arguments(DayQuerySchema, location="query")
 @blueprint.response(200, PathSchema)
-def get_path(query: dict[str, Any], user_id: UUID) -> history.DailyPath:
+def get_path(query: dict[str, Any], user_id: UUID) -> Path:
     """Read the path, distance and stops of one day."""
     check_owner_or_admin(user_id)
     return history.get_daily_path(get_user(user_id).id, query["date"])

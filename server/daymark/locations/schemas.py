@@ -4,6 +4,7 @@ from marshmallow import ValidationError, fields, validate, validates_schema
 
 from daymark.locations.live import LiveState, NotSharingReason
 from daymark.locations.models import EndReason
+from daymark.organization.schemas import PeriodSchema
 from daymark.pagination import PageQuerySchema
 from daymark.schemas import BaseSchema, CalendarDate, Timestamp, create_list_schema
 
@@ -112,6 +113,7 @@ class PathSchema(BaseSchema):
     distance_m = fields.Integer(required=True)
     segments = fields.List(fields.Nested(PingSchema, many=True), required=True)
     stops = fields.Nested(StopSchema, many=True, required=True)
+    gaps = fields.Nested(PeriodSchema, many=True, required=True)
     is_purged = fields.Boolean(
         required=True, metadata={"description": "Retention left only the distance."}
     )

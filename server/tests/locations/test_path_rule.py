@@ -40,6 +40,12 @@ def test_only_gaps_up_to_ten_minutes_are_joined(gap_minutes, expected_distance_m
     assert build_path(pings).distance_m == expected_distance_m
 
 
+def test_a_gap_begins_at_the_last_ping_even_if_it_did_not_move():
+    pings = [create_ping(0, 0), create_ping(5, 0), create_ping(30, 1000)]
+
+    assert build_path(pings).gaps == [(pings[1].recorded_at, pings[2].recorded_at)]
+
+
 def test_standing_still_for_an_hour_is_not_a_gap():
     pings = [create_ping(minute, 0) for minute in range(60)] + [create_ping(60, 400)]
 

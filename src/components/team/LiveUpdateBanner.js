@@ -1,9 +1,11 @@
 import { useIsOnline } from '../../context/SyncContext.js';
+import { createStyles } from '../../theme/index.js';
 import { formatTime } from '../../utils/format.js';
 import { Banner } from '../ui/index.js';
 
 /** Says that the positions are out of date, if they are. Takes the result of `useLiveLocations`. */
-export function LiveUpdateBanner({ query, updatedAt, style }) {
+export function LiveUpdateBanner({ query, updatedAt }) {
+  const styles = useStyles();
   const isOnline = useIsOnline();
   if (!query.data || (isOnline && !query.isError)) {
     return null;
@@ -15,7 +17,9 @@ export function LiveUpdateBanner({ query, updatedAt, style }) {
       title={`Offline – last update ${formatTime(updatedAt)}`}
       actionLabel={isOnline ? 'Retry' : undefined}
       onAction={() => query.refetch()}
-      style={style}
+      style={styles.banner}
     />
   );
 }
+
+const useStyles = createStyles(({ spacing }) => ({ banner: { marginHorizontal: spacing.lg } }));

@@ -46,7 +46,8 @@ export function PeopleList({
   emptyState,
 }) {
   const styles = useStyles();
-  const rows = notSharing.length > 0 ? [...positions, NOT_SHARING_HEADER, ...notSharing] : positions;
+  const rows =
+    notSharing.length > 0 ? [...positions, NOT_SHARING_HEADER, ...notSharing] : positions;
 
   function renderRow({ item: person }) {
     if (person === NOT_SHARING_HEADER) {

@@ -5,7 +5,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../../theme/index.js';
 import { MapSheet } from '../map/MapSheet.js';
 import { MapView } from '../map/MapView.js';
-import { AccountButton, Inline, SearchField, Stack, Text, useIsWide } from '../ui/index.js';
+import {
+  AccountButton,
+  Inline,
+  QueryView,
+  SearchField,
+  SkeletonList,
+  Stack,
+  Text,
+  useIsWide,
+} from '../ui/index.js';
 
 const COLLAPSED_SHEET_RATIO = 0.42;
 const SEARCH_BAR_HEIGHT = 68;
@@ -24,7 +33,7 @@ function TitleRow({ title, status, variant }) {
   );
 }
 
-function WideLayout({ title, status, search, toolbar, list, card, mapProps }) {
+function WideLayout({ title, status, search, banner, filters, list, card, mapProps }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const padding = { top: insets.top, bottom: insets.bottom + (card ? CARD_CLEARANCE : 0) };
@@ -36,7 +45,8 @@ function WideLayout({ title, status, search, toolbar, list, card, mapProps }) {
           <View style={styles.gutter}>
             <SearchField {...search} />
           </View>
-          {toolbar}
+          {filters}
+          {banner}
         </Stack>
         {list}
       </View>
@@ -47,7 +57,7 @@ function WideLayout({ title, status, search, toolbar, list, card, mapProps }) {
   );
 }
 
-function PhoneLayout({ title, status, search, toolbar, list, card, mapProps }) {
+function PhoneLayout({ title, status, search, banner, filters, list, card, mapProps }) {
   const styles = useStyles();
   const topInset = useSafeAreaInsets().top;
   const [height, setHeight] = useState(0);
@@ -59,7 +69,10 @@ function PhoneLayout({ title, status, search, toolbar, list, card, mapProps }) {
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-      <View style={styles.fill} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+      <View
+        style={styles.fill}
+        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      >
         <MapView {...mapProps} shouldCluster hasControls padding={padding} style={styles.fill} />
         <Inline style={[styles.searchBar, { top: topInset }]}>
           <View style={styles.searchField}>
@@ -76,7 +89,8 @@ function PhoneLayout({ title, status, search, toolbar, list, card, mapProps }) {
             header={
               <Stack gap="xs" style={styles.sheetHeader}>
                 <TitleRow title={title} status={status} variant="heading" />
-                {toolbar}
+                {filters}
+                {banner}
               </Stack>
             }
           >
@@ -103,19 +117,30 @@ function PhoneLayout({ title, status, search, toolbar, list, card, mapProps }) {
  * @param {string} props.title
  * @param {import('react').ReactNode} props.status Shown opposite the title.
  * @param {{label: string, value: string, onChangeText: Function}} props.search
- * @param {import('react').ReactNode} [props.toolbar] Filters and banners above the list.
+ * @param {import('react').ReactNode} [props.filters]
+ * @param {import('react').ReactNode} props.banner
+ * @param {object} props.query Its loading and error states replace the list.
  * @param {import('react').ReactNode} props.list
  * @param {import('react').ReactNode} [props.card] The selected person.
  * @param {object} props.mapProps Passed to `MapView`.
  */
-export function PeopleMapLayout(props) {
+export function PeopleMapLayout({ query, list, ...layoutProps }) {
+  const styles = useStyles();
   const Layout = useIsWide() ? WideLayout : PhoneLayout;
-  return <Layout {...props} />;
+  const listContent = query.data ? (
+    list
+  ) : (
+    <ScrollView>
+      <QueryView query={query} skeleton={<SkeletonList hasAvatar style={styles.skeleton} />} />
+    </ScrollView>
+  );
+  return <Layout {...layoutProps} list={listContent} />;
 }
 
 const useStyles = createStyles(({ colors, radius, shadows, spacing }) => ({
   fill: { flex: 1 },
   hidden: { display: 'none' },
+  skeleton: { borderWidth: 0 },
   wide: { flex: 1, flexDirection: 'row' },
   gutter: { paddingHorizontal: spacing.lg },
   titleRow: { justifyContent: 'space-between', minHeight: 32, paddingHorizontal: spacing.lg },

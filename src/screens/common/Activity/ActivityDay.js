@@ -1,0 +1,100 @@
+import { useMemo } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import {
+  Banner,
+  NumberStrip,
+  QueryView,
+  Section,
+  SkeletonList,
+  useIsWide,
+  usePullToRefresh,
+} from '../../../components/ui/index.js';
+import { useIsOnline } from '../../../context/SyncContext.js';
+import { listCompletedVisits, sumMinutesOnSite } from '../../../domain/activity.js';
+import { usePath } from '../../../hooks/paths.js';
+import { usePersonVisits } from '../../../hooks/visits/personVisits.js';
+import { createStyles } from '../../../theme/index.js';
+import { toDateKey } from '../../../utils/dates.js';
+import { formatDuration, formatKilometers } from '../../../utils/format.js';
+import { ActivityMap } from './ActivityMap.js';
+import { CompletedVisitList } from './CompletedVisitList.js';
+import { GapsAndStops } from './GapsAndStops.js';
+
+const NO_VISITS = [];
+
+/** One person's day. `deviceVisits` adds those completed on this device and not yet sent. */
+export function ActivityDay({ userId, date, deviceVisits = NO_VISITS, onVisitPress }) {
+  const styles = useStyles();
+  const isWide = useIsWide();
+  const isOnline = useIsOnline();
+  const dateKey = toDateKey(date);
+  const pathQuery = usePath(userId, dateKey);
+  const visitsQuery = usePersonVisits(userId, date, 'completedAt');
+  const refreshProps = usePullToRefresh(() =>
+    Promise.all([pathQuery.refetch(), visitsQuery.refetch()]),
+  );
+  const path = pathQuery.data;
+  const visits = useMemo(
+    () => listCompletedVisits(visitsQuery.data ?? [], deviceVisits, dateKey),
+    [visitsQuery.data, deviceVisits, dateKey],
+  );
+  const hasVisits = Boolean(visitsQuery.data) || visits.length > 0;
+
+  const map = (
+    <ActivityMap
+      pathQuery={pathQuery}
+      visits={visits}
+      fitKey={`${dateKey}:${Boolean(path)}:${visits.length}`}
+      onVisitPress={onVisitPress}
+      style={isWide ? styles.wideMap : styles.map}
+    />
+  );
+  return (
+    <View style={styles.row}>
+      <ScrollView
+        style={isWide && styles.column}
+        contentContainerStyle={styles.content}
+        tabIndex={0}
+        {...refreshProps}
+      >
+        {!isOnline && path && (
+          <Banner
+            tone="warning"
+            icon="wifi-off"
+            title="Offline."
+            message="This may be out of date."
+          />
+        )}
+        {!isWide && map}
+        <NumberStrip
+          items={[
+            { label: 'Distance', value: formatKilometers(path?.distanceM) },
+            { label: 'Visits', value: hasVisits ? visits.length : undefined },
+            {
+              label: 'On site',
+              value: hasVisits ? formatDuration(sumMinutesOnSite(visits)) : undefined,
+            },
+          ]}
+        />
+        <Section title="Completed visits">
+          {hasVisits ? (
+            <CompletedVisitList visits={visits} onVisitPress={onVisitPress} />
+          ) : (
+            <QueryView query={visitsQuery} skeleton={<SkeletonList rowCount={3} />} />
+          )}
+        </Section>
+        {path && <GapsAndStops path={path} />}
+      </ScrollView>
+      {isWide && map}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  row: { flex: 1, flexDirection: 'row', gap: spacing.xl },
+  column: { flexGrow: 0, flexBasis: 360 },
+  content: { gap: spacing.md, paddingBottom: spacing.xl },
+  map: { minHeight: 240 },
+  wideMap: { flex: 1, marginBottom: spacing.xl },
+}));

@@ -1,0 +1,67 @@
+import { useMemo } from 'react';
+import { View } from 'react-native';
+
+import { MapView } from '../../../components/map/MapView.js';
+import { createPathContent } from '../../../components/paths/pathContent.js';
+import { Banner, EmptyState, QueryView, Skeleton } from '../../../components/ui/index.js';
+import { createStyles } from '../../../theme/index.js';
+
+function describeMissingPath(path) {
+  return path.isPurged
+    ? { title: 'This path is no longer kept', message: 'Only its distance remains.' }
+    : { title: 'No travel recorded', message: 'A path is recorded while location sharing is on.' };
+}
+
+export function ActivityMap({ pathQuery, visits, fitKey, onVisitPress, style }) {
+  const styles = useStyles();
+  const path = pathQuery.data;
+  const { lines, markers } = useMemo(() => createPathContent(path, visits), [path, visits]);
+
+  function handleMarkerPress(id) {
+    if (visits.some((visit) => visit.id === id)) {
+      onVisitPress(id);
+    }
+  }
+
+  function renderPath() {
+    if (markers.length === 0) {
+      return <EmptyState icon="map" tone="neutral" {...describeMissingPath(path)} />;
+    }
+    return (
+      <MapView
+        accessibilityLabel="Map of the day’s path"
+        lines={lines}
+        markers={markers}
+        fitKey={fitKey}
+        hasControls
+        onMarkerPress={handleMarkerPress}
+        style={styles.map}
+      >
+        {lines.length === 0 && (
+          <Banner tone="neutral" title={describeMissingPath(path).title} style={styles.note} />
+        )}
+      </MapView>
+    );
+  }
+
+  return (
+    <View style={[styles.frame, style]}>
+      <QueryView query={pathQuery} skeleton={<Skeleton style={styles.map} />}>
+        {renderPath}
+      </QueryView>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, radius, spacing }) => ({
+  frame: {
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+  },
+  map: { flex: 1 },
+  note: { position: 'absolute', top: spacing.sm, left: spacing.sm, maxWidth: '75%' },
+}));

@@ -13,6 +13,7 @@ from daymark.error_handlers import register_error_handlers
 from daymark.extensions import jwt, limiter, migrate
 from daymark.features import BLUEPRINTS, PERIODIC_JOBS
 from daymark.jobs import register_jobs
+from daymark.locations.live_push import register_live_push
 from daymark.push.connections import register_push
 from daymark.request_log import register_request_log
 from daymark.response_headers import add_response_headers
@@ -35,6 +36,7 @@ def create_app(config: Mapping[str, Any] | None = None) -> Flask:
     limiter.init_app(app)
     register_jobs(app, PERIODIC_JOBS)
     register_push(app)
+    register_live_push(app)
     register_api(app, BLUEPRINTS)
     register_web_app(app)
     register_error_handlers(app)

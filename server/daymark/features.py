@@ -1,10 +1,14 @@
 """The routes, periodic jobs and commands of every feature."""
 
+from datetime import timedelta
+
 from daymark import health
 from daymark.auth import jobs as auth_jobs
 from daymark.auth import routes as auth_routes
 from daymark.checklists import routes as checklist_routes
 from daymark.jobs import DAILY, PeriodicJob
+from daymark.locations import jobs as location_jobs
+from daymark.locations import routes as location_routes
 from daymark.office_logs import routes as office_log_routes
 from daymark.organization import routes as organization_routes
 from daymark.personal_tasks import routes as task_routes
@@ -22,6 +26,7 @@ BLUEPRINTS = [
     auth_routes.blueprint,
     checklist_routes.blueprint,
     health.blueprint,
+    location_routes.blueprint,
     office_log_routes.blueprint,
     organization_routes.blueprint,
     photo_routes.blueprint,
@@ -36,6 +41,8 @@ BLUEPRINTS = [
 
 PERIODIC_JOBS = [
     PeriodicJob(auth_jobs.delete_expired_sessions, DAILY),
+    PeriodicJob(location_jobs.measure_daily_distances, timedelta(hours=1)),
+    PeriodicJob(location_jobs.delete_expired_pings, DAILY),
     PeriodicJob(photo_jobs.delete_unreferenced_photos, DAILY),
     PeriodicJob(series_jobs.extend_visit_series, DAILY),
 ]

@@ -6,6 +6,7 @@ from sqlalchemy import event, text
 from daymark.app import create_app
 from daymark.database import Base, db
 from daymark.extensions import limiter, socketio
+from daymark.locations.live_push import register_live_push
 from daymark.organization.service import get_organization
 from daymark.users.models import Role
 from tests.factories.users import PASSWORD, UserFactory
@@ -41,6 +42,14 @@ def app_context(app):
         db.session.execute(text(f"WITH {deletes} SELECT"))
         db.session.commit()
         limiter.reset()
+
+
+@pytest.fixture(autouse=True)
+def publish_live_changes(app):
+    """Replace the live push timer, which would fire in a later test, with a function to call."""
+    callbacks = []
+    register_live_push(app, schedule=callbacks.append)
+    return lambda: callbacks.pop()()
 
 
 @pytest.fixture

@@ -10,6 +10,7 @@ from daymark.auth.schemas import LoginSchema, RefreshTokenSchema, TokensSchema
 from daymark.auth.tokens import authenticate_token, issue_access_token, issue_refresh_token
 from daymark.errors import UnauthorizedError
 from daymark.extensions import limiter
+from daymark.locations.sharing import end_sharing
 
 blueprint = ApiBlueprint("auth", __name__)
 
@@ -47,7 +48,9 @@ def refresh_access_token(body: dict[str, str]) -> dict[str, Any]:
 def sign_out(body: dict[str, str]) -> None:
     """Revoke the session. Succeeds also when it has already ended."""
     with suppress(UnauthorizedError):
-        service.revoke_session(authenticate_refresh_token(body))
+        session = authenticate_refresh_token(body)
+        service.revoke_session(session)
+        end_sharing(session.user_id, session.id)
     clear_refresh_cookie()
 
 

@@ -1,7 +1,6 @@
 """Reads a user's recorded pings, paths and daily distances."""
 
 from collections.abc import Collection, Sequence
-from dataclasses import dataclass
 from datetime import UTC, date, datetime, time, timedelta
 from typing import Any
 from uuid import UUID
@@ -30,7 +29,7 @@ def get_daily_path(user_id: UUID, day: date) -> Path:
 
 def list_daily_distances(
     first_day: date, last_day: date, user_ids: Collection[UUID] | None = None
-) -> Sequence[Row[Any]]:
+) -> Sequence[Row[UUID, date, int]]:
     """Return `(user_id, date, distance_m)` for each day with pings, equal to that day's path."""
     conditions = [DailyDistance.date.between(first_day, last_day)]
     if user_ids is not None:

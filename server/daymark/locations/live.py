@@ -22,6 +22,7 @@ from daymark.visits.models import Visit
 # A visit that was verified earlier than this and never finished is no longer where someone is.
 MAX_CURRENT_VISIT_AGE = timedelta(hours=12)
 
+AnyRow = Row[*tuple[Any, ...]]
 LiveState = Literal["on_site", "office_work", "travelling"]
 NotSharingReason = Literal[
     "not_started", "paused", "permission_needed", "signed_out", "outside_hours", "no_position"
@@ -41,7 +42,7 @@ class LiveSnapshot:
     server_time: datetime
     local_date: date
     is_working_time: bool
-    items: Sequence[Row[Any]]
+    items: Sequence[AnyRow]
     not_sharing: list[NotSharingUser]
 
 
@@ -59,7 +60,7 @@ def read_live_snapshot(*, is_admin: bool, user_ids: Collection[UUID] | None = No
     return replace(snapshot, not_sharing=_list_not_sharing(snapshot, user_ids))
 
 
-def _list_positions(since: datetime, user_ids: Collection[UUID] | None) -> Sequence[Row[Any]]:
+def _list_positions(since: datetime, user_ids: Collection[UUID] | None) -> Sequence[AnyRow]:
     visit = _select_current_visits(user_ids)
     state = case(
         (visit.c.id.is_not(None), "on_site"),
@@ -120,6 +121,7 @@ def _list_not_sharing(
     )
     statement = (
         select(User.id, User.name, latest_period, AuthSession.id.label("open_session_id"))
+        .select_from(User)
         .outerjoin(latest_period, true())
         .outerjoin(
             AuthSession, and_(AuthSession.id == latest_period.c.session_id, AuthSession.is_open)
@@ -136,7 +138,7 @@ def _list_not_sharing(
     ]
 
 
-def _get_reason(row: Row[Any], is_working_time: bool) -> NotSharingReason:
+def _get_reason(row: AnyRow, is_working_time: bool) -> NotSharingReason:
     if row.session_id is None:
         return "not_started"
     if row.end_reason is not None:

@@ -23,6 +23,8 @@ from daymark.users.models import Role
 COALESCING_INTERVAL_SECONDS = 0.5
 EXTENSION_NAME = "live_push"
 
+Scheduler = Callable[[Callable[[], None]], None]
+
 logger = logging.getLogger(__name__)
 
 
@@ -33,14 +35,11 @@ def start_timer(callback: Callable[[], None]) -> None:
 
 
 class LivePublisher:
-    def __init__(
-        self, app: Flask, schedule: Callable[[Callable[[], None]], None] = start_timer
-    ) -> None:
+    def __init__(self, app: Flask, schedule: Scheduler) -> None:
         self._app = app
         self._schedule = schedule
         self._lock = threading.Lock()
         self._changed_user_ids: set[UUID] = set()
-        app.extensions[EXTENSION_NAME] = self
 
     def add_change(self, user_id: UUID) -> None:
         with self._lock:
@@ -58,6 +57,10 @@ class LivePublisher:
         except Exception as error:
             # Clients also poll, so a lost event only delays the change.
             logger.warning("Live push failed with %s", type(error).__name__)
+
+
+def register_live_push(app: Flask, schedule: Scheduler = start_timer) -> None:
+    app.extensions[EXTENSION_NAME] = LivePublisher(app, schedule)
 
 
 def announce_live_change(user_id: UUID) -> None:

@@ -66,6 +66,33 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "daily_distances",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("distance_m", sa.Integer(), server_default=sa.text("0"), nullable=False),
+        sa.Column("ping_count", sa.Integer(), nullable=False),
+        sa.Column("measured_ping_count", sa.Integer(), server_default=sa.text("0"), nullable=False),
+        sa.Column("is_purged", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_daily_distances_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "date", name=op.f("pk_daily_distances")),
+    )
+    op.create_index("ix_daily_distances_date", "daily_distances", ["date"], unique=False)
+    op.create_table(
+        "location_pings",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("recorded_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("accuracy_m", sa.Double(), nullable=False),
+        sa.Column("local_date", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_location_pings_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "recorded_at", name=op.f("pk_location_pings")),
+    )
+    op.create_table(
         "office_logs",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("description", sa.Text(), nullable=True),
@@ -156,6 +183,33 @@ def upgrade() -> None:
         postgresql_where=sa.text("NOT is_referenced"),
     )
     op.create_table(
+        "sharing_periods",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "end_reason",
+            sa.Enum("paused", "permission_needed", "signed_out", name="endreason"),
+            nullable=True,
+        ),
+        sa.CheckConstraint(
+            "(ended_at IS NULL) = (end_reason IS NULL)",
+            name=op.f("ck_sharing_periods_end_has_reason"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_sharing_periods_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sharing_periods")),
+    )
+    op.create_index(
+        "ix_sharing_periods_user_id_ended_at",
+        "sharing_periods",
+        ["user_id", "ended_at"],
+        unique=False,
+    )
+    op.create_table(
         "sites",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
@@ -184,6 +238,25 @@ def upgrade() -> None:
     )
     op.create_index(
         "ix_sites_name_id", "sites", [sa.literal_column("lower(name)"), "id"], unique=False
+    )
+    op.create_table(
+        "live_locations",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("sharing_period_id", sa.Uuid(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("recorded_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_office_work", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["sharing_period_id"],
+            ["sharing_periods.id"],
+            name=op.f("fk_live_locations_sharing_period_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_live_locations_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_live_locations")),
     )
     op.create_table(
         "site_versions",

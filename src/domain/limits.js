@@ -2,6 +2,7 @@ import { countCharacters } from '../utils/text.js';
 
 /** Text lengths that the server accepts, in code points after trimming. */
 export const TEXT_LIMITS = {
+  visitNotes: { min: 0, max: 2000 },
   mismatchRemark: { min: 5, max: 500 },
   textAnswer: { min: 0, max: 5000 },
   answerNote: { min: 0, max: 500 },

@@ -1,0 +1,95 @@
+import { differenceInCalendarDays } from 'date-fns';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { toDateKey } from '../../utils/dates.js';
+import { formatShortDate } from '../../utils/format.js';
+import { Button } from './Button.js';
+import { ChoiceChips } from './ChoiceChips.js';
+import { DateField } from './DateTimeFields.js';
+import { InputButton } from './InputButton.js';
+import { Sheet } from './Sheet.js';
+import { useIsWide } from './useIsWide.js';
+
+const getRangeKey = ({ from, to }) => [from, to].map((day) => day && toDateKey(day)).join();
+
+function describeRange({ from, to }) {
+  if (from && to) {
+    return [...new Set([from, to].map(formatShortDate))].join(' – ');
+  }
+  return from ? `From ${formatShortDate(from)}` : `Until ${formatShortDate(to)}`;
+}
+
+function DateRangeSheet({ label, value, presets, selectedPreset, onApply, onClose }) {
+  const isWide = useIsWide();
+  const [range, setRange] = useState(value);
+  const isReversed = range.from && range.to && differenceInCalendarDays(range.to, range.from) < 0;
+  return (
+    <Sheet
+      title={label}
+      onClose={onClose}
+      footer={
+        <Button
+          label="Apply"
+          shouldGrow={!isWide}
+          isDisabled={Boolean(isReversed)}
+          onPress={() => onApply(range)}
+        />
+      }
+    >
+      <ChoiceChips
+        label="Common ranges"
+        options={presets.map((preset) => ({ value: preset.label, label: preset.label }))}
+        value={selectedPreset?.label}
+        onChange={(presetLabel) => onApply(presets.find((preset) => preset.label === presetLabel))}
+      />
+      <DateField
+        label="First day"
+        isClearable
+        value={range.from}
+        onChange={(from) => setRange({ ...range, from })}
+      />
+      <DateField
+        label="Last day"
+        isClearable
+        value={range.to}
+        error={isReversed && 'The last day can’t be before the first'}
+        onChange={(to) => setRange({ ...range, to })}
+      />
+    </Sheet>
+  );
+}
+
+/**
+ * A toolbar filter for an inclusive range of days; a null bound is open.
+ * @param {object} props
+ * @param {{from: Date|null, to: Date|null}} props.value
+ * @param {{label: string, from: Date|null, to: Date|null}[]} props.presets Includes the unbounded range.
+ */
+export function DateRangePicker({ label, value, presets, onChange, style }) {
+  const [isOpen, setIsOpen] = useState(false);
+  const selectedPreset = presets.find((preset) => getRangeKey(preset) === getRangeKey(value));
+
+  function applyRange({ from, to }) {
+    setIsOpen(false);
+    onChange({ from, to });
+  }
+
+  return (
+    <View style={style}>
+      <InputButton
+        label={label}
+        text={selectedPreset?.label ?? describeRange(value)}
+        isCompact
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <DateRangeSheet
+          {...{ label, value, presets, selectedPreset }}
+          onApply={applyRange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </View>
+  );
+}

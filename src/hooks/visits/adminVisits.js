@@ -1,0 +1,77 @@
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { useApi } from '../../context/ApiContext.js';
+import { addAgendaEntries } from '../../domain/agenda.js';
+import { fetchAllPages } from '../../services/api/fetchAllPages.js';
+
+// Push events deliver changes sooner. Polling covers a lost event.
+const POLL_INTERVAL_MS = 60_000;
+const INACTIVE_LIFETIME_MS = 60_000;
+
+/** Returns an infinite query of a list route, and the items of its loaded pages. */
+function usePagedList(name, url, params, options) {
+  const api = useApi();
+  const query = useInfiniteQuery({
+    queryKey: ['visits', name, params],
+    queryFn: ({ pageParam, signal }) =>
+      api.get(url, { params: { ...params, cursor: pageParam }, signal }),
+    initialPageParam: undefined,
+    getNextPageParam: (page) => page.nextCursor,
+    refetchInterval: POLL_INTERVAL_MS,
+    gcTime: INACTIVE_LIFETIME_MS,
+    meta: { persist: false },
+    ...options,
+  });
+  const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
+  return { query, items };
+}
+
+/** Returns everyone's visits that match the `filters` of `GET /visits`, a page at a time. */
+export function useVisitList(filters) {
+  const { query, items } = usePagedList('table', '/visits', filters, {
+    placeholderData: keepPreviousData,
+  });
+  return { query, visits: items };
+}
+
+/**
+ * Returns people with their visits between `from` and `to`, a page at a time; see
+ * `addAgendaEntries`. While a filter change loads, the previous result of the same range stays.
+ */
+export function useAgenda({ from, to, search, status, hasOfficeLogs }) {
+  const api = useApi();
+  const { query, items } = usePagedList(
+    'agenda',
+    '/agenda',
+    { from, to, search, status },
+    {
+      placeholderData: (data, previousQuery) => {
+        const previous = previousQuery?.queryKey[2];
+        return previous?.from === from && previous?.to === to ? data : undefined;
+      },
+    },
+  );
+  const officeLogsQuery = useQuery({
+    queryKey: ['officeLogs', 'agenda', { from, to }],
+    queryFn: ({ signal }) => fetchAllPages(api, '/office-logs', { params: { from, to }, signal }),
+    enabled: hasOfficeLogs,
+    gcTime: INACTIVE_LIFETIME_MS,
+    meta: { persist: false },
+  });
+  const officeLogs = hasOfficeLogs ? officeLogsQuery.data : undefined;
+  const people = useMemo(() => addAgendaEntries(items, officeLogs), [items, officeLogs]);
+  return { query, people, personCount: query.data?.pages[0].personCount };
+}
+
+/** Returns a query of one visit that is never served from a cache, as the basis of an edit. */
+export function useVisitForEditing(visitId) {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['visits', 'edit', visitId],
+    queryFn: ({ signal }) => api.get(`/visits/${visitId}`, { signal }),
+    enabled: Boolean(visitId),
+    gcTime: 0,
+    meta: { persist: false },
+  });
+}

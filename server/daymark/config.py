@@ -50,7 +50,13 @@ def read_core_config(environ: Mapping[str, str]) -> dict[str, Any]:
             "pool_timeout": 10,
             # Parameters contain coordinates and personal text, which must not reach the log.
             "hide_parameters": True,
-            "connect_args": {"connect_timeout": 5, "options": "-c timezone=UTC"},
+            "connect_args": {
+                "connect_timeout": 5,
+                # JIT compilation takes longer than the queries that it would speed up.
+                "options": "-c timezone=UTC -c jit=off",
+                # A prepared statement's generic plan ignores date ranges and partial indexes.
+                "prepare_threshold": None,
+            },
         },
     }
 

@@ -1,7 +1,7 @@
 from datetime import datetime
 from enum import StrEnum
 
-from sqlalchemy import CheckConstraint
+from sqlalchemy import CheckConstraint, Index, func
 from sqlalchemy.orm import Mapped, mapped_column
 
 from daymark.clock import get_current_time
@@ -29,3 +29,6 @@ class User(UuidPrimaryKey, UpdatedAt, Base):
     @property
     def is_admin(self) -> bool:
         return self.role == Role.ADMIN
+
+
+Index("ix_users_name_id", func.lower(User.name), User.id)

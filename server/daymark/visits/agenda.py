@@ -1,23 +1,22 @@
 """The Agenda: a page of people, each with their visits in a period."""
 
-from itertools import chain
 from typing import Any
-from uuid import UUID
 
-from sqlalchemy import ColumnElement, String, and_, func, literal, select
-from sqlalchemy.dialects.postgresql import JSON, aggregate_order_by
+from sqlalchemy import ColumnElement, Subquery, Text, and_, cast, func, literal, select
 
 from daymark.database import db, match_any
-from daymark.pagination import fetch_page
+from daymark.pagination import Page, fetch_page
 from daymark.search import match_search
 from daymark.sites.models import Site
 from daymark.users.models import Role, User
 from daymark.visits.filters import match_site_or_assignee, match_status, match_statuses
 from daymark.visits.models import Visit
 
+PERSON_ORDER = (func.lower(User.name, type_=Text), User.id)
 
-def get_agenda(query: dict[str, Any]) -> dict[str, Any]:
-    """Return the JSON of `AgendaSchema`, built without marshmallow because of its size."""
+
+def render_agenda(query: dict[str, Any]) -> str:
+    """Return the JSON of `AgendaSchema`."""
     is_shown = and_(
         Visit.scheduled_start >= query["start"],
         Visit.scheduled_start < query["end"],
@@ -25,49 +24,65 @@ def get_agenda(query: dict[str, Any]) -> dict[str, Any]:
         match_statuses(query["status"]) if query["status"] else Visit.status != "cancelled",
         match_site_or_assignee(query["search"]),
     )
-    is_listed: ColumnElement[bool] = User.id.in_(select(Visit.assignee_id).where(is_shown))
-    if not query["status"]:
-        # Free employees are listed too, so that a visit can be planned for them.
-        is_employee = User.active & (User.role == Role.EMPLOYEE)
-        is_listed = (is_employee & match_search(query["search"], User.name)) | is_listed
-    person_ids = db.session.scalars(select(User.id).where(is_listed)).all()
-
+    person_ids = db.session.scalars(select(User.id).where(match_people(query, is_shown))).all()
     page = fetch_page(
-        select(User).where(match_any(User.id, person_ids)),
-        [func.lower(User.name, type_=String), User.id],
+        select(User.id).where(match_any(User.id, person_ids)),
+        PERSON_ORDER,
         cursor=query["cursor"],
         limit=query["limit"],
     )
-    visits = group_visits(is_shown & match_any(Visit.assignee_id, (user.id for user in page.items)))
-    items = [
-        {"id": user.id, "name": user.name, "active": user.active, "visits": visits.get(user.id, [])}
-        for user in page.items
-    ]
-    return {"items": items, "nextCursor": page.next_cursor, "personCount": len(person_ids)}
+    return render_page(page, len(person_ids), is_shown)
 
 
-def group_visits(condition: ColumnElement[bool]) -> dict[UUID, Any]:
-    """Return the JSON of `AgendaVisitSchema` for the matching visits, by assignee."""
-    columns = {
-        "id": Visit.id,
-        "siteName": Site.name,
-        "scheduledStart": Visit.scheduled_start,
-        "durationMinutes": Visit.duration_minutes,
-        "status": Visit.status,
-        "mismatch": Visit.mismatch,
-        "isMissed": match_status("missed"),
-        "incompleteReason": Visit.incomplete_reason,
-        "seriesId": Visit.series_id,
-        "updatedAt": Visit.updated_at,
-    }
-    arguments = chain.from_iterable((literal(key), column) for key, column in columns.items())
-    ordered_json = aggregate_order_by(
-        func.json_build_object(*arguments), Visit.scheduled_start, Visit.id
+def match_people(query: dict[str, Any], is_shown: ColumnElement[bool]) -> ColumnElement[bool]:
+    """Without a status filter, free employees are listed too, so that they can be given visits."""
+    assignee_ids = select(Visit.assignee_id).where(is_shown)
+    if query["status"]:
+        return User.id.in_(assignee_ids)
+    is_employee = User.active & (User.role == Role.EMPLOYEE)
+    if query["search"]:
+        return (is_employee & match_search(query["search"], User.name)) | User.id.in_(assignee_ids)
+    # Correlated, so that only the visits of the few people who are not employees are read.
+    first_visit = assignee_ids.where(Visit.assignee_id == User.id).limit(1).scalar_subquery()
+    return is_employee | first_visit.is_not(None)
+
+
+def render_page(page: Page, person_count: int, is_shown: ColumnElement[bool]) -> str:
+    """Serialize in PostgreSQL, which is several times faster than Python for 9,000 visits."""
+    site_name = select(Site.name).where(Site.id == Visit.site_id).correlate(Visit)
+    visits = (
+        select(
+            Visit.id,
+            site_name.label("siteName"),
+            Visit.scheduled_start.label("scheduledStart"),
+            Visit.duration_minutes.label("durationMinutes"),
+            Visit.status,
+            Visit.mismatch,
+            match_status("missed").label("isMissed"),
+            Visit.incomplete_reason.label("incompleteReason"),
+            Visit.series_id.label("seriesId"),
+            Visit.updated_at.label("updatedAt"),
+        )
+        .where(is_shown, Visit.assignee_id == User.id)
+        .correlate(User)
+        .order_by(Visit.scheduled_start, Visit.id)
+        .subquery()
     )
-    statement = (
-        select(Visit.assignee_id, func.json_agg(ordered_json, type_=JSON))
-        .join(Visit.site)
-        .where(condition)
-        .group_by(Visit.assignee_id)
+    people = (
+        select(User.id, User.name, User.active, select(aggregate_rows(visits)).label("visits"))
+        .where(match_any(User.id, page.items))
+        .order_by(*PERSON_ORDER)
+        .subquery()
     )
-    return {row[0]: row[1] for row in db.session.execute(statement)}
+    agenda = select(
+        select(aggregate_rows(people)).label("items"),
+        cast(literal(page.next_cursor), Text).label("nextCursor"),
+        literal(person_count).label("personCount"),
+    ).subquery()
+    statement = select(cast(func.to_json(agenda.table_valued()), Text))
+    return db.session.scalars(statement).one()
+
+
+def aggregate_rows(rows: Subquery) -> ColumnElement[Any]:
+    """Return `rows` as a JSON array of objects, in their order."""
+    return func.coalesce(func.json_agg(rows.table_valued()), func.json_build_array())

@@ -2,8 +2,10 @@
 
 from collections.abc import Sequence
 from datetime import datetime, timedelta
+from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, or_, select, true
+from sqlalchemy import ColumnElement, Select, and_, or_, select, true
+from sqlalchemy.orm import Mapped
 
 from daymark.clock import get_current_time
 from daymark.database import db, match_any
@@ -15,6 +17,7 @@ from daymark.users.models import User
 from daymark.visits.models import OPEN_STATUSES, Visit
 
 LATE_THRESHOLD = timedelta(minutes=15)
+MAX_INLINED_ID_COUNT = 500
 
 
 def get_start_of_today() -> datetime:
@@ -46,16 +49,20 @@ def match_statuses(statuses: Sequence[str]) -> ColumnElement[bool]:
 
 
 def match_site_or_assignee(search: str) -> ColumnElement[bool]:
-    """Require each word of `search` in the site's name or address, or in the assignee's name.
-
-    The IDs are looked up first, so that the planner knows how selective each word is.
-    """
+    """Require each word of `search` in the site's name or address, or in the assignee's name."""
     conditions = []
     for word in set(search.split()):
-        sites = select(Site.id).where(match_search(word, Site.name, Site.address))
-        users = select(User.id).where(match_search(word, User.name))
+        site_ids = select(Site.id).where(match_search(word, Site.name, Site.address))
+        user_ids = select(User.id).where(match_search(word, User.name))
         conditions.append(
-            match_any(Visit.site_id, db.session.scalars(sites))
-            | match_any(Visit.assignee_id, db.session.scalars(users))
+            match_ids(Visit.site_id, site_ids) | match_ids(Visit.assignee_id, user_ids)
         )
     return and_(true(), *conditions)
+
+
+def match_ids(column: Mapped[UUID], ids: Select[UUID]) -> ColumnElement[bool]:
+    """Inline a small result of `ids`: the planner uses no index for a subquery under OR."""
+    found_ids = db.session.scalars(ids.limit(MAX_INLINED_ID_COUNT + 1)).all()
+    if len(found_ids) > MAX_INLINED_ID_COUNT:
+        return column.in_(ids.correlate(None))
+    return match_any(column, found_ids)

@@ -1,7 +1,7 @@
 from typing import Any
 from uuid import UUID
 
-from flask import Response, jsonify
+from flask import Response
 
 from daymark.api import ApiBlueprint
 from daymark.pagination import Page
@@ -49,7 +49,7 @@ def list_own_visits(query: dict[str, Any]) -> Page:
 @blueprint.response(200, schemas.AgendaSchema)
 def get_agenda(query: dict[str, Any]) -> Response:
     """Page through people with their visits. Cancelled visits appear only when asked for."""
-    return jsonify(agenda.get_agenda(query))
+    return Response(agenda.render_agenda(query), mimetype="application/json")
 
 
 @blueprint.post("/visits")

@@ -32,6 +32,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
+    op.create_index(
+        "ix_users_name_id", "users", [sa.literal_column("lower(name)"), "id"], unique=False
+    )
     op.create_table(
         "auth_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),

@@ -1,5 +1,3 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
 import { buildTemplate } from './factories/templates';
 import { buildUser } from './factories/users';
 import { buildVisit } from './factories/visits';
@@ -7,13 +5,15 @@ import { renderApp } from './renderApp';
 
 const METRES_PER_DEGREE = 111_195;
 
+export const EMPLOYEE = buildUser();
+
 /** The fields of a visit that was verified at its site and started. */
 export function buildStartedFields() {
   const timestamp = new Date().toJSON();
   const position = { lat: 52.2, lng: 0.12, accuracyM: 10, distanceM: 0, siteRadiusM: 150 };
   return {
     status: 'in_progress',
-    verification: { ...position, mismatch: false, verifiedAt: timestamp, startedAt: timestamp },
+    verification: { ...position, userId: EMPLOYEE.id, mismatch: false, verifiedAt: timestamp, startedAt: timestamp },
   };
 }
 
@@ -26,11 +26,10 @@ export function buildStartedFields() {
  * @param {string} [options.path] Opens this URL, in which `:id` is the visit's ID.
  */
 export async function renderVisit({ visit: overrides, items, path, ...options } = {}) {
-  const user = buildUser();
   const template = buildTemplate(items && { items });
-  const visit = buildVisit({ assigneeId: user.id, templateId: template.id, ...overrides });
+  const visit = buildVisit({ assigneeId: EMPLOYEE.id, templateId: template.id, ...overrides });
   const app = await renderApp({
-    user,
+    user: EMPLOYEE,
     url: path?.replace(':id', visit.id),
     records: { visits: [visit], templates: [template], sites: [visit.site] },
     ...options,
@@ -49,12 +48,4 @@ export async function renderVisit({ visit: overrides, items, path, ...options } 
         accuracyM,
       }),
   };
-}
-
-export async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
-export async function chooseOption(name) {
-  fireEvent.press(await screen.findByRole('radio', { name }));
 }

@@ -1,12 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { enterText, pressButton } from '../../../../test/actions';
 import { buildItem } from '../../../../test/factories/templates';
-import {
-  buildStartedFields,
-  chooseOption,
-  pressButton,
-  renderVisit,
-} from '../../../../test/renderVisit';
+import { buildStartedFields, renderVisit } from '../../../../test/renderVisit';
 
 const STOCKED = buildItem({
   id: 'stocked',
@@ -19,8 +15,6 @@ const SHELF = buildItem({ id: 'shelf', label: 'Shelf', type: 'photo' });
 
 const renderChecklist = (items) =>
   renderVisit({ items, visit: buildStartedFields(), path: '/visits/:id/checklist' });
-const typeText = async (label, text) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
 
 async function submitAndReadAnswers({ server }) {
   await pressButton('Submit');
@@ -40,7 +34,7 @@ test('acceptance check 6: a blank required item blocks Submit until it is answer
   expect(await screen.findByText('Answer this to submit')).toBeOnTheScreen();
   expect(server.listRequests('POST /submissions')).toHaveLength(0);
 
-  await chooseOption('Yes');
+  await pressButton('Yes', 'radio');
   expect(screen.queryByText('Answer this to submit')).not.toBeOnTheScreen();
   await pressButton('Submit');
 
@@ -50,7 +44,7 @@ test('acceptance check 6: a blank required item blocks Submit until it is answer
 
 test('submits 12,5 as 12.5 after the app was closed', async () => {
   const app = await renderChecklist([FRIDGE]);
-  await typeText('Fridge', '12,5');
+  await enterText('Fridge', '12,5');
 
   await app.restart();
 
@@ -60,7 +54,7 @@ test('submits 12,5 as 12.5 after the app was closed', async () => {
 
 test('asks which number an ambiguous comma means', async () => {
   const app = await renderChecklist([FRIDGE]);
-  await typeText('Fridge', '1,234');
+  await enterText('Fridge', '1,234');
 
   await pressButton('Submit');
   expect(await screen.findByText('Did you mean 1234 or 1.234?')).toBeOnTheScreen();
@@ -73,8 +67,8 @@ test('asks which number an ambiguous comma means', async () => {
 test('an unexpected answer invites a note', async () => {
   const app = await renderChecklist([STOCKED]);
 
-  await chooseOption('No');
-  await typeText('Note: Stocked?', 'Delivery is late');
+  await pressButton('No', 'radio');
+  await enterText('Note: Stocked?', 'Delivery is late');
 
   expect(await submitAndReadAnswers(app)).toEqual([
     { itemId: 'stocked', value: false, note: 'Delivery is late' },
@@ -88,8 +82,8 @@ test('submits a choice, a text and a drawn signature', async () => {
     buildItem({ id: 'manager', label: 'Manager', type: 'signature' }),
   ]);
 
-  await chooseOption('Poor');
-  await typeText('Comment', ' Needs paint ');
+  await pressButton('Poor', 'radio');
+  await enterText('Comment', ' Needs paint ');
   await pressButton('Sign: Manager');
   const pad = screen.getByTestId('signature-pad');
   fireEvent(pad, 'layout', { nativeEvent: { layout: { width: 300 } } });
@@ -147,7 +141,7 @@ test('says when a draft could not be saved, and keeps the answer', async () => {
   await screen.findByText('Stocked?');
   adapters.storage.isFull = true;
 
-  await chooseOption('Yes');
+  await pressButton('Yes', 'radio');
 
   expect(await screen.findByText(/Not saved/)).toBeOnTheScreen();
   expect(screen.getByRole('radio', { name: 'Yes' })).toBeChecked();

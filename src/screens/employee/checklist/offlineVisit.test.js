@@ -1,12 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '../../../../test/actions';
 import { buildItem } from '../../../../test/factories/templates';
-import {
-  buildStartedFields,
-  chooseOption,
-  pressButton,
-  renderVisit,
-} from '../../../../test/renderVisit';
+import { buildStartedFields, renderVisit } from '../../../../test/renderVisit';
 import { createId } from '../../../utils/ids';
 
 /** Opens Today, waits until the checklist is prefetched, and disconnects. */
@@ -28,7 +24,7 @@ test('acceptance check 7: a checklist submitted offline syncs once on reconnect'
 
   await pressButton('Verify location');
   await pressButton('Start');
-  await chooseOption('Yes');
+  await pressButton('Yes', 'radio');
   await pressButton('Add photo: Shelf');
   await pressButton('Take picture');
   await screen.findByText('2 of 2 answered');
@@ -52,7 +48,7 @@ test.each([
 ])('shows the conflict when the visit was %s meanwhile', async (kind, changes, notice) => {
   const { server, visit, user, setOnline } = await renderOffline({ visit: buildStartedFields() });
   await pressButton('Checklist');
-  await chooseOption('Yes');
+  await pressButton('Yes', 'radio');
   await pressButton('Submit');
   await screen.findByText('Visit completed');
 
@@ -67,7 +63,7 @@ test.each([
 test('submits a draft whose template was archived', async () => {
   const { server, template, pushEvent } = await renderVisit({ visit: buildStartedFields() });
   await pressButton('Checklist');
-  await chooseOption('Yes');
+  await pressButton('Yes', 'radio');
 
   server.db.templates.update(template.id, { archivedAt: new Date().toJSON() });
   await pushEvent('changed', { resource: 'templates' });

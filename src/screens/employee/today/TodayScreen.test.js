@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { set, subDays } from 'date-fns';
 
+import { pressButton } from '../../../../test/actions';
 import { buildSite } from '../../../../test/factories/sites';
 import { buildUser } from '../../../../test/factories/users';
 import { buildVisit } from '../../../../test/factories/visits';
 import { DESKTOP_WIDTH, renderApp } from '../../../../test/renderApp';
-import { pressButton, renderVisit } from '../../../../test/renderVisit';
+import { renderVisit } from '../../../../test/renderVisit';
 
 const user = buildUser();
 const getTimeToday = (hours, minutes) => set(new Date(), { hours, minutes });

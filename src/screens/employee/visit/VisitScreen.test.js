@@ -1,14 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '../../../../test/actions';
 import { buildSite } from '../../../../test/factories/sites';
 import { buildItem } from '../../../../test/factories/templates';
 import { renderApp } from '../../../../test/renderApp';
-import {
-  buildStartedFields,
-  chooseOption,
-  pressButton,
-  renderVisit,
-} from '../../../../test/renderVisit';
+import { buildStartedFields, EMPLOYEE, renderVisit } from '../../../../test/renderVisit';
 import { createId } from '../../../utils/ids';
 
 const path = '/visits/:id';
@@ -45,7 +41,7 @@ test('reports a visit that cannot be completed, with a photo', async () => {
   const { getStoredVisit, server } = await renderVisit({ path });
 
   await openIncompleteReport();
-  await chooseOption('Site closed');
+  await pressButton('Site closed', 'radio');
   await pressButton(/Add photo/);
   await pressButton('Take picture');
   await screen.findByRole('button', { name: /View photo 1/ });
@@ -69,6 +65,9 @@ test('requires a reason for not completing a visit', async () => {
 test('shows a completed visit read-only', async () => {
   const items = [buildItem({ id: 'fridge', label: 'Fridge', type: 'number', unit: '°C', max: 8 })];
   const submission = {
+    id: createId(),
+    visitId: createId(),
+    userId: EMPLOYEE.id,
     answers: [{ itemId: 'fridge', value: 12.5, note: 'Door was open' }],
     submittedAt: new Date().toJSON(),
   };

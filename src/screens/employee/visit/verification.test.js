@@ -1,11 +1,10 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { chooseOption, pressButton, renderVisit } from '../../../../test/renderVisit';
+import { enterText, pressButton } from '../../../../test/actions';
+import { renderVisit } from '../../../../test/renderVisit';
 
 const renderPlannedVisit = (options) => renderVisit({ path: '/visits/:id', ...options });
 const getContinueButton = () => screen.getByRole('button', { name: 'Continue' });
-const typeRemark = async (text) =>
-  fireEvent.changeText(await screen.findByLabelText('Remark'), text);
 
 afterEach(() => jest.useRealTimers());
 
@@ -28,9 +27,9 @@ test('acceptance check 5: verifying 2 km away requires a remark of 5 characters'
 
   await pressButton('Verify location');
   expect(await screen.findByText('You’re 2.0 km from the site')).toBeOnTheScreen();
-  await typeRemark(' Shut ');
+  await enterText('Remark', ' Shut ');
   expect(getContinueButton()).toBeDisabled();
-  await typeRemark('Moved');
+  await enterText('Remark', 'Moved');
   await pressButton('Continue');
 
   expect(await screen.findByText('Mismatch')).toBeOnTheScreen();
@@ -48,9 +47,9 @@ test('a preset remark keeps the text that was typed', async () => {
   moveDevice(2000);
   await pressButton('Verify location');
 
-  await typeRemark('At the north gate');
-  await chooseOption('No signal');
-  await chooseOption('Large site');
+  await enterText('Remark', 'At the north gate');
+  await pressButton('No signal', 'radio');
+  await pressButton('Large site', 'radio');
 
   expect(screen.getByLabelText('Remark')).toHaveDisplayValue('Large site. At the north gate');
 });
@@ -84,7 +83,7 @@ test('saves a remark without coordinates when no fix arrives', async () => {
 
   await pressButton('Verify location');
   await act(() => jest.advanceTimersByTimeAsync(15_000));
-  await chooseOption('No signal');
+  await pressButton('No signal', 'radio');
   await pressButton('Continue');
 
   expect(await screen.findByText('Location unavailable')).toBeOnTheScreen();
@@ -116,7 +115,7 @@ test('keeps the remark when the device cannot store it', async () => {
   const { moveDevice, adapters } = await renderPlannedVisit();
   moveDevice(2000);
   await pressButton('Verify location');
-  await typeRemark('The shop moved');
+  await enterText('Remark', 'The shop moved');
   adapters.storage.isFull = true;
 
   await pressButton('Continue');

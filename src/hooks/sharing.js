@@ -1,8 +1,7 @@
-import { useEffect, useSyncExternalStore } from 'react';
+import { useSyncExternalStore } from 'react';
 
 import { useAdapters } from '../context/AdaptersContext';
 import { useServices } from '../context/ServicesContext';
-import { useOrganization } from './organization';
 
 /** Returns the tracker's state (`status`, `signalProblem`) and the actions that change it. */
 export function useSharing() {
@@ -24,15 +23,4 @@ export function useSharing() {
       return permission;
     },
   };
-}
-
-/** Gives the tracker the organization's working hours. Call it once, while signed in. */
-export function useTrackerUpdates() {
-  const { tracker } = useServices();
-  const workingPeriods = useOrganization().data?.workingPeriods;
-  useEffect(() => {
-    if (workingPeriods) {
-      tracker.setWorkingPeriods(workingPeriods);
-    }
-  }, [tracker, workingPeriods]);
 }

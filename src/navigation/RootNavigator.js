@@ -6,6 +6,7 @@ import {
 } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 
+import { TrackerUpdates } from '../components/sharing/TrackerUpdates.js';
 import { ROUTES } from '../config/routes.js';
 import { useAuth } from '../context/AuthContext.js';
 import { useOwnUserUpdates } from '../hooks/users.js';
@@ -109,5 +110,10 @@ function AccountNavigation({ role, launchRef }) {
 export function RootNavigator({ launchRef }) {
   useOwnUserUpdates();
   const role = useAuth().user?.role ?? 'signedOut';
-  return <AccountNavigation key={role} role={role} launchRef={launchRef} />;
+  return (
+    <>
+      {role !== 'signedOut' && <TrackerUpdates />}
+      <AccountNavigation key={role} role={role} launchRef={launchRef} />
+    </>
+  );
 }

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { SharingCard } from '../../components/sharing/SharingCard.js';
 import {
   Avatar,
   Card,
@@ -96,6 +97,7 @@ export function ProfileScreen({ navigation }) {
           </View>
         </Inline>
       </Card>
+      <SharingCard />
       <GroupedList>
         <SyncRow onPress={() => navigation.navigate(ROUTES.Sync)} />
       </GroupedList>

@@ -1,0 +1,32 @@
+const { defineConfig } = require('@playwright/test');
+
+const { getLaunchOptions, VIEWPORTS } = require('./e2e/support/browser.js');
+
+/** Returns a zone in which it is about noon, so that no test runs across midnight. */
+function findNoonTimeZone() {
+  const hoursBehindUtc = new Date().getUTCHours() - 12;
+  return hoursBehindUtc < 0 ? `Etc/GMT${hoursBehindUtc}` : `Etc/GMT+${hoursBehindUtc}`;
+}
+
+// Workers inherit these variables, so the tests, the server and the browser share one zone.
+process.env.E2E_TIME_ZONE ??= findNoonTimeZone();
+process.env.TZ = process.env.E2E_TIME_ZONE;
+
+module.exports = defineConfig({
+  testDir: 'e2e',
+  globalSetup: './e2e/support/globalSetup.js',
+  forbidOnly: true,
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    launchOptions: getLaunchOptions(),
+    actionTimeout: 20_000,
+    viewport: VIEWPORTS.phone,
+    locale: 'en-GB',
+    timezoneId: process.env.E2E_TIME_ZONE,
+    reducedMotion: 'reduce',
+    screenshot: 'only-on-failure',
+  },
+});

@@ -1,19 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, Inline, ListRow, Text } from '../ui/index.js';
+import { RowNote, SyncNote } from '../sync/SyncNote.js';
+import { ListRow } from '../ui/index.js';
 import { TimeLabel } from './TimeLabel.js';
 import { VisitStatusChip } from './VisitStatusChip.js';
 
-const SYNC_NOTES = {
-  pending: { icon: 'upload-cloud', color: 'textSecondary', label: 'Waiting to send' },
-  failed: { icon: 'alert-circle', color: 'danger', label: 'Not sent' },
-};
 const CONFLICT_NOTE = { icon: 'alert-triangle', color: 'warning', label: 'Changed by supervisor' };
 
 /** A visit in an employee's agenda. */
 export function VisitRow({ visit, now, hasDate, onPress }) {
-  const note = SYNC_NOTES[visit.syncStatus] ?? (visit.conflict && CONFLICT_NOTE);
-
   return (
     <ListRow
       title={visit.site.name}
@@ -26,14 +21,8 @@ export function VisitRow({ visit, now, hasDate, onPress }) {
       }
       onPress={onPress}
     >
-      {note && (
-        <Inline gap="xs">
-          <Icon name={note.icon} size={12} color={note.color} />
-          <Text variant="caption" color={note.color}>
-            {note.label}
-          </Text>
-        </Inline>
-      )}
+      {visit.conflict && !visit.syncStatus && <RowNote {...CONFLICT_NOTE} />}
+      <SyncNote syncStatus={visit.syncStatus} />
     </ListRow>
   );
 }

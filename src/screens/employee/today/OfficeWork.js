@@ -7,7 +7,7 @@ import { getLogMinutes } from '../../../domain/officeLogs.js';
 import { useOfficeLogDraft } from '../../../hooks/officeLogs.js';
 import { formatDuration, joinDetails } from '../../../utils/format.js';
 
-export function StartOfficeWorkButton() {
+export function StartOfficeWorkButton({ variant }) {
   const navigation = useNavigation();
   const { draft, saveDraft } = useOfficeLogDraft();
 
@@ -17,7 +17,7 @@ export function StartOfficeWorkButton() {
   }
 
   return draft?.start ? null : (
-    <Button label="Start office work" icon="briefcase" variant="floating" onPress={startWork} />
+    <Button label="Start office work" icon="briefcase" variant={variant} onPress={startWork} />
   );
 }
 

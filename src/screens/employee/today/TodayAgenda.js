@@ -1,34 +1,44 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { OfficeLogRow } from '../../../components/officeLogs/OfficeLogRow.js';
 import { Card, EmptyState, GroupedList, Section } from '../../../components/ui/index.js';
 import { VisitRow } from '../../../components/visits/VisitRow.js';
 import { ROUTES } from '../../../config/routes.js';
 
 /** The day's entries in time order. */
-export function TodayAgenda({ visits, now, onVisitPress }) {
+export function TodayAgenda({ visits, logs, now, onVisitPress }) {
   const navigation = useNavigation();
+  const entries = [
+    ...visits.map((visit) => ({ visit, time: Date.parse(visit.scheduledStart) })),
+    ...logs.map((log) => ({ log, time: Date.parse(log.start) })),
+  ].sort((first, second) => first.time - second.time);
 
-  if (visits.length === 0) {
-    return (
-      <Card>
-        <EmptyState
-          icon="sun"
-          title="No visits today"
-          message="Visits that are planned for you appear here."
-          actionLabel="Plan a visit"
-          actionVariant="secondary"
-          onAction={() => navigation.navigate(ROUTES.PlanVisit)}
-        />
-      </Card>
+  const renderEntry = ({ visit, log }) =>
+    visit ? (
+      <VisitRow key={visit.id} visit={visit} now={now} onPress={() => onVisitPress(visit.id)} />
+    ) : (
+      <OfficeLogRow key={log.id} log={log} onPress={() => navigation.navigate(ROUTES.OfficeLog)} />
     );
-  }
+
   return (
-    <Section title="Agenda">
-      <GroupedList>
-        {visits.map((visit) => (
-          <VisitRow key={visit.id} visit={visit} now={now} onPress={() => onVisitPress(visit.id)} />
-        ))}
-      </GroupedList>
-    </Section>
+    <>
+      {visits.length === 0 && (
+        <Card>
+          <EmptyState
+            icon="sun"
+            title="No visits today"
+            message="Visits that are planned for you appear here."
+            actionLabel="Plan a visit"
+            actionVariant="secondary"
+            onAction={() => navigation.navigate(ROUTES.PlanVisit)}
+          />
+        </Card>
+      )}
+      {entries.length > 0 && (
+        <Section title="Agenda">
+          <GroupedList>{entries.map(renderEntry)}</GroupedList>
+        </Section>
+      )}
+    </>
   );
 }

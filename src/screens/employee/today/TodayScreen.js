@@ -8,6 +8,7 @@ import {
   Skeleton,
   SkeletonList,
   TabPage,
+  useIsWide,
   usePullToRefresh,
 } from '../../../components/ui/index.js';
 import { VisitsMap } from '../../../components/visits/VisitsMap.js';
@@ -17,6 +18,8 @@ import {
   selectEarlierOpenVisits,
   selectNextVisit,
 } from '../../../domain/schedule.js';
+import { useMyOfficeLogs } from '../../../hooks/officeLogs.js';
+import { usePrefetchTasks } from '../../../hooks/tasks.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { useMyVisits } from '../../../hooks/visits/myVisits.js';
 import { useOfflinePrefetch } from '../../../hooks/visits/offlineData.js';
@@ -26,6 +29,7 @@ import { ListBesideMap } from '../ListBesideMap.js';
 import { DayProgress } from './DayProgress.js';
 import { EarlierVisits } from './EarlierVisits.js';
 import { NextVisitCard } from './NextVisitCard.js';
+import { RunningOfficeWork, StartOfficeWorkButton } from './OfficeWork.js';
 import { ScheduleChangeNotice } from './ScheduleChangeNotice.js';
 import { TodayAgenda } from './TodayAgenda.js';
 
@@ -39,10 +43,13 @@ const SKELETON = (
 
 export function TodayScreen({ navigation }) {
   const styles = useStyles();
+  const isWide = useIsWide();
   const now = useNow();
   const { visits, query } = useMyVisits();
-  const refreshProps = usePullToRefresh(query.refetch);
+  const { logs, query: logsQuery } = useMyOfficeLogs(now);
+  const refreshProps = usePullToRefresh(() => Promise.all([query.refetch(), logsQuery.refetch()]));
   useOfflinePrefetch();
+  usePrefetchTasks();
 
   const todayVisits = useMemo(() => selectDayVisits(visits, now), [visits, now]);
   const nextVisit = selectNextVisit(todayVisits);
@@ -52,7 +59,7 @@ export function TodayScreen({ navigation }) {
     <>
       <DayProgress visits={todayVisits} />
       {nextVisit && <NextVisitCard visit={nextVisit} now={now} />}
-      <TodayAgenda visits={todayVisits} now={now} onVisitPress={openVisit} />
+      <TodayAgenda visits={todayVisits} logs={logs} now={now} onVisitPress={openVisit} />
       <EarlierVisits
         visits={selectEarlierOpenVisits(visits, now)}
         now={now}
@@ -62,7 +69,14 @@ export function TodayScreen({ navigation }) {
   );
 
   return (
-    <TabPage title="Today" subtitle={formatLongDate(now)} width="full" isScrollable={false}>
+    <TabPage
+      title="Today"
+      subtitle={formatLongDate(now)}
+      width="full"
+      isScrollable={false}
+      actions={isWide && <StartOfficeWorkButton variant="secondary" />}
+      floatingAction={!isWide && <StartOfficeWorkButton variant="floating" />}
+    >
       <ListBesideMap
         map={
           <VisitsMap
@@ -76,6 +90,7 @@ export function TodayScreen({ navigation }) {
         <ScrollView contentContainerStyle={styles.content} {...refreshProps}>
           <OfflineBanner />
           <ScheduleChangeNotice />
+          <RunningOfficeWork now={now} />
           <QueryView query={query} skeleton={SKELETON}>
             {renderDay}
           </QueryView>

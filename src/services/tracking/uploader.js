@@ -33,6 +33,7 @@ export function createUploader({ api, sharingStore, pingQueue, isOfficeWork, onP
     if (pings.length === 0) {
       return false;
     }
+    lastUploadTime = Date.now();
     await api.post('/pings', { pings, isOfficeWork: isOfficeWork() }).catch(throwIfRetryable);
     await pingQueue.remove(pings);
     return true;
@@ -45,7 +46,6 @@ export function createUploader({ api, sharingStore, pingQueue, isOfficeWork, onP
     }
     clearTimeout(timer);
     isUploading = true;
-    lastUploadTime = Date.now();
     try {
       do {
         isUploadRequested = false;

@@ -26,6 +26,7 @@ export function DateStepper({
   onChange,
   unit = 'day',
   text,
+  hasIcon = true,
   minimumDate,
   maximumDate,
   style,
@@ -61,7 +62,7 @@ export function DateStepper({
         onPress={() => setIsCalendarOpen(true)}
         style={styles.dateButton}
       >
-        {!isWide && <Icon name="calendar" size={16} />}
+        {hasIcon && !isWide && <Icon name="calendar" size={16} />}
         <Text weight="semibold" align="center" style={styles.text}>
           {dateText}
         </Text>

@@ -1,0 +1,143 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useMemo, useRef, useState } from 'react';
+
+import { useVisitActions } from '../../../components/planning/useVisitActions.js';
+import { Menu, Sheet, showToast, Text } from '../../../components/ui/index.js';
+import { ROUTES } from '../../../config/routes.js';
+import { isChangeableVisit } from '../../../domain/planning.js';
+import { toDateKey } from '../../../utils/dates.js';
+import { formatCount, formatTime, formatTimeRange, joinDetails } from '../../../utils/format.js';
+
+function describeDrop({ entry, source, target, start }) {
+  const time = formatTime(start);
+  if (target.id === source.id) {
+    return `moved to ${time}`;
+  }
+  return `reassigned to ${target.name}${start === entry.start ? '' : ` at ${time}`}`;
+}
+
+function createHandlers({ navigation, day, isWeek, selectedIds, setSelectedIds, ...dependencies }) {
+  const { getActions, setPopup } = dependencies;
+  const closePopup = () => setPopup(null);
+  const openVisit = (visit) => navigation.navigate(ROUTES.VisitPanel, { visitId: visit.id });
+  const selectVisits = (visits) =>
+    setSelectedIds(new Set([...(selectedIds ?? []), ...visits.map((visit) => visit.id)]));
+  const planVisit = (person, start) =>
+    navigation.navigate(ROUTES.VisitForm, { assigneeId: person.id, start });
+
+  function toggleVisit(visit) {
+    if (!isChangeableVisit(visit)) {
+      showToast({ message: 'Only visits that haven’t started can be selected.', tone: 'info' });
+    } else if (selectedIds?.has(visit.id)) {
+      setSelectedIds(new Set([...selectedIds].filter((id) => id !== visit.id)));
+    } else {
+      selectVisits([visit]);
+    }
+  }
+
+  function pressVisit(visit, event) {
+    const { shiftKey, ctrlKey, metaKey } = event?.nativeEvent ?? {};
+    (selectedIds || shiftKey || ctrlKey || metaKey ? toggleVisit : openVisit)(visit);
+  }
+
+  function openVisitMenu(visit, anchorRef) {
+    const items = [
+      { label: 'Open', icon: 'external-link', onPress: () => openVisit(visit) },
+      isChangeableVisit(visit) && {
+        label: 'Select',
+        icon: 'check-square',
+        onPress: () => selectVisits([visit]),
+      },
+      ...getActions().listMenuItems(visit),
+    ];
+    setPopup(<Menu title={visit.siteName} {...{ anchorRef, items }} onClose={closePopup} />);
+  }
+
+  function openOfficeLog({ title, description, start, end }, person) {
+    const subtitle = joinDetails(person.name, formatTimeRange(start, end));
+    setPopup(
+      <Sheet title={title} subtitle={subtitle} icon="briefcase" onClose={closePopup}>
+        <Text color={description ? 'text' : 'textSecondary'}>
+          {description ?? 'No description.'}
+        </Text>
+      </Sheet>,
+    );
+  }
+
+  function listPersonMenuItems(person) {
+    const visits = person.visits.filter(isChangeableVisit);
+    const createItem = (label, icon, action) =>
+      visits.length > 0 && {
+        label,
+        icon,
+        description: `${formatCount(visits.length, 'visit')} ${isWeek ? 'this week' : 'on this day'}`,
+        onPress: () => action(visits),
+      };
+    return [
+      {
+        label: 'Plan a visit',
+        icon: 'plus',
+        isDisabled: !person.active,
+        onPress: () => planVisit(person, toDateKey(day)),
+      },
+      createItem('Reassign all remaining', 'user', (all) => getActions().reassignVisits(all)),
+      createItem('Select all remaining', 'check-square', selectVisits),
+    ];
+  }
+
+  function dropVisit(drag) {
+    const scheduledStart = new Date(drag.start).toISOString();
+    const { visit } = drag.entry;
+    const changes = {
+      assigneeId: drag.target.id,
+      ...(drag.start !== drag.entry.start && { scheduledStart }),
+    };
+    return getActions().changeVisits([{ ...visit, ...changes }], describeDrop(drag));
+  }
+
+  function openDay(person, date) {
+    navigation.setParams({
+      view: undefined,
+      date: toDateKey(date),
+      ...(person && { search: person.name }),
+    });
+  }
+
+  return {
+    pressVisit,
+    openVisitMenu,
+    openOfficeLog,
+    listPersonMenuItems,
+    planVisit,
+    dropVisit,
+    openDay,
+  };
+}
+
+/**
+ * Returns the agenda's selection (`selectedIds` is null outside selection mode), the `handlers`
+ * of its rows, and the `dialogs` that they open.
+ */
+export function useAgendaHandlers({ day, isWeek }) {
+  const navigation = useNavigation();
+  const [selectedIds, setSelectedIds] = useState(null);
+  const [popup, setPopup] = useState(null);
+  const actions = useVisitActions({ onChanged: () => setSelectedIds(null) });
+  const actionsRef = useRef(actions);
+  useEffect(() => {
+    actionsRef.current = actions;
+  });
+  useEffect(() => setSelectedIds(null), [day, isWeek]);
+
+  // Rows are memoized, so the handlers keep their identity and read the actions through a ref.
+  const handlers = useMemo(
+    () =>
+      createHandlers({
+        ...{ navigation, day, isWeek, selectedIds, setSelectedIds, setPopup },
+        getActions: () => actionsRef.current,
+      }),
+    [navigation, day, isWeek, selectedIds],
+  );
+
+  return { selectedIds, setSelectedIds, actions, handlers, dialogs: popup ?? actions.dialogs };
+}

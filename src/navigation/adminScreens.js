@@ -9,6 +9,16 @@ function MoreRoute(props) {
 /** @type {import('./screenList.js').ScreenEntry[]} */
 export const ADMIN_SCREENS = [
   {
+    name: ROUTES.Agenda,
+    title: 'Agenda',
+    icon: 'calendar',
+    section: 'Dashboard',
+    component: createLazyScreen(
+      () => import('../screens/admin/agenda/AgendaScreen.js'),
+      'AgendaScreen',
+    ),
+  },
+  {
     name: ROUTES.AdminVisits,
     title: 'Visits',
     icon: 'list',

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 
 import { useApi } from '../../context/ApiContext.js';
 import { addAgendaEntries } from '../../domain/agenda.js';
-import { fetchAllPages } from '../../services/api/fetchAllPages.js';
+import { useTeamOfficeLogs } from '../officeLogs.js';
 
 // Push events deliver changes sooner. Polling covers a lost event.
 const POLL_INTERVAL_MS = 60_000;
@@ -40,7 +40,6 @@ export function useVisitList(filters) {
  * `addAgendaEntries`. While a filter change loads, the previous result of the same range stays.
  */
 export function useAgenda({ from, to, search, status, hasOfficeLogs }) {
-  const api = useApi();
   const { query, items } = usePagedList(
     'agenda',
     '/agenda',
@@ -52,13 +51,7 @@ export function useAgenda({ from, to, search, status, hasOfficeLogs }) {
       },
     },
   );
-  const officeLogsQuery = useQuery({
-    queryKey: ['officeLogs', 'agenda', { from, to }],
-    queryFn: ({ signal }) => fetchAllPages(api, '/office-logs', { params: { from, to }, signal }),
-    enabled: hasOfficeLogs,
-    gcTime: INACTIVE_LIFETIME_MS,
-    meta: { persist: false },
-  });
+  const officeLogsQuery = useTeamOfficeLogs({ from, to, isEnabled: hasOfficeLogs });
   const officeLogs = hasOfficeLogs ? officeLogsQuery.data : undefined;
   const people = useMemo(() => addAgendaEntries(items, officeLogs), [items, officeLogs]);
   return { query, people, personCount: query.data?.pages[0].personCount };

@@ -1,6 +1,6 @@
 import { addDays, isSameDay, startOfDay } from 'date-fns';
 
-import { formatCount } from '../utils/text';
+import { formatCount } from '../utils/format.js';
 import { isOpenVisit } from './visitStatus';
 
 export const UPCOMING_DAY_COUNT = 14;

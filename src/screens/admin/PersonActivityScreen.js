@@ -1,8 +1,8 @@
 import { DetailPage, useIsWide } from '../../components/ui/index.js';
 import { ROUTES } from '../../config/routes.js';
 import { useUser } from '../../hooks/users.js';
-import { ActivityDateStepper, useActivityDate } from '../common/Activity/ActivityDateStepper.js';
-import { ActivityDay } from '../common/Activity/ActivityDay.js';
+import { ActivityDateStepper, useActivityDate } from '../common/activity/ActivityDateStepper.js';
+import { ActivityDay } from '../common/activity/ActivityDay.js';
 
 export function PersonActivityScreen({ navigation, route }) {
   const { userId } = route.params;

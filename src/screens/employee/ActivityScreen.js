@@ -2,8 +2,8 @@ import { TabPage, useIsWide } from '../../components/ui/index.js';
 import { ROUTES } from '../../config/routes.js';
 import { useAuth } from '../../context/AuthContext.js';
 import { useMyVisits } from '../../hooks/visits/myVisits.js';
-import { ActivityDateStepper, useActivityDate } from '../common/Activity/ActivityDateStepper.js';
-import { ActivityDay } from '../common/Activity/ActivityDay.js';
+import { ActivityDateStepper, useActivityDate } from '../common/activity/ActivityDateStepper.js';
+import { ActivityDay } from '../common/activity/ActivityDay.js';
 
 export function ActivityScreen({ navigation }) {
   const { user } = useAuth();

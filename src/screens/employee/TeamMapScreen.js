@@ -6,7 +6,7 @@ import { NobodySharing } from '../../components/team/NobodySharing.js';
 import { PeopleList } from '../../components/team/PeopleList.js';
 import { PeopleMapLayout } from '../../components/team/PeopleMapLayout.js';
 import { PersonCard } from '../../components/team/PersonCard.js';
-import { NoResults, Text } from '../../components/ui/index.js';
+import { NoResults, Text, useSearchParam } from '../../components/ui/index.js';
 import { useAuth } from '../../context/AuthContext.js';
 import { filterPeople } from '../../domain/liveLocations.js';
 import { useLiveLocations } from '../../hooks/live.js';
@@ -17,7 +17,7 @@ export function TeamMapScreen() {
   const { user } = useAuth();
   const { query, live, serverNow, updatedAt } = useLiveLocations();
   const ownPosition = useCurrentPosition();
-  const [search, setSearch] = useState('');
+  const { search, fieldProps } = useSearchParam();
   const [selectedId, setSelectedId] = useState(null);
 
   const teammates = useMemo(
@@ -36,7 +36,7 @@ export function TeamMapScreen() {
     <PeopleMapLayout
       title="Team Map"
       status={live && <Text variant="secondary">{formatNumber(teammates.length)} sharing</Text>}
-      search={{ label: 'Find a teammate', value: search, onChangeText: setSearch }}
+      search={{ label: 'Find a teammate', ...fieldProps }}
       banner={<LiveUpdateBanner query={query} updatedAt={updatedAt} />}
       query={query}
       list={
@@ -47,7 +47,7 @@ export function TeamMapScreen() {
           onSelect={setSelectedId}
           emptyState={
             teammates.length > 0 ? (
-              <NoResults search={search} onClear={() => setSearch('')} />
+              <NoResults search={search} onClear={() => fieldProps.onChangeText('')} />
             ) : (
               <NobodySharing isWorkingTime={live?.isWorkingTime} />
             )

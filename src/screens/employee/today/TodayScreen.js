@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { ScrollView } from 'react-native';
 
+import { SharingCard } from '../../../components/sharing/SharingCard.js';
 import { OfflineBanner } from '../../../components/sync/OfflineBanner.js';
 import {
   FLOATING_ACTION_CLEARANCE,
@@ -90,6 +91,7 @@ export function TodayScreen({ navigation }) {
         <ScrollView contentContainerStyle={styles.content} {...refreshProps}>
           <OfflineBanner />
           <ScheduleChangeNotice />
+          <SharingCard />
           <RunningOfficeWork now={now} />
           <QueryView query={query} skeleton={SKELETON}>
             {renderDay}

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useMemo } from 'react';
 
 import { createPersonMarker } from '../../../components/team/liveLabels.js';
 import { LiveUpdateBanner } from '../../../components/team/LiveUpdateBanner.js';
@@ -6,7 +6,7 @@ import { NobodySharing } from '../../../components/team/NobodySharing.js';
 import { PeopleList } from '../../../components/team/PeopleList.js';
 import { PeopleMapLayout } from '../../../components/team/PeopleMapLayout.js';
 import { PersonCard } from '../../../components/team/PersonCard.js';
-import { NoResults } from '../../../components/ui/index.js';
+import { NoResults, useSearchParam } from '../../../components/ui/index.js';
 import { ROUTES } from '../../../config/routes.js';
 import { filterPeople, getLiveState } from '../../../domain/liveLocations.js';
 import { useLiveLocations } from '../../../hooks/live.js';
@@ -20,10 +20,11 @@ const NO_PEOPLE = { items: [], notSharing: [] };
 export function LiveMapScreen({ navigation, route }) {
   const { query, live, serverNow, updatedAt } = useLiveLocations();
   const { items, notSharing } = live ?? NO_PEOPLE;
-  const [search, setSearch] = useState(route.params?.search ?? '');
+  const { search, fieldProps } = useSearchParam();
   const stateFilter = parseStateFilter(route.params?.state);
   const selectedId = route.params?.userId;
   const selectPerson = useCallback((userId) => navigation.setParams({ userId }), [navigation]);
+  const clearFilters = () => navigation.setParams({ search: undefined, state: undefined });
 
   const positions = useMemo(
     () =>
@@ -47,16 +48,6 @@ export function LiveMapScreen({ navigation, route }) {
     return [...day.markers, ...people];
   }, [positions, selectedPosition, serverNow, day.markers]);
 
-  function changeSearch(text) {
-    setSearch(text);
-    navigation.setParams({ search: text || undefined });
-  }
-
-  function clearFilters() {
-    changeSearch('');
-    navigation.setParams({ state: undefined });
-  }
-
   function handleMarkerPress(id) {
     if (items.some(({ userId }) => userId === id)) {
       selectPerson(id);
@@ -69,7 +60,7 @@ export function LiveMapScreen({ navigation, route }) {
     <PeopleMapLayout
       title="Live Map"
       status={live && <LiveIndicator query={query} isWorkingTime={live.isWorkingTime} />}
-      search={{ label: 'Search people', value: search, onChangeText: changeSearch }}
+      search={{ label: 'Search people', ...fieldProps }}
       banner={<LiveUpdateBanner query={query} updatedAt={updatedAt} />}
       filters={
         (items.length > 0 || stateFilter) && (

@@ -1,8 +1,10 @@
 import { ROUTES } from '../config/routes.js';
+import { ActivityScreen } from '../screens/employee/ActivityScreen.js';
 import { ChecklistScreen } from '../screens/employee/checklist/ChecklistScreen.js';
 import { VisitCompletedScreen } from '../screens/employee/checklist/VisitCompletedScreen.js';
 import { OfficeLogScreen } from '../screens/employee/officeLog/OfficeLogScreen.js';
 import { TasksScreen } from '../screens/employee/tasks/TasksScreen.js';
+import { TeamMapScreen } from '../screens/employee/TeamMapScreen.js';
 import { TodayScreen } from '../screens/employee/today/TodayScreen.js';
 import { VisitScreen } from '../screens/employee/visit/VisitScreen.js';
 import { PlanVisitScreen } from '../screens/employee/visits/PlanVisitScreen.js';
@@ -13,6 +15,8 @@ export const EMPLOYEE_SCREENS = [
   { name: ROUTES.Today, title: 'Today', icon: 'sun', component: TodayScreen },
   { name: ROUTES.Visits, title: 'Visits', icon: 'calendar', component: VisitsScreen },
   { name: ROUTES.Tasks, title: 'My Tasks', icon: 'check-square', component: TasksScreen },
+  { name: ROUTES.TeamMap, title: 'Team Map', icon: 'users', component: TeamMapScreen },
+  { name: ROUTES.Activity, title: 'Activity', icon: 'activity', component: ActivityScreen },
   { name: ROUTES.Visit, title: 'Visit', component: VisitScreen },
   { name: ROUTES.Checklist, title: 'Checklist', component: ChecklistScreen },
   { name: ROUTES.VisitCompleted, title: 'Visit completed', component: VisitCompletedScreen },

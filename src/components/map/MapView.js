@@ -102,7 +102,7 @@ export function MapView({
   }
 
   return (
-    <View testID="map" style={[styles.frame, style]} onLayout={handleLayout}>
+    <View testID="map-frame" style={[styles.frame, style]} onLayout={handleLayout}>
       {accessToken && camera && !basemap.hasFailed && (
         <View style={[StyleSheet.absoluteFill, !isInteractive && styles.static]}>
           <PlatformMap

@@ -89,5 +89,5 @@ test('shows a map beside the agenda on a desktop', async () => {
   await renderVisit({ width: DESKTOP_WIDTH });
 
   expect(await screen.findByText('Agenda')).toBeOnTheScreen();
-  expect(screen.getByTestId('map')).toBeOnTheScreen();
+  expect(screen.getByTestId('map-frame')).toBeOnTheScreen();
 });

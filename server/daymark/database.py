@@ -1,13 +1,29 @@
 """The SQLAlchemy extension and the columns that models share."""
 
+import json
 import uuid
-from collections.abc import Iterable
+from collections.abc import Iterable, Mapping, Sequence
 from datetime import datetime
 from enum import StrEnum
 from typing import Any, ClassVar
 
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import ARRAY, ColumnElement, DateTime, Enum, MetaData, Text, any_, literal
+from sqlalchemy import (
+    ARRAY,
+    JSON,
+    ColumnClause,
+    ColumnElement,
+    DateTime,
+    Enum,
+    MetaData,
+    Text,
+    any_,
+    cast,
+    func,
+    insert,
+    literal,
+    select,
+)
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
 
 from daymark.clock import get_current_time
@@ -48,3 +64,16 @@ def match_any(column: Any, values: Iterable[Any]) -> ColumnElement[bool]:
 
 
 db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
+
+
+def insert_rows(model: type[Base], rows: Sequence[Mapping[str, Any]]) -> None:
+    """Insert many `rows` with the same keys in one statement, sent as one JSON parameter.
+
+    A column's Python default is evaluated once, so the rows must contain their own UUIDs.
+    """
+    if not rows:
+        return
+    columns = [ColumnClause(name, model.__table__.c[name].type) for name in rows[0]]
+    document = cast(literal(json.dumps(rows, default=str)), JSON)
+    source = func.json_to_recordset(document).table_valued(*columns).render_derived(with_types=True)
+    db.session.execute(insert(model).from_select(list(rows[0]), select(source)))

@@ -1,6 +1,6 @@
 """Records and reads who changed what."""
 
-from collections.abc import Iterator, Mapping
+from collections.abc import Iterable, Iterator, Mapping
 from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID
@@ -8,7 +8,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from daymark.clock import get_current_time
-from daymark.database import db
+from daymark.database import db, insert_rows
 from daymark.schemas import convert_to_camel_case
 from daymark.users.models import User
 from daymark.visits.models import EventKind, Visit, VisitEvent
@@ -36,14 +36,25 @@ def record_event(
 def record_changes(
     visit_id: UUID, user_id: UUID, before: Mapping[str, Any], after: Mapping[str, Any]
 ) -> None:
-    """Record how `after` differs from `before`. Both have the keys of `TRACKED_FIELDS`."""
     for kind, details in compare_values(before, after):
         record_event(visit_id, user_id, kind, details)
+
+
+def insert_events(user_id: UUID, events: Iterable[tuple[UUID, EventKind, dict[str, Any]]]) -> None:
+    """Record thousands of `(visit ID, kind, details)` in one statement."""
+    now = get_current_time().isoformat()
+    shared = {"user_id": str(user_id), "occurred_at": now, "received_at": now}
+    rows = [
+        {"visit_id": visit_id, "kind": kind, "details": details, **shared}
+        for visit_id, kind, details in events
+    ]
+    insert_rows(VisitEvent, rows)
 
 
 def compare_values(
     before: Mapping[str, Any], after: Mapping[str, Any]
 ) -> Iterator[tuple[EventKind, dict[str, Any]]]:
+    """Yield an event for each difference. Both mappings have the keys of `TRACKED_FIELDS`."""
     old_start, new_start = before["scheduled_start"], after["scheduled_start"]
     if old_start != new_start:
         yield "moved", {"from": old_start.isoformat(), "to": new_start.isoformat()}

@@ -1,15 +1,12 @@
 """Brings the visits of many series into agreement with them, in a fixed number of statements."""
 
 from collections.abc import Sequence
-from datetime import date, timedelta
 from typing import Any
 
 from sqlalchemy import (
-    ARRAY,
     ColumnElement,
-    Date,
     DateTime,
-    Uuid,
+    Subquery,
     and_,
     case,
     exists,
@@ -21,26 +18,18 @@ from sqlalchemy import (
 )
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import aliased
-from sqlalchemy.sql.selectable import TableValuedAlias
 
 from daymark.checklists.models import ChecklistTemplate
 from daymark.clock import get_current_time
 from daymark.database import db, match_any
-from daymark.organization.service import get_organization
-from daymark.organization.working_hours import ONE_DAY, get_instant, get_local_date
 from daymark.push.events import notify_change
 from daymark.users.models import User
-from daymark.visits.history import TRACKED_FIELDS, record_changes, record_event
+from daymark.visits.history import TRACKED_FIELDS, compare_values, insert_events
 from daymark.visits.models import Visit
 from daymark.visits.series.models import VisitSeries
-from daymark.visits.series.recurrence import list_occurrence_dates
+from daymark.visits.series.occurrences import HORIZON, create_occurrence_table, get_today
 
-HORIZON = timedelta(days=28)
 SKIP_SESSION_SYNC = {"synchronize_session": False}
-
-
-def get_today() -> date:
-    return get_local_date(get_organization(), get_current_time())
 
 
 def generate_visits(series_list: Sequence[VisitSeries]) -> None:
@@ -117,14 +106,11 @@ def withdraw_visits(condition: ColumnElement[bool], admin: User) -> None:
         .returning(Visit.id, Visit.assignee_id)
     )
     rows = db.session.execute(statement, execution_options=SKIP_SESSION_SYNC).all()
-    for row in rows:
-        record_event(row.id, admin.id, "cancelled")
+    insert_events(admin.id, ((row.id, "cancelled", {}) for row in rows))
     notify_change("visits", (row.assignee_id for row in rows))
 
 
-def update_visits(
-    condition: ColumnElement[bool], occurrences: TableValuedAlias, admin: User
-) -> None:
+def update_visits(condition: ColumnElement[bool], occurrences: Subquery, admin: User) -> None:
     values: dict[str, Any] = {
         "scheduled_start": occurrences.c.scheduled_start,
         "assignee_id": VisitSeries.assignee_id,
@@ -149,32 +135,10 @@ def update_visits(
         )
     )
     rows = db.session.execute(statement, execution_options=SKIP_SESSION_SYNC).mappings().all()
+    events = []
     for row in rows:
         before = {name: row[f"previous_{name}"] for name in TRACKED_FIELDS}
-        record_changes(row["id"], admin.id, before, dict(row))
+        after = {name: row[name] for name in TRACKED_FIELDS}
+        events += [(row["id"], kind, details) for kind, details in compare_values(before, after)]
+    insert_events(admin.id, events)
     notify_change("visits", (row["previous_assignee_id"] for row in rows))
-
-
-def create_occurrence_table(series_list: Sequence[VisitSeries]) -> TableValuedAlias:
-    """Return a table of the occurrences from `generated_through` to the horizon."""
-    organization = get_organization()
-    horizon = get_today() + HORIZON
-    series_ids, dates, starts = [], [], []
-    for series in series_list:
-        for day in list_occurrence_dates(
-            series.frequency,
-            series.interval,
-            tuple(series.weekdays),
-            series.starts_on,
-            series.generated_through + ONE_DAY,
-            min(horizon, series.ends_on or horizon),
-        ):
-            series_ids.append(series.id)
-            dates.append(day)
-            starts.append(get_instant(organization, day, series.start_time))
-    rows = func.unnest(
-        literal(series_ids, ARRAY(Uuid)),
-        literal(dates, ARRAY(Date)),
-        literal(starts, ARRAY(DateTime(timezone=True))),
-    )
-    return rows.table_valued("series_id", "series_date", "scheduled_start").render_derived()

@@ -11,7 +11,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import select
 
 from daymark.clock import get_current_time
-from daymark.database import db, match_any
+from daymark.database import db, insert_rows, match_any
 from daymark.organization.service import get_organization
 from daymark.organization.working_hours import ONE_DAY
 from daymark.users.models import User
@@ -48,13 +48,13 @@ def save_imported_series(plans: Sequence[SeriesPlan], admin: User) -> SeriesImpo
     for site_id, site_plans in plans_by_site.items():
         for series, columns in pair_changes(series_by_site[site_id], site_plans):
             if series is None:
-                created.append(build_series(columns, now, admin))
+                created.append(build_row(columns, now, admin))
             else:
                 update_series(series, columns, now)
                 updated.append(series)
     regenerate_visits(updated, admin)
-    db.session.add_all(created)
-    generate_visits(created)
+    insert_rows(VisitSeries, created)
+    generate_visits([VisitSeries(**row) for row in created])
     return SeriesImportCounts(len(created), len(updated))
 
 
@@ -97,18 +97,17 @@ def get_first_date(start_time: time, now: datetime) -> date:
     return now.date() if start_time > now.time() else now.date() + ONE_DAY
 
 
-def build_series(columns: dict[str, Any], now: datetime, admin: User) -> VisitSeries:
+def build_row(columns: dict[str, Any], now: datetime, admin: User) -> dict[str, Any]:
     first_date = get_first_date(columns["start_time"], now)
-    return VisitSeries(
-        **columns,
-        id=uuid4(),
-        frequency="weekly",
-        interval=1,
-        starts_on=first_date,
-        generated_through=first_date - ONE_DAY,
-        is_imported=True,
-        created_by=admin.id,
-    )
+    return columns | {
+        "id": uuid4(),
+        "frequency": "weekly",
+        "interval": 1,
+        "starts_on": first_date,
+        "generated_through": first_date - ONE_DAY,
+        "is_imported": True,
+        "created_by": admin.id,
+    }
 
 
 def update_series(series: VisitSeries, columns: dict[str, Any] | None, now: datetime) -> None:

@@ -4,8 +4,9 @@ from sqlalchemy import select
 from daymark.database import db
 from daymark.sites.models import Site
 from daymark.users.models import User
-from daymark.visits.series.generation import HORIZON, generate_visits, get_today
+from daymark.visits.series.generation import generate_visits
 from daymark.visits.series.models import VisitSeries
+from daymark.visits.series.occurrences import HORIZON, get_today
 
 
 @shared_task

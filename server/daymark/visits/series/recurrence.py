@@ -1,14 +1,12 @@
 """The dates on which a series occurs."""
 
 from datetime import date, datetime, time
-from functools import lru_cache
 
 from dateutil.rrule import MO, MONTHLY, WEEKLY, rrule
 
 from daymark.visits.series.models import Frequency
 
 
-@lru_cache(maxsize=1024)
 def list_occurrence_dates(
     frequency: Frequency,
     interval: int,
@@ -17,7 +15,7 @@ def list_occurrence_dates(
     first_day: date,
     last_day: date,
 ) -> tuple[date, ...]:
-    """Return the dates from `first_day` to `last_day`. Cached, since many series share a rule."""
+    """Return the dates from `first_day` to `last_day`, both included."""
     start = datetime.combine(starts_on, time.min)
     if frequency == "weekly":
         rule = rrule(WEEKLY, start, interval, wkst=MO, byweekday=[day - 1 for day in weekdays])

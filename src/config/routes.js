@@ -36,7 +36,7 @@ export const ROUTES = Object.freeze({
   SiteForm: 'SiteForm', // siteId?
   SiteImport: 'SiteImport',
   Checklists: 'Checklists',
-  ChecklistEditor: 'ChecklistEditor', // templateId?
+  ChecklistEditor: 'ChecklistEditor', // templateId?, copyOfId?
   People: 'People',
   Person: 'Person', // userId
   PersonActivity: 'PersonActivity', // userId

@@ -1,6 +1,7 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { useApi } from '../context/ApiContext';
+import { usePagedList, useSaveRecord } from './records';
 
 /** @typedef {import('../services/api/schema').components['schemas']['Site']} Site */
 
@@ -23,4 +24,29 @@ export function useSite(siteId) {
     queryFn: ({ signal }) => api.get(`/sites/${siteId}`, { signal }),
     enabled: Boolean(siteId),
   });
+}
+
+/** The admin's table of sites that match `filter` (`search`, `isArchived`), with `totalCount`. */
+export function useSiteSummaries(filter) {
+  return usePagedList('/site-summaries', filter, {
+    queryKey: ['sites', 'summaries', filter],
+    placeholderData: keepPreviousData,
+    // Visits change the last and next dates without a `sites` event.
+    staleTime: 0,
+  });
+}
+
+/** The position of every site that matches `filter`, as an array. Admins only. */
+export function useSitePins(filter = {}, { isEnabled = true } = {}) {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['sites', 'pins', filter],
+    queryFn: async ({ signal }) => (await api.get('/site-pins', { params: filter, signal })).items,
+    enabled: isEnabled,
+    meta: { persist: false },
+  });
+}
+
+export function useSaveSite() {
+  return useSaveRecord('sites');
 }

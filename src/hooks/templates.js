@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { useApi } from '../context/ApiContext';
+import { usePagedList, useSaveRecord } from './records';
 
 /** @typedef {import('../services/api/schema').components['schemas']['Template']} Template */
 
@@ -28,4 +29,27 @@ export function useTemplateVersion(templateId, version) {
     ...createTemplateVersionQuery(api, templateId, version),
     enabled: Boolean(templateId && version),
   });
+}
+
+/** @returns {import('@tanstack/react-query').UseQueryResult<Template>} Idle without an ID. */
+export function useTemplate(templateId) {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['templates', 'detail', templateId],
+    queryFn: ({ signal }) => api.get(`/templates/${templateId}`, { signal }),
+    enabled: Boolean(templateId),
+    // An editor must start from the newest version, so nothing is kept once it closes.
+    gcTime: 0,
+    meta: { persist: false },
+  });
+}
+
+/** The versions of a template, newest first. */
+export function useTemplateHistory(templateId) {
+  const queryKey = ['templates', 'history', templateId];
+  return usePagedList(`/templates/${templateId}/versions`, {}, { queryKey });
+}
+
+export function useSaveTemplate() {
+  return useSaveRecord('templates');
 }

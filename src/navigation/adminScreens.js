@@ -38,5 +38,57 @@ export const ADMIN_SCREENS = [
       'VisitFormScreen',
     ),
   },
+  {
+    name: ROUTES.Sites,
+    title: 'Sites',
+    icon: 'map-pin',
+    section: 'Manage',
+    isUnderMore: true,
+    component: createLazyScreen(
+      () => import('../screens/admin/sites/SitesScreen.js'),
+      'SitesScreen',
+    ),
+  },
+  {
+    name: ROUTES.Site,
+    title: 'Site',
+    isPanel: true,
+    component: createLazyScreen(() => import('../screens/admin/sites/SiteScreen.js'), 'SiteScreen'),
+  },
+  {
+    name: ROUTES.SiteForm,
+    title: 'Site details',
+    component: createLazyScreen(
+      () => import('../screens/admin/sites/SiteFormScreen.js'),
+      'SiteFormScreen',
+    ),
+  },
+  {
+    name: ROUTES.SiteImport,
+    title: 'Import sites',
+    component: createLazyScreen(
+      () => import('../screens/admin/siteImport/SiteImportScreen.js'),
+      'SiteImportScreen',
+    ),
+  },
+  {
+    name: ROUTES.Checklists,
+    title: 'Checklists',
+    icon: 'clipboard',
+    section: 'Manage',
+    isUnderMore: true,
+    component: createLazyScreen(
+      () => import('../screens/admin/checklists/ChecklistsScreen.js'),
+      'ChecklistsScreen',
+    ),
+  },
+  {
+    name: ROUTES.ChecklistEditor,
+    title: 'Checklist editor',
+    component: createLazyScreen(
+      () => import('../screens/admin/checklists/ChecklistEditorScreen.js'),
+      'ChecklistEditorScreen',
+    ),
+  },
   { name: ROUTES.More, title: 'More', icon: 'menu', isPhoneOnly: true, component: MoreRoute },
 ];

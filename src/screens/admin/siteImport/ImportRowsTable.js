@@ -1,0 +1,57 @@
+import { useMemo } from 'react';
+
+import { DataTable, StatusChip, Text } from '../../../components/ui/index.js';
+import { isSkippedRow, ROW_STATUSES } from '../../../domain/siteImport.js';
+import { joinDetails } from '../../../utils/format.js';
+
+const getName = (row) => row.name ?? 'No name';
+
+function RowNotes({ row }) {
+  const color = isSkippedRow(row) ? ROW_STATUSES[row.status].tone : 'textSecondary';
+  return (
+    <>
+      {Boolean(row.scheduleText) && <Text variant="secondary">{row.scheduleText}</Text>}
+      {row.messages.map((message) => (
+        <Text key={message} variant="secondary" color={color}>
+          {message}
+        </Text>
+      ))}
+    </>
+  );
+}
+
+const COLUMNS = [
+  { title: 'Row', width: 64, render: (row) => row.number },
+  {
+    title: 'Site',
+    render: (row) => (
+      <>
+        <Text variant="bodyStrong" numberOfLines={1}>
+          {getName(row)}
+        </Text>
+        {Boolean(row.address) && (
+          <Text variant="secondary" numberOfLines={1}>
+            {row.address}
+          </Text>
+        )}
+      </>
+    ),
+  },
+  { title: 'Status', width: 120, render: (row) => <StatusChip {...ROW_STATUSES[row.status]} /> },
+  { title: 'Details', render: (row) => <RowNotes row={row} /> },
+];
+
+function getRowProps(row) {
+  return {
+    title: getName(row),
+    subtitle: joinDetails(`Row ${row.number}`, row.address),
+    trailing: <StatusChip {...ROW_STATUSES[row.status]} />,
+    children: <RowNotes row={row} />,
+  };
+}
+
+/** The rows of an import summary, numbered as in the file. */
+export function ImportRowsTable({ label, rows }) {
+  const keyedRows = useMemo(() => rows.map((row) => ({ ...row, id: String(row.number) })), [rows]);
+  return <DataTable label={label} columns={COLUMNS} rows={keyedRows} getRowProps={getRowProps} />;
+}

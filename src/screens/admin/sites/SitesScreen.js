@@ -1,0 +1,126 @@
+import { StyleSheet } from 'react-native';
+
+import { ListWithMap, MapToggle } from '../../../components/map/ListWithMap.js';
+import { MapView } from '../../../components/map/MapView.js';
+import { OfflineBanner } from '../../../components/sync/OfflineBanner.js';
+import {
+  Button,
+  EmptyState,
+  IconButton,
+  Inline,
+  NoResults,
+  SearchField,
+  TabPage,
+  useIsWide,
+  useSearchParam,
+} from '../../../components/ui/index.js';
+import { ROUTES } from '../../../config/routes.js';
+import { useSitePins, useSiteSummaries } from '../../../hooks/sites.js';
+import { formatCount } from '../../../utils/format.js';
+import { ArchiveFilter } from '../ArchiveFilter.js';
+import { SitesTable } from './SitesTable.js';
+
+function SitesMap({ filter, onSitePress }) {
+  const { data: pins } = useSitePins(filter);
+  return (
+    <MapView
+      shouldCluster
+      hasControls
+      accessibilityLabel="Map of the sites"
+      markers={pins}
+      fitKey={JSON.stringify(filter)}
+      onMarkerPress={onSitePress}
+      style={styles.fill}
+    />
+  );
+}
+
+export function SitesScreen({ navigation, route }) {
+  const isWide = useIsWide();
+  const { show, view } = route.params ?? {};
+  const { search, fieldProps } = useSearchParam();
+  const filter = { search, isArchived: show === 'archived' };
+  const query = useSiteSummaries(filter);
+
+  const addSite = () => navigation.navigate(ROUTES.SiteForm);
+  const importSites = () => navigation.navigate(ROUTES.SiteImport);
+  const openSite = (siteId) => navigation.navigate(ROUTES.Site, { siteId });
+
+  function renderEmptyState() {
+    if (search) {
+      return (
+        <NoResults search={search} onClear={() => navigation.setParams({ search: undefined })} />
+      );
+    }
+    return filter.isArchived ? (
+      <EmptyState
+        icon="archive"
+        tone="neutral"
+        title="No archived sites"
+        message="Archive a site that you no longer visit. Its history stays."
+      />
+    ) : (
+      <EmptyState
+        icon="map-pin"
+        title="No sites yet"
+        message="Sites are the places your team visits. Import your list, or add them one by one."
+        actionLabel="Import a spreadsheet"
+        onAction={importSites}
+      />
+    );
+  }
+
+  return (
+    <TabPage
+      title="Sites"
+      subtitle={query.data ? formatCount(query.data.totalCount, 'site') : ' '}
+      width="full"
+      isScrollable={false}
+      actions={
+        isWide ? (
+          <>
+            <Button label="Import" icon="upload" variant="secondary" onPress={importSites} />
+            <Button label="Add site" icon="plus" onPress={addSite} />
+          </>
+        ) : (
+          <>
+            <IconButton label="Import" icon="upload" variant="outlined" onPress={importSites} />
+            <IconButton label="Add site" icon="plus" variant="primary" onPress={addSite} />
+          </>
+        )
+      }
+    >
+      <OfflineBanner />
+      <Inline shouldWrap>
+        <SearchField
+          label="Search name, address or ID"
+          {...fieldProps}
+          style={isWide ? styles.wideSearch : styles.search}
+        />
+        <ArchiveFilter
+          isArchived={filter.isArchived}
+          onChange={(isArchived) =>
+            navigation.setParams({ show: isArchived ? 'archived' : undefined })
+          }
+          style={!isWide && styles.fill}
+        />
+        <MapToggle
+          isMapShown={view === 'map'}
+          onChange={(isMapShown) => navigation.setParams({ view: isMapShown ? 'map' : undefined })}
+        />
+      </Inline>
+      <ListWithMap
+        isMapShown={view === 'map'}
+        map={<SitesMap filter={filter} onSitePress={openSite} />}
+      >
+        <SitesTable query={query} emptyState={renderEmptyState()} onSitePress={openSite} />
+      </ListWithMap>
+    </TabPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  search: { width: '100%' },
+  wideSearch: { width: 320 },
+});

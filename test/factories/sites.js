@@ -14,6 +14,7 @@ export function buildSite(overrides = {}) {
     externalId: null,
     version: 1,
     archivedAt: null,
+    createdBy: null,
     updatedAt: '2026-01-05T08:00:00Z',
     ...overrides,
   };

@@ -3,7 +3,7 @@ import { reportIncompleteVisit } from '../../../src/services/sync/operations/rep
 import { startVisit } from '../../../src/services/sync/operations/startVisit.js';
 import { submitChecklist } from '../../../src/services/sync/operations/submitChecklist.js';
 import { verifyVisit } from '../../../src/services/sync/operations/verifyVisit.js';
-import { isInRange } from '../collection.js';
+import { createPage, isInRange } from '../collection.js';
 import { HttpError } from '../HttpError.js';
 
 // The stored result of a step is the app's own prediction of it, so that no rule is copied here.
@@ -20,11 +20,13 @@ function checkPhotosExist(db, photoKeys) {
 }
 
 export const routes = {
-  'GET /visits/mine': ({ db, user, query }) => ({
-    items: db.visits.list(
-      (visit) => visit.assigneeId === user.id && isInRange(visit.scheduledStart, { to: query.to }),
+  'GET /visits/mine': ({ db, user, query }) =>
+    createPage(
+      db.visits.list(
+        (visit) =>
+          visit.assigneeId === user.id && isInRange(visit.scheduledStart, { to: query.to }),
+      ),
     ),
-  }),
 
   'GET /visits/{id}': ({ db, params }) => db.visits.get(params.id),
 

@@ -86,7 +86,7 @@ export function SyncScreen() {
     const isConfirmed = await confirm({
       title: `Discard “${subject}”?`,
       message: `This change (${title})${laterChanges} will be deleted from this device and never sent.`,
-      confirmLabel: 'Discard',
+      confirmLabel: 'Discard for good',
       isDestructive: true,
     });
     if (isConfirmed) {

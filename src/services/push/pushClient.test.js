@@ -1,0 +1,70 @@
+import { QueryObserver } from '@tanstack/react-query';
+
+import { createEnvironment } from '../../../test/environment.js';
+import { startServices } from '../../../test/startServices.js';
+
+let adapters;
+let server;
+let services;
+let fetchVisits;
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  ({ adapters, server } = await createEnvironment());
+  services = await startServices(adapters);
+  fetchVisits = jest.fn(async () => []);
+  const options = { queryKey: ['visits', 'mine'], queryFn: fetchVisits, initialData: [] };
+  new QueryObserver(services.queryClient, options).subscribe(() => {});
+  await jest.advanceTimersByTimeAsync(0);
+});
+
+test('a burst of changes causes one refetch', async () => {
+  for (let index = 0; index < 50; index += 1) {
+    server.pushEvent('changed', { resource: 'visits' });
+  }
+  await jest.advanceTimersByTimeAsync(5000);
+
+  expect(fetchVisits).toHaveBeenCalledTimes(1);
+});
+
+test('a change to another resource causes none', async () => {
+  server.pushEvent('changed', { resource: 'tasks' });
+  await jest.advanceTimersByTimeAsync(5000);
+
+  expect(fetchVisits).not.toHaveBeenCalled();
+});
+
+test('after the server disconnects it, the client reconnects with a new token and refetches', async () => {
+  server.expireAccessTokens();
+  server.disconnectSockets();
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(server.countSockets()).toBe(1);
+  expect(fetchVisits).toHaveBeenCalledTimes(1);
+});
+
+test('a disconnection because the session was revoked signs the user out', async () => {
+  server.revokeSessions();
+  server.disconnectSockets();
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(services.session.getState().status).toBe('signedOut');
+});
+
+test('the socket is closed while the device is offline', async () => {
+  adapters.network.setOnline(false);
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  expect(server.countSockets()).toBe(0);
+});
+
+test('a subscriber receives its event until it unsubscribes', () => {
+  const listener = jest.fn();
+  const unsubscribe = services.push.subscribe('positions', listener);
+
+  server.pushEvent('positions', 'first');
+  unsubscribe();
+  server.pushEvent('positions', 'second');
+
+  expect(listener.mock.calls).toEqual([['first']]);
+});

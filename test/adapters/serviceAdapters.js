@@ -1,15 +1,6 @@
-import { createSerialRunner } from '../../src/utils/async.js';
+import { createLocks } from '../../src/adapters/native/locks.js';
 import { createMemoryNetwork } from './network.js';
 import { createMemoryCredentials, createMemoryPhotos, createMemoryStorage } from './storage.js';
-
-function createMemoryLocks() {
-  const runners = {};
-  return {
-    runExclusive: (name, task) => (runners[name] ??= createSerialRunner())(task),
-    broadcast() {},
-    subscribe: () => () => {},
-  };
-}
 
 /** Returns the in-memory adapters that `src/services` needs. Requests go to `transport`. */
 export function createServiceAdapters({ apiBaseUrl, transport, openSocket }) {
@@ -22,7 +13,7 @@ export function createServiceAdapters({ apiBaseUrl, transport, openSocket }) {
     storage,
     network,
     credentials: createMemoryCredentials(),
-    locks: createMemoryLocks(),
+    locks: createLocks(),
     photos: createMemoryPhotos(storage),
     device: {
       getDetails: async () => ({

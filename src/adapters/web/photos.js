@@ -1,4 +1,5 @@
 import { createStore, del, get, set } from 'idb-keyval';
+import { ignoreError } from '../../utils/async.js';
 import { convertToUri } from '../shared/convertToUri.js';
 
 // Decoded by hand because the Content Security Policy does not let fetch() read `data:` URIs.
@@ -18,7 +19,11 @@ export function createPhotos() {
   }
 
   return {
-    save: (userId, name, image) => set([userId, name], decodeDataUri(image.uri), store),
+    async save(userId, name, image) {
+      await set([userId, name], decodeDataUri(image.uri), store);
+      // Asks the browser not to evict unsent work. Not awaited, because Firefox shows a prompt.
+      navigator.storage.persist().catch(ignoreError);
+    },
     async getUri(userId, name) {
       const file = await readFile(userId, name);
       return file && convertToUri(file);

@@ -4,7 +4,8 @@ const ACCURACY_M = 12;
 // Like a real receiver, the first fix takes a moment. The visit's map is on screen by then.
 const FIRST_FIX_DELAY_MS = 1200;
 const FIX_INTERVAL_MS = 5000;
-const TOWN_CENTER = { lat: 52.2405, lng: -0.9027 };
+// A street corner in the generated town.
+const INITIAL_POSITION = { lat: 52.241716, lng: -0.913126 };
 
 export const POSITION_MODES = {
   atSite: { label: 'At the site', distanceM: 8 },
@@ -17,7 +18,7 @@ export const POSITION_MODES = {
 /** Simulates the location adapter, relative to the site last passed to `setSite`. */
 export function createSimulatedLocation(storage) {
   let mode = 'atSite';
-  let site = TOWN_CENTER;
+  let site = INITIAL_POSITION;
   const listeners = new Set();
 
   const restoration = storage.getItem(STORAGE_KEY).then((storedMode) => {

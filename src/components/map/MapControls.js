@@ -21,6 +21,8 @@ const useStyles = createStyles(({ colors, radius, shadows, spacing }) => ({
     position: 'absolute',
     margin: spacing.md,
     borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.card,
     boxShadow: shadows.floating,
   },

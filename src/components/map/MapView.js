@@ -13,6 +13,7 @@ import { useMapSources } from './useMapSources.js';
 
 const NO_ITEMS = [];
 const CLUSTER_ZOOM_STEP = 2;
+const CONTROLS_WIDTH = 52;
 
 /**
  * @typedef {{lat: number, lng: number}} Position
@@ -78,7 +79,7 @@ export function MapView({
     fitKey,
     fitTo,
     focus,
-    padding,
+    padding: hasControls ? { ...padding, right: (padding?.right ?? 0) + CONTROLS_WIDTH } : padding,
     size,
     isInteractive,
   });

@@ -3,7 +3,8 @@ const CIRCLE_VERTEX_COUNT = 64;
 const TILE_SIZE = 512;
 const MAX_MERCATOR_LATITUDE = 85;
 // Keeps a marker and its halo inside the viewport.
-const FIT_MARGIN = 28;
+const MIN_FIT_MARGIN = 28;
+const FIT_MARGIN_RATIO = 0.07;
 const MAX_FIT_ZOOM = 16.5;
 const SINGLE_POINT_ZOOM = 15;
 
@@ -46,8 +47,9 @@ export function fitCamera(positions, size, padding = {}) {
   const points = positions.map(projectPosition);
   const xExtent = getExtent(points.map((point) => point.x));
   const yExtent = getExtent(points.map((point) => point.y));
-  const width = Math.max(size.width - left - right - 2 * FIT_MARGIN, FIT_MARGIN);
-  const height = Math.max(size.height - top - bottom - 2 * FIT_MARGIN, FIT_MARGIN);
+  const margin = Math.max(MIN_FIT_MARGIN, Math.min(size.width, size.height) * FIT_MARGIN_RATIO);
+  const width = Math.max(size.width - left - right - 2 * margin, margin);
+  const height = Math.max(size.height - top - bottom - 2 * margin, margin);
   const exactZoom = Math.log2(Math.min(width / xExtent.span, height / yExtent.span) / TILE_SIZE);
   const zoom = Number.isFinite(exactZoom)
     ? Math.max(0, Math.min(exactZoom, MAX_FIT_ZOOM))

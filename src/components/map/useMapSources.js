@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { createMarkerCollection, createShapeCollection } from './features.js';
 import { createMarkerLayers, SHAPE_LAYERS } from './layers.js';
 
-const CLUSTERING = { radius: 36, maxZoom: 14 };
+const CLUSTERING = { radius: 32, maxZoom: 14 };
 
 function createMarkerSource(id, markers, selectedId, colors) {
   return {

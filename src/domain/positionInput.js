@@ -31,6 +31,9 @@ export function formatPosition({ lat, lng }) {
  */
 export function parsePosition(input) {
   const text = input.trim();
+  if (text === '') {
+    return { error: 'Choose a point on the map, or paste coordinates or a maps link' };
+  }
   const isLink = /https?:\/\/|^geo:/i.test(text);
   const position = isLink ? findLinkPosition(text) : parseCoordinatePair(text);
   if (!position) {

@@ -24,7 +24,7 @@ test.each([
 });
 
 test.each([
-  ['', /Enter coordinates/],
+  ['', /Choose a point/],
   ['51,45', /Enter coordinates/],
   ['48 Mill Lane', /Enter coordinates/],
   ['51.5 N, 2.6 S', /Enter coordinates/],

@@ -18,8 +18,8 @@ export const IMPORT_FIELD_LABELS = {
 };
 
 export const ROW_STATUSES = {
-  error: { label: 'Error', tone: 'danger' },
-  duplicate: { label: 'Duplicate', tone: 'warning' },
+  error: { label: 'Error', filterLabel: 'Errors', tone: 'danger' },
+  duplicate: { label: 'Duplicate', filterLabel: 'Duplicates', tone: 'warning' },
   new: { label: 'New', tone: 'success' },
   updated: { label: 'Updated', tone: 'info' },
   unchanged: { label: 'Unchanged', tone: 'neutral' },

@@ -1,5 +1,36 @@
 import { createPage } from '../collection';
+import { patchRecord } from '../patchRecord';
+
+function listSites(db, { search = '', isArchived = false }) {
+  return db.sites.list(
+    ({ name, archivedAt }) =>
+      Boolean(archivedAt) === isArchived && name.toLowerCase().includes(search.toLowerCase()),
+  );
+}
 
 export const routes = {
-  'GET /sites': ({ db }) => createPage(db.sites.list((site) => !site.archivedAt)),
+  'GET /sites': ({ db, query }) => createPage(listSites(db, query)),
+  'GET /site-pins': ({ db, query }) => createPage(listSites(db, query)),
+
+  'GET /site-summaries': ({ db, query }) => {
+    const items = listSites(db, query).map((site) => ({
+      lastVisitAt: null,
+      nextVisitAt: null,
+      ...site,
+    }));
+    return { ...createPage(items), totalCount: items.length };
+  },
+
+  'GET /sites/{id}': ({ db, params }) => db.sites.get(params.id),
+
+  'POST /sites': ({ db, user, body }) =>
+    db.sites.put({
+      version: 1,
+      archivedAt: null,
+      createdBy: user.id,
+      updatedAt: new Date().toJSON(),
+      ...body,
+    }),
+
+  'PATCH /sites/{id}': ({ db, params, body }) => patchRecord(db.sites, params.id, body),
 };

@@ -129,7 +129,13 @@ export function DataTable({
           selectionState={getSelectionState(rows, selectedIds)}
           onToggleAll={selectedIds && toggleAllRows}
         />
-        <FlatList {...listProps} role="rowgroup" renderItem={renderTableRow} />
+        {/* Without focusable rows, the keyboard scrolls the list itself. */}
+        <FlatList
+          {...listProps}
+          role="rowgroup"
+          tabIndex={onRowPress ? undefined : 0}
+          renderItem={renderTableRow}
+        />
       </Card>
     );
   }

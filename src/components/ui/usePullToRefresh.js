@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
-import { Platform, RefreshControl, View } from 'react-native';
+import { Platform, RefreshControl, StyleSheet, View } from 'react-native';
 
-import { createStyles, useTheme } from '../../theme/index.js';
+import { useTheme } from '../../theme/index.js';
 import { Icon } from './Icon.js';
 import { Spinner } from './Spinner.js';
 
@@ -10,9 +10,20 @@ const PULL_RESISTANCE = 0.5;
 // A query that is paused offline never settles; the indicator stops after this timeout.
 const INDICATOR_TIMEOUT_MS = 8000;
 
-/** RefreshControl does nothing in browsers. The scroll view arrives as `children`. */
-function TouchRefreshControl({ scrollOffsetRef, refreshing, onRefresh, children, style }) {
-  const styles = useStyles();
+function PullIndicator({ distance, isRefreshing }) {
+  return (
+    <View style={[styles.indicator, { height: isRefreshing ? TRIGGER_DISTANCE : distance }]}>
+      {isRefreshing && <Spinner label="Refreshing" />}
+      {!isRefreshing && distance > 0 && (
+        <Icon name={distance === TRIGGER_DISTANCE ? 'refresh-cw' : 'arrow-down'} color="accent" />
+      )}
+    </View>
+  );
+}
+
+/** RefreshControl does nothing in browsers, so these scroll view props track the pull. */
+function useTouchPullProps({ isRefreshing, onRefresh }) {
+  const scrollOffsetRef = useRef(0);
   const startYRef = useRef(null);
   const [distance, setDistance] = useState(0);
   const getTouchY = (event) => event.nativeEvent.touches[0].pageY;
@@ -25,38 +36,32 @@ function TouchRefreshControl({ scrollOffsetRef, refreshing, onRefresh, children,
   }
 
   function endPull() {
-    if (distance === TRIGGER_DISTANCE && !refreshing) {
+    if (distance === TRIGGER_DISTANCE && !isRefreshing) {
       onRefresh();
     }
     startYRef.current = null;
     setDistance(0);
   }
 
-  return (
-    <View
-      style={[styles.container, style]}
-      onTouchStart={(event) => {
-        startYRef.current = scrollOffsetRef.current <= 0 ? getTouchY(event) : null;
-      }}
-      onTouchMove={trackPull}
-      onTouchEnd={endPull}
-      onTouchCancel={endPull}
-    >
-      <View style={[styles.indicator, { height: refreshing ? TRIGGER_DISTANCE : distance }]}>
-        {refreshing && <Spinner label="Refreshing" />}
-        {!refreshing && distance > 0 && (
-          <Icon name={distance === TRIGGER_DISTANCE ? 'refresh-cw' : 'arrow-down'} color="accent" />
-        )}
-      </View>
-      {children}
-    </View>
-  );
+  return {
+    // React Native for Web renders this element above the content, inside the scroll view.
+    refreshControl: <PullIndicator distance={distance} isRefreshing={isRefreshing} />,
+    scrollEventThrottle: 50,
+    onScroll: (event) => {
+      scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
+    },
+    onTouchStart: (event) => {
+      startYRef.current = scrollOffsetRef.current <= 0 ? getTouchY(event) : null;
+    },
+    onTouchMove: trackPull,
+    onTouchEnd: endPull,
+    onTouchCancel: endPull,
+  };
 }
 
 /** Returns the ScrollView or FlatList props that call `onRefresh` (async) on a downward pull. */
 export function usePullToRefresh(onRefresh) {
   const { colors } = useTheme();
-  const scrollOffsetRef = useRef(0);
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   async function refreshContent() {
@@ -70,27 +75,25 @@ export function usePullToRefresh(onRefresh) {
     }
   }
 
+  const touchPullProps = useTouchPullProps({ isRefreshing, onRefresh: refreshContent });
   if (!onRefresh) {
     return {};
   }
-  const controlProps = { refreshing: isRefreshing, onRefresh: refreshContent };
-  if (Platform.OS !== 'web') {
-    return {
-      refreshControl: (
-        <RefreshControl {...controlProps} tintColor={colors.caption} colors={[colors.accent]} />
-      ),
-    };
+  if (Platform.OS === 'web') {
+    return touchPullProps;
   }
   return {
-    refreshControl: <TouchRefreshControl {...controlProps} scrollOffsetRef={scrollOffsetRef} />,
-    scrollEventThrottle: 50,
-    onScroll: (event) => {
-      scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
-    },
+    refreshControl: (
+      <RefreshControl
+        refreshing={isRefreshing}
+        onRefresh={refreshContent}
+        tintColor={colors.caption}
+        colors={[colors.accent]}
+      />
+    ),
   };
 }
 
-const useStyles = createStyles(() => ({
-  container: { flexGrow: 1, flexShrink: 1 },
+const styles = StyleSheet.create({
   indicator: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
-}));
+});

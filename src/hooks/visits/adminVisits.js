@@ -1,35 +1,30 @@
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { useApi } from '../../context/ApiContext.js';
 import { addAgendaEntries } from '../../domain/agenda.js';
 import { useTeamOfficeLogs } from '../officeLogs.js';
+import { usePagedList } from '../records.js';
 
 // Push events deliver changes sooner. Polling covers a lost event.
 const POLL_INTERVAL_MS = 60_000;
 const INACTIVE_LIFETIME_MS = 60_000;
+const NO_ITEMS = [];
 
 /** Returns an infinite query of a list route, and the items of its loaded pages. */
-function usePagedList(name, url, params, options) {
-  const api = useApi();
-  const query = useInfiniteQuery({
+function usePolledList(name, url, params, options) {
+  const query = usePagedList(url, params, {
     queryKey: ['visits', name, params],
-    queryFn: ({ pageParam, signal }) =>
-      api.get(url, { params: { ...params, cursor: pageParam }, signal }),
-    initialPageParam: undefined,
-    getNextPageParam: (page) => page.nextCursor,
     refetchInterval: POLL_INTERVAL_MS,
     gcTime: INACTIVE_LIFETIME_MS,
-    meta: { persist: false },
     ...options,
   });
-  const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
-  return { query, items };
+  return { query, items: query.data?.items ?? NO_ITEMS };
 }
 
 /** Returns everyone's visits that match the `filters` of `GET /visits`, a page at a time. */
 export function useVisitList(filters) {
-  const { query, items } = usePagedList('table', '/visits', filters, {
+  const { query, items } = usePolledList('table', '/visits', filters, {
     placeholderData: keepPreviousData,
   });
   return { query, visits: items };
@@ -40,7 +35,7 @@ export function useVisitList(filters) {
  * `addAgendaEntries`. While a filter change loads, the previous result of the same range stays.
  */
 export function useAgenda({ from, to, search, status, hasOfficeLogs }) {
-  const { query, items } = usePagedList(
+  const { query, items } = usePolledList(
     'agenda',
     '/agenda',
     { from, to, search, status },
@@ -54,7 +49,7 @@ export function useAgenda({ from, to, search, status, hasOfficeLogs }) {
   const officeLogsQuery = useTeamOfficeLogs({ from, to, isEnabled: hasOfficeLogs });
   const officeLogs = hasOfficeLogs ? officeLogsQuery.data : undefined;
   const people = useMemo(() => addAgendaEntries(items, officeLogs), [items, officeLogs]);
-  return { query, people, personCount: query.data?.pages[0].personCount };
+  return { query, people, personCount: query.data?.personCount };
 }
 
 /** Returns a query of one visit that is never served from a cache, as the basis of an edit. */

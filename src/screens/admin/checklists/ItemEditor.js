@@ -108,7 +108,7 @@ export function ItemEditor({ control, index, itemCount, isExpanded, actions }) {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  body: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  body: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.sm },
   toolbar: { justifyContent: 'space-between' },
   required: { minWidth: 124 },
   buttons: { flexDirection: 'row', marginRight: -spacing.md },

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import {
   Banner,
@@ -81,6 +82,7 @@ export function FileStep({ file, preview, onFileChange }) {
             label={preview.isFetching ? 'Reading the file…' : 'Choose a file'}
             isLoading={preview.isFetching}
             onPress={pickFile}
+            style={styles.button}
           />
         </EmptyState>
       </Card>
@@ -98,3 +100,5 @@ export function FileStep({ file, preview, onFileChange }) {
     </ImportPage>
   );
 }
+
+const styles = StyleSheet.create({ button: { marginTop: 12 } });

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { DataTable, StatusChip, Text } from '../../../components/ui/index.js';
+import { DataTable, Stack, StatusChip, Text } from '../../../components/ui/index.js';
 import { isSkippedRow, ROW_STATUSES } from '../../../domain/siteImport.js';
 import { joinDetails } from '../../../utils/format.js';
 
@@ -9,14 +9,14 @@ const getName = (row) => row.name ?? 'No name';
 function RowNotes({ row }) {
   const color = isSkippedRow(row) ? ROW_STATUSES[row.status].tone : 'textSecondary';
   return (
-    <>
+    <Stack gap="xs">
       {Boolean(row.scheduleText) && <Text variant="secondary">{row.scheduleText}</Text>}
       {row.messages.map((message) => (
         <Text key={message} variant="secondary" color={color}>
           {message}
         </Text>
       ))}
-    </>
+    </Stack>
   );
 }
 

@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ListWithMap, MapToggle } from '../../../components/map/ListWithMap.js';
 import { MapView } from '../../../components/map/MapView.js';
@@ -25,7 +25,11 @@ import { ImportRowsTable } from './ImportRowsTable.js';
 
 function listFilterOptions({ counts, rowCount }) {
   const statusOptions = Object.entries(ROW_STATUSES)
-    .map(([value, { label }]) => ({ value, label, count: counts[value] }))
+    .map(([value, { label, filterLabel }]) => ({
+      value,
+      label: filterLabel ?? label,
+      count: counts[value],
+    }))
     .filter((option) => option.count > 0);
   return [{ value: null, label: 'All rows', count: rowCount }, ...statusOptions];
 }
@@ -119,14 +123,15 @@ export function PreviewStep({ file, summary, importSites, onImport, onBack }) {
       }
     >
       <Inline>
-        <ChoiceChips
-          isScrollable
-          label="Show rows"
-          options={filterOptions}
-          value={status}
-          onChange={setStatus}
-          style={styles.fill}
-        />
+        <View style={styles.fill}>
+          <ChoiceChips
+            isScrollable
+            label="Show rows"
+            options={filterOptions}
+            value={status}
+            onChange={setStatus}
+          />
+        </View>
         <MapToggle isMapShown={isMapShown} onChange={setIsMapShown} />
       </Inline>
       {isTruncated && (

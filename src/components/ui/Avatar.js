@@ -5,7 +5,7 @@ import { formatInitials } from '../../utils/format.js';
 import { Text } from './Text.js';
 
 function hashName(name) {
-  return [...name].reduce((hash, character) => (hash * 31 + character.codePointAt(0)) % 9973, 0);
+  return [...name].reduce((hash, character) => (hash * 37 + character.codePointAt(0)) % 9973, 0);
 }
 
 /** Decorative initials on a colour derived from `name`; grey when `isMuted`. */

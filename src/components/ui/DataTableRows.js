@@ -131,5 +131,5 @@ const useStyles = createStyles(({ colors, sizes, spacing }) => ({
   content: { maxWidth: '100%', paddingVertical: spacing.xs },
   sortButton: { flexDirection: 'row', alignItems: 'center', gap: 4, minHeight: sizes.touch },
   activeSortButton: { opacity: 0.75 },
-  hiddenTitle: { width: 1, overflow: 'hidden' },
+  hiddenTitle: { width: 1, height: 1, overflow: 'hidden' },
 }));

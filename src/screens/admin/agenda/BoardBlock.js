@@ -5,20 +5,10 @@ import { Icon, Inline, Text, Touchable } from '../../../components/ui/index.js';
 import { DISPLAY_STATUSES, getDisplayStatus } from '../../../domain/visitStatus.js';
 import { createStyles, useTheme } from '../../../theme/index.js';
 import { formatTime, formatTimeRange } from '../../../utils/format.js';
+import { STATUS_ICONS } from './statusIcons.js';
 
 // Below this width the name takes both lines, and the axis gives the time.
 const MIN_WIDTH_FOR_TIME = 68;
-const STATUS_ICONS = {
-  late: 'alert-triangle',
-  missed: 'alert-circle',
-  verified: 'map-pin',
-  mismatch: 'alert-triangle',
-  location_unavailable: 'alert-triangle',
-  in_progress: 'play',
-  completed: 'check',
-  not_completed: 'x-circle',
-  cancelled: 'slash',
-};
 
 function getBlockColors(status, { colors, tones }) {
   if (status === 'planned') {

@@ -1,28 +1,43 @@
 import { format } from 'date-fns';
+import { View } from 'react-native';
 
 import { Icon, Inline, StatusDot, Text, Touchable } from '../../../components/ui/index.js';
 import { DISPLAY_STATUSES, getDisplayStatus } from '../../../domain/visitStatus.js';
 import { createStyles } from '../../../theme/index.js';
 import { toDateKey } from '../../../utils/dates.js';
-import { formatCount, formatLongDate, formatTime } from '../../../utils/format.js';
+import { formatCount, formatLongDate } from '../../../utils/format.js';
+import { STATUS_ICONS } from './statusIcons.js';
 
-const PREVIEW_COUNT = 3;
+const MAX_LINE_COUNT = 4;
+
+function VisitPreview({ visit, now }) {
+  const styles = useStyles();
+  const status = getDisplayStatus(visit, now);
+  const icon = STATUS_ICONS[status];
+  return (
+    <Inline gap="xs">
+      <View style={styles.status}>
+        {icon ? (
+          <Icon name={icon} size={11} color={DISPLAY_STATUSES[status].tone} />
+        ) : (
+          <StatusDot size={5} />
+        )}
+      </View>
+      <Text variant="caption" color="text" numberOfLines={1} style={styles.preview}>
+        {visit.siteName}
+      </Text>
+    </Inline>
+  );
+}
 
 function VisitPreviews({ visits, now }) {
   const styles = useStyles();
-  const hiddenCount = visits.length - PREVIEW_COUNT;
+  const shownCount = visits.length > MAX_LINE_COUNT ? MAX_LINE_COUNT - 1 : visits.length;
+  const hiddenCount = visits.length - shownCount;
   return (
     <>
-      {visits.slice(0, PREVIEW_COUNT).map((visit) => (
-        <Inline key={visit.id} gap="xs">
-          <StatusDot size={6} tone={DISPLAY_STATUSES[getDisplayStatus(visit, now)].tone} />
-          <Text variant="caption" color="text" numberOfLines={1} style={styles.preview}>
-            <Text variant="caption" isTabular>
-              {formatTime(visit.scheduledStart).split(' ')[0]}
-            </Text>{' '}
-            {visit.siteName}
-          </Text>
-        </Inline>
+      {visits.slice(0, shownCount).map((visit) => (
+        <VisitPreview key={visit.id} visit={visit} now={now} />
       ))}
       {hiddenCount > 0 && (
         <Text variant="caption" weight="medium" style={styles.hiddenCount}>
@@ -52,7 +67,7 @@ export function WeekDayCell({ person, day, visits, now, isCompact, handlers, sty
           {format(day, 'EEEEEE')}
         </Text>
       )}
-      {isFree && <Icon name="plus" size={14} color="inputBorder" style={styles.plus} />}
+      {isFree && <Icon name="plus" size={14} style={styles.plus} />}
       {!isFree && isCompact && (
         <Text weight="semibold" maxFontSizeMultiplier={1.3}>
           {visits.length}
@@ -64,9 +79,16 @@ export function WeekDayCell({ person, day, visits, now, isCompact, handlers, sty
 }
 
 const useStyles = createStyles(({ sizes, spacing }) => ({
-  cell: { flex: 1, gap: 2, minHeight: sizes.touch, padding: spacing.sm },
-  centered: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: 0 },
+  cell: {
+    flex: 1,
+    gap: 2,
+    minHeight: sizes.touch,
+    paddingHorizontal: 6,
+    paddingVertical: spacing.sm,
+  },
+  centered: { alignItems: 'center', justifyContent: 'center' },
   plus: { lineHeight: 21 },
   preview: { flex: 1 },
-  hiddenCount: { paddingLeft: 10 },
+  status: { alignItems: 'center', width: 12 },
+  hiddenCount: { paddingLeft: spacing.lg },
 }));

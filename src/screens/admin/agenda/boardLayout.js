@@ -7,8 +7,8 @@ export const ROW_PADDING = 9;
 
 const BASE_BLOCK_HEIGHT = 46;
 const MIN_HOUR_WIDTH = 88;
-// A short visit is drawn this wide when the time after it is free, so that its name is legible.
-const LEGIBLE_BLOCK_WIDTH = 104;
+// A block narrower than `min` widens to `target` if the time after it is free, to show its name.
+const LEGIBLE_WIDTH = { min: 84, target: 100 };
 const MIN_BLOCK_WIDTH = 12;
 
 /** Returns the scale of the time `axis`. The track is wider than a narrow board, which scrolls. */
@@ -48,10 +48,12 @@ export function getBlockFrame({ start, end, laneIndex = 0, nextStart = Infinity 
   const left = Math.max(scale.toX(start), 0);
   const getWidthUntil = (time) => scale.toX(Math.min(time, scale.axis.end)) - left - 2;
   const durationWidth = Math.max(getWidthUntil(end), MIN_BLOCK_WIDTH);
+  const legibleWidth = Math.min(LEGIBLE_WIDTH.target, getWidthUntil(nextStart));
   return {
     left: left + 1,
     top: ROW_PADDING + laneIndex * (scale.blockHeight + BLOCK_GAP),
-    width: Math.max(durationWidth, Math.min(LEGIBLE_BLOCK_WIDTH, getWidthUntil(nextStart))),
+    width:
+      durationWidth < LEGIBLE_WIDTH.min ? Math.max(durationWidth, legibleWidth) : durationWidth,
     height: scale.blockHeight,
     durationWidth,
   };

@@ -59,7 +59,7 @@ export function listVisitColumns({ now, hasDetails, listMenuItems }) {
     {
       title: 'Status',
       sortKey: 'status',
-      width: hasDetails ? 216 : 140,
+      width: hasDetails ? 272 : 140,
       render: (visit) => <VisitStatusChip visit={visit} now={now} hasFlags />,
     },
     { title: 'Actions', isTitleHidden: true, width: 60, render: renderMenu },

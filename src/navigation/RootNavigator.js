@@ -83,8 +83,8 @@ function AccountNavigation({ role, launchRef }) {
   function redirectUnhandledAction({ type, payload }) {
     const isTab = screens.some((screen) => isTabScreen(screen) && screen.name === payload?.name);
     if (isTab) {
-      const params = { screen: payload.name, params: payload.params };
-      navigationRef.dispatch(StackActions.popTo(ROUTES.Tabs, params));
+      const tabRequest = { screen: payload.name, params: payload.params, merge: payload.merge };
+      navigationRef.dispatch(StackActions.popTo(ROUTES.Tabs, { tabRequest }));
     } else if (type === 'GO_BACK') {
       navigationRef.dispatch(CommonActions.reset(createDefaultState(screens)));
     }

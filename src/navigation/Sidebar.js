@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { Fragment, useCallback, useSyncExternalStore } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -47,10 +47,6 @@ export function Sidebar({ screens }) {
   const { user, isAdmin } = useAuth();
   const currentName = useCurrentTabName(navigation) ?? screens[0]?.name;
 
-  function openTab(name) {
-    navigation.dispatch(StackActions.popTo(ROUTES.Tabs, { screen: name, merge: true }));
-  }
-
   return (
     <View
       role="navigation"
@@ -74,7 +70,7 @@ export function Sidebar({ screens }) {
             <SidebarLink
               screen={screen}
               isCurrent={screen.name === currentName}
-              onPress={() => openTab(screen.name)}
+              onPress={() => navigation.navigate(screen.name, undefined, { merge: true })}
             />
           </Fragment>
         ))}

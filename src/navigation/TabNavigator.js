@@ -1,4 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
 
 import { useIsWide } from '../components/ui/index.js';
 import { ROUTES } from '../config/routes.js';
@@ -27,7 +29,28 @@ function TabFrame({ screen, navigation, children }) {
   );
 }
 
+/**
+ * Opens the tab that a pushed screen asked for, once that screen has been popped. Doing both in
+ * one step would replace the previous tab's entry in the browser's history.
+ */
+function useTabRequest() {
+  const navigation = useNavigation();
+  const tabRequest = useRoute().params?.tabRequest;
+  const handledRequestsRef = useRef(new WeakSet());
+  useEffect(() => {
+    if (!tabRequest || handledRequestsRef.current.has(tabRequest)) {
+      return undefined;
+    }
+    const timer = setTimeout(() => {
+      handledRequestsRef.current.add(tabRequest);
+      navigation.navigate(ROUTES.Tabs, tabRequest);
+    });
+    return () => clearTimeout(timer);
+  }, [navigation, tabRequest]);
+}
+
 export function TabNavigator({ screens }) {
+  useTabRequest();
   const isWide = useIsWide();
   const renderTabBar = (props) =>
     isWide ? null : (

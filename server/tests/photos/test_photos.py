@@ -5,7 +5,7 @@ from unittest.mock import patch
 from uuid import UUID, uuid4
 
 import pytest
-from PIL import ExifTags, Image
+from PIL import ExifTags, Image, ImageOps
 
 from daymark.clock import get_current_time
 from daymark.config import MEGABYTE
@@ -50,6 +50,35 @@ def test_photo_is_stored_upright_reduced_and_without_metadata(employee_client):
     assert download_image(employee_client).size == (1200, 1600)
     assert download_image(employee_client, "thumbnail").size == (240, 320)
     assert b"Maya" not in employee_client.get(f"/photos/{PHOTO_KEY}").data
+
+
+@pytest.mark.parametrize("orientation", range(1, 9))
+def test_each_exif_orientation_is_applied(orientation, employee_client):
+    image = Image.new("RGB", (64, 32), "black")
+    image.paste("white", (0, 0, 32, 16))
+    image.getexif()[ExifTags.Base.Orientation] = orientation
+    content = BytesIO()
+    image.save(content, "PNG", exif=image.getexif())
+
+    upload_photo(employee_client, content.getvalue())
+
+    stored, expected = (
+        picture.convert("1", dither=Image.Dither.NONE)
+        for picture in (download_image(employee_client), ImageOps.exif_transpose(image))
+    )
+    assert (stored.size, stored.tobytes()) == (expected.size, expected.tobytes())
+
+
+def test_photo_with_malformed_exif_is_stored(employee_client):
+    content = build_image(image_format="PNG", exif=b"Exif\0\0not a TIFF header")
+
+    assert upload_photo(employee_client, content).status_code == 201
+
+
+def test_very_narrow_image_keeps_one_pixel(employee_client):
+    upload_photo(employee_client, build_image((1, 9000)))
+
+    assert download_image(employee_client, "thumbnail").size == (1, 320)
 
 
 def test_transparent_area_becomes_white(employee_client):

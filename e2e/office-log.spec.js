@@ -48,7 +48,8 @@ test('a log whose response was lost is stored once', async ({ employee, openPage
 
   await saveLog(page, '08:00', '08:40');
 
-  await expect(page.getByText('Waiting to send')).toBeVisible();
-  await expect(page.getByText('Waiting to send')).toBeHidden();
+  const row = page.getByRole('button', { name: /Weekly report/ });
+  await expect(row).toContainText('Waiting to send');
+  await expect(row).not.toContainText('Waiting to send');
   expect((await employee.api.get('/office-logs')).items).toHaveLength(1);
 });

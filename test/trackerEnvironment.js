@@ -1,8 +1,8 @@
 import { createApi } from '../src/services/api/api';
-import { createSession } from '../src/services/session/session';
 import { createPingQueue } from '../src/services/tracking/pingQueue';
 import { createTracker } from '../src/services/tracking/tracker';
 import { createEnvironment } from './environment';
+import { startSession } from './startServices';
 
 const METRES_PER_DEGREE = 111_195;
 const FIX_INTERVAL_MS = 10_000;
@@ -18,9 +18,7 @@ export const advanceSeconds = (seconds) => jest.advanceTimersByTimeAsync(seconds
 export async function startTracker({ time = '10:00:00', isEnabled = true } = {}) {
   jest.useFakeTimers({ now: new Date(`2027-01-11T${time}Z`) });
   const { server, adapters, user } = await createEnvironment();
-  const session = createSession(adapters);
-  session.start();
-  await advanceSeconds(0);
+  const session = await startSession(adapters);
 
   async function createRunningTracker() {
     const tracker = createTracker({ adapters, api: createApi(session, user.id), userId: user.id });

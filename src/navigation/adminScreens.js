@@ -9,6 +9,16 @@ function MoreRoute(props) {
 /** @type {import('./screenList.js').ScreenEntry[]} */
 export const ADMIN_SCREENS = [
   {
+    name: ROUTES.LiveMap,
+    title: 'Live Map',
+    icon: 'map',
+    section: 'Dashboard',
+    component: createLazyScreen(
+      () => import('../screens/admin/liveMap/LiveMapScreen.js'),
+      'LiveMapScreen',
+    ),
+  },
+  {
     name: ROUTES.Agenda,
     title: 'Agenda',
     icon: 'calendar',
@@ -88,6 +98,14 @@ export const ADMIN_SCREENS = [
     component: createLazyScreen(
       () => import('../screens/admin/checklists/ChecklistEditorScreen.js'),
       'ChecklistEditorScreen',
+    ),
+  },
+  {
+    name: ROUTES.PersonActivity,
+    title: 'Activity',
+    component: createLazyScreen(
+      () => import('../screens/admin/PersonActivityScreen.js'),
+      'PersonActivityScreen',
     ),
   },
   { name: ROUTES.More, title: 'More', icon: 'menu', isPhoneOnly: true, component: MoreRoute },

@@ -24,6 +24,9 @@ class User(UuidPrimaryKey, UpdatedAt, Base):
     role: Mapped[Role] = mapped_column(create_enum_type(Role), default=Role.EMPLOYEE)
     active: Mapped[bool] = mapped_column(default=True)
     last_seen_at: Mapped[datetime | None]
+    deletion_requested_at: Mapped[datetime | None]
+    # A deleted account keeps an anonymous, inactive row, because visits refer to it.
+    deleted_at: Mapped[datetime | None]
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
     @property

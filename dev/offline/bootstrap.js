@@ -19,4 +19,6 @@ async function startServiceWorker() {
 // The app's modules load afterwards, so that the worker sees and caches each of them.
 startServiceWorker()
   .catch((error) => console.warn('Offline reloading is unavailable:', error))
-  .then(() => import('../web.js'));
+  .then(() => import('../web.js'))
+  // A browser never retries an import that failed offline; production precaches this module.
+  .then(() => import('../../src/adapters/web/map/mapLibre.js'));

@@ -10,7 +10,7 @@ ROOT_DIRECTORY = Path(__file__).parents[2]
 DATA_DIRECTORY = ROOT_DIRECTORY / "dev" / ".data"
 
 IN_PROCESS_SERVICES = {
-    "CELERY": {"task_always_eager": True, "broker_url": "memory://"},
+    "CELERY": {"task_always_eager": True, "broker_url": "memory://localhost"},
     "SOCKETIO": {"async_mode": "threading"},
     "RATELIMIT_STORAGE_URI": "memory://",
 }

@@ -29,3 +29,11 @@ export function getMinutesOnSite({ verifiedAt, completedAt }) {
 export function sumMinutesOnSite(visits) {
   return visits.reduce((total, visit) => total + getMinutesOnSite(visit), 0);
 }
+
+export function isStopAtVisit({ arrivedAt, leftAt }, visits) {
+  return visits.some(
+    ({ verifiedAt, completedAt }) =>
+      Date.parse(verifiedAt) < Date.parse(leftAt) &&
+      Date.parse(completedAt) > Date.parse(arrivedAt),
+  );
+}

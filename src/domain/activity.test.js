@@ -1,5 +1,5 @@
 import { buildVisit } from '../../test/factories/visits';
-import { getMinutesOnSite, listCompletedVisits } from './activity';
+import { getMinutesOnSite, isStopAtVisit, listCompletedVisits } from './activity';
 
 const completeAt = (localTime) => buildVisit({ completedAt: new Date(localTime).toJSON() });
 
@@ -16,4 +16,14 @@ test('time on site is not negative after the clock was set back', () => {
   const visit = { verifiedAt: '2027-01-11T10:00:00Z', completedAt: '2027-01-11T08:30:00Z' };
 
   expect(getMinutesOnSite(visit)).toBe(0);
+});
+
+test.each([
+  ['09:55', '10:25', true],
+  ['10:30', '10:50', false],
+])('a stop from %s to %s is at a visit from 10:00 to 10:30: %s', (start, end, isExpected) => {
+  const visit = { verifiedAt: '2027-01-11T10:00Z', completedAt: '2027-01-11T10:30Z' };
+  const stop = { arrivedAt: `2027-01-11T${start}Z`, leftAt: `2027-01-11T${end}Z` };
+
+  expect(isStopAtVisit(stop, [visit])).toBe(isExpected);
 });

@@ -3,7 +3,7 @@ import { useSyncExternalStore } from 'react';
 import { useAdapters } from '../context/AdaptersContext';
 import { useServices } from '../context/ServicesContext';
 
-/** Returns the tracker's state (`status`, `signalProblem`) and the actions that change it. */
+/** Returns the tracker's state (see `TrackerState`) and the actions that change it. */
 export function useSharing() {
   const { location, backgroundTracking } = useAdapters();
   const { tracker } = useServices();

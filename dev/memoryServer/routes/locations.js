@@ -1,7 +1,7 @@
 import { toDateKey } from '../../../src/utils/dates.js';
 
 const EMPTY_PATH = { distanceM: 0, segments: [], stops: [], gaps: [], isPurged: false };
-const NONE_DROPPED = {
+export const NONE_DROPPED = {
   invalid: 0,
   inaccurate: 0,
   future: 0,

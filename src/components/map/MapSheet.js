@@ -7,7 +7,7 @@ import { Touchable } from '../ui/index.js';
 const MIN_DRAG_DISTANCE = 12;
 
 /** A sheet over the bottom of a map. Pressing or dragging its handle changes `isExpanded`. */
-export function MapSheet({ height, isExpanded, onExpandedChange, header, children }) {
+export function MapSheet({ height, isExpanded, onExpandedChange, header, style, children }) {
   const styles = useStyles();
   const { panHandlers } = useMemo(
     () =>
@@ -20,7 +20,7 @@ export function MapSheet({ height, isExpanded, onExpandedChange, header, childre
   );
 
   return (
-    <View style={[styles.sheet, { height }]}>
+    <View style={[styles.sheet, { height }, style]}>
       <View style={styles.top} {...panHandlers}>
         {header}
         <Touchable

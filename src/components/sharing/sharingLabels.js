@@ -9,7 +9,10 @@ function formatResumeTime(time, now) {
   return `${day ?? `on ${format(time, 'EEEE')} `}at ${formatTime(time)}`;
 }
 
-function describeActiveSharing({ status, signalProblem }, now) {
+function describeActiveSharing({ status, signalProblem, isClockAhead }, now) {
+  if (isClockAhead) {
+    return { tone: 'warning', icon: 'clock', text: 'Correct this device’s clock to share' };
+  }
   if (signalProblem === 'servicesOff') {
     return { tone: 'warning', icon: 'alert-triangle', text: 'Location is off on this device' };
   }

@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { Keyboard, KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles } from '../../theme/index.js';
@@ -57,7 +57,17 @@ function WideLayout({ title, status, search, banner, filters, list, card, mapPro
   );
 }
 
-function PhoneLayout({ title, status, search, banner, filters, list, card, mapProps }) {
+function PhoneLayout({
+  title,
+  status,
+  search,
+  banner,
+  filters,
+  list,
+  card,
+  onCardClose,
+  mapProps,
+}) {
   const styles = useStyles();
   const topInset = useSafeAreaInsets().top;
   const [height, setHeight] = useState(0);
@@ -65,7 +75,19 @@ function PhoneLayout({ title, status, search, banner, filters, list, card, mapPr
   const [isExpanded, setIsExpanded] = useState(false);
   const top = topInset + SEARCH_BAR_HEIGHT;
   const collapsedHeight = Math.round(height * COLLAPSED_SHEET_RATIO);
-  const padding = { top, bottom: card ? cardHeight : collapsedHeight };
+  const hasCard = Boolean(card);
+  const padding = { top, bottom: hasCard ? cardHeight : collapsedHeight };
+
+  useEffect(() => {
+    if (hasCard) {
+      Keyboard.dismiss();
+    }
+  }, [hasCard]);
+
+  function showSearchResults() {
+    onCardClose();
+    setIsExpanded(true);
+  }
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
@@ -76,27 +98,26 @@ function PhoneLayout({ title, status, search, banner, filters, list, card, mapPr
         <MapView {...mapProps} shouldCluster hasControls padding={padding} style={styles.fill} />
         <Inline style={[styles.searchBar, { top: topInset }]}>
           <View style={styles.searchField}>
-            <SearchField {...search} onFocus={() => setIsExpanded(true)} />
+            <SearchField {...search} onFocus={showSearchResults} />
           </View>
           <AccountButton />
         </Inline>
         {/* The sheet stays mounted behind a card, which keeps the list's scroll position. */}
-        <View style={card && styles.hidden}>
-          <MapSheet
-            height={isExpanded ? height - top : collapsedHeight}
-            isExpanded={isExpanded}
-            onExpandedChange={setIsExpanded}
-            header={
-              <Stack gap="xs" style={styles.sheetHeader}>
-                <TitleRow title={title} status={status} variant="heading" />
-                {filters}
-                {banner}
-              </Stack>
-            }
-          >
-            {list}
-          </MapSheet>
-        </View>
+        <MapSheet
+          style={card && styles.hidden}
+          height={isExpanded ? height - top : collapsedHeight}
+          isExpanded={isExpanded}
+          onExpandedChange={setIsExpanded}
+          header={
+            <Stack gap="xs" style={styles.sheetHeader}>
+              <TitleRow title={title} status={status} variant="heading" />
+              {filters}
+              {banner}
+            </Stack>
+          }
+        >
+          {list}
+        </MapSheet>
         {card && (
           <ScrollView
             style={styles.dockedCard}
@@ -122,6 +143,7 @@ function PhoneLayout({ title, status, search, banner, filters, list, card, mapPr
  * @param {object} props.query Its loading and error states replace the list.
  * @param {import('react').ReactNode} props.list
  * @param {import('react').ReactNode} [props.card] The selected person.
+ * @param {() => void} props.onCardClose
  * @param {object} props.mapProps Passed to `MapView`.
  */
 export function PeopleMapLayout({ query, list, ...layoutProps }) {

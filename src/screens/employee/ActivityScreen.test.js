@@ -50,7 +50,7 @@ test('a completed visit shows its mismatch and opens', async () => {
 
   await pressButton(/Mismatch/);
 
-  expect(await screen.findByText(visit.site.address)).toBeOnTheScreen();
+  expect(await screen.findByText(visit.site.address, { exact: false })).toBeOnTheScreen();
 });
 
 test('a day without pings or visits says so', async () => {

@@ -59,6 +59,7 @@ export function TeamMapScreen() {
           <PersonCard person={selectedPerson} serverNow={serverNow} onClose={clearSelection} />
         )
       }
+      onCardClose={clearSelection}
       mapProps={{
         accessibilityLabel: 'Map of your teammates',
         markers,

@@ -15,17 +15,20 @@ import { createUploader } from './uploader';
 const SWITCH_MESSAGE = 'sharingSwitchChanged';
 // setTimeout overflows after 24 days, and a sleeping device does not count the time.
 const MAX_TIMER_DELAY_MS = 60 * 60 * 1000;
+// Single poor fixes are normal, and reporting each would make the status flicker.
+const WEAK_SIGNAL_DELAY_MS = 2 * 60 * 1000;
 const END_REASONS = { paused: 'paused', permissionNeeded: 'permission_needed' };
 
 /**
  * @typedef {object} TrackerState
  * @property {import('../../domain/sharing').SharingStatus | null} status Null while loading.
  * @property {'servicesOff' | 'unavailable' | null} signalProblem Why sharing yields no pings.
+ * @property {boolean} isClockAhead Whether the server dropped the last batch's pings as future.
  */
 
 /** Returns the service that records and uploads one user's position while they share it. */
 export function createTracker({ adapters, api, userId }) {
-  const store = createStore({ status: null, signalProblem: null });
+  const store = createStore({ status: null, signalProblem: null, isClockAhead: false });
   const sharingStore = createSharingStore(adapters, userId);
   const pingQueue = createPingQueue(adapters, userId);
   const deviceWatch = createDeviceWatch(adapters, { onFix: handleFix, onError: handleError });
@@ -35,6 +38,7 @@ export function createTracker({ adapters, api, userId }) {
     pingQueue,
     isOfficeWork: () => isOfficeWork,
     onPeriodEnded: refresh,
+    onReceipt: ({ dropped }) => updateState({ isClockAhead: dropped.future > 0 }),
   });
   const runSerially = createSerialRunner();
   let workingPeriods = [];
@@ -52,16 +56,26 @@ export function createTracker({ adapters, api, userId }) {
     }
   }
 
+  function reportWeakSignal() {
+    if (!previousFix || Date.now() - previousFix.timestamp > WEAK_SIGNAL_DELAY_MS) {
+      updateState({ signalProblem: 'unavailable' });
+    }
+  }
+
   function handleFix(fix) {
     if (!isWorkingTime(workingPeriods, Date.now()) || Date.now() < periodStartTime) {
       refresh();
       return;
     }
-    updateState({ signalProblem: isAccurateFix(fix) ? null : 'unavailable' });
+    if (!isAccurateFix(fix)) {
+      reportWeakSignal();
+      return;
+    }
+    updateState({ signalProblem: null });
     // The provider can return a fix that it measured before sharing began.
     const isShared =
       fix.timestamp >= periodStartTime && isWorkingTime(workingPeriods, fix.timestamp);
-    if (isShared && isAccurateFix(fix) && isPingDue(fix, previousFix)) {
+    if (isShared && isPingDue(fix, previousFix)) {
       previousFix = fix;
       const { lat, lng, accuracyM, timestamp } = fix;
       const ping = { lat, lng, accuracyM, recordedAt: new Date(timestamp).toISOString() };
@@ -72,6 +86,8 @@ export function createTracker({ adapters, api, userId }) {
   function handleError({ code }) {
     if (code === 'denied') {
       refresh();
+    } else if (code === 'unavailable') {
+      reportWeakSignal();
     } else {
       updateState({ signalProblem: code });
     }

@@ -32,6 +32,15 @@ describe('ping rate', () => {
     expect(tracker.getState().signalProblem).toBe('unavailable');
   });
 
+  test('one poor fix after a good one is not reported', async () => {
+    const { tracker, emitFix } = await startTracker();
+    await emitFix();
+
+    await emitFix({ accuracyM: 500 });
+
+    expect(tracker.getState().signalProblem).toBeNull();
+  });
+
   test('a fix measured before sharing began is discarded', async () => {
     const { emitFix, listUploadedTimes } = await startTracker();
 

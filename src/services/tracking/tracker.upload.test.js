@@ -1,4 +1,5 @@
 import { HttpError } from '../../../dev/memoryServer/HttpError';
+import { NONE_DROPPED } from '../../../dev/memoryServer/routes/locations';
 import { advanceSeconds, startTracker } from '../../../test/trackerEnvironment';
 
 afterEach(() => jest.useRealTimers());
@@ -102,4 +103,13 @@ test('the server learns that the permission is missing', async () => {
   await advanceSeconds(0);
 
   expect(listPeriods(server)).toEqual(['permission_needed']);
+});
+
+test('pings that the server drops as future are reported as a wrong clock', async () => {
+  const { server, tracker, emitFix } = await startTracker();
+  server.setRoute('POST /pings', () => ({ accepted: 0, dropped: { ...NONE_DROPPED, future: 1 } }));
+
+  await emitFix();
+
+  expect(tracker.getState().isClockAhead).toBe(true);
 });

@@ -3,7 +3,14 @@ import { getBackoffDelayMs } from '../../utils/async';
 const MIN_UPLOAD_INTERVAL_MS = 5000;
 
 /** Returns the sender of queued sharing periods and pings. It retries with backoff, without limit. */
-export function createUploader({ api, sharingStore, pingQueue, isOfficeWork, onPeriodEnded }) {
+export function createUploader({
+  api,
+  sharingStore,
+  pingQueue,
+  isOfficeWork,
+  onPeriodEnded,
+  onReceipt,
+}) {
   let timer = null;
   let isUploading = false;
   let isUploadRequested = false;
@@ -34,7 +41,9 @@ export function createUploader({ api, sharingStore, pingQueue, isOfficeWork, onP
       return false;
     }
     lastUploadTime = Date.now();
-    await api.post('/pings', { pings, isOfficeWork: isOfficeWork() }).catch(throwIfRetryable);
+    await api
+      .post('/pings', { pings, isOfficeWork: isOfficeWork() })
+      .then(onReceipt, throwIfRetryable);
     await pingQueue.remove(pings);
     return true;
   }

@@ -24,6 +24,7 @@ export function LiveMapScreen({ navigation, route }) {
   const stateFilter = parseStateFilter(route.params?.state);
   const selectedId = route.params?.userId;
   const selectPerson = useCallback((userId) => navigation.setParams({ userId }), [navigation]);
+  const clearSelection = () => selectPerson(undefined);
   const clearFilters = () => navigation.setParams({ search: undefined, state: undefined });
 
   const positions = useMemo(
@@ -91,11 +92,7 @@ export function LiveMapScreen({ navigation, route }) {
       }
       card={
         selectedPerson && (
-          <PersonCard
-            person={selectedPerson}
-            serverNow={serverNow}
-            onClose={() => selectPerson(undefined)}
-          >
+          <PersonCard person={selectedPerson} serverNow={serverNow} onClose={clearSelection}>
             <PersonDaySummary
               day={day}
               onOpenActivity={() =>
@@ -105,6 +102,7 @@ export function LiveMapScreen({ navigation, route }) {
           </PersonCard>
         )
       }
+      onCardClose={clearSelection}
       mapProps={{
         accessibilityLabel: 'Map of the team',
         markers,

@@ -84,7 +84,7 @@ export function ActivityDay({ userId, date, deviceVisits = NO_VISITS, onVisitPre
             <QueryView query={visitsQuery} skeleton={<SkeletonList rowCount={3} />} />
           )}
         </Section>
-        {path && <GapsAndStops path={path} />}
+        {path && <GapsAndStops path={path} visits={visits} />}
       </ScrollView>
       {isWide && map}
     </View>

@@ -3,7 +3,13 @@ import { View } from 'react-native';
 
 import { MapView } from '../../../components/map/MapView.js';
 import { createPathContent } from '../../../components/paths/pathContent.js';
-import { Banner, EmptyState, QueryView, Skeleton } from '../../../components/ui/index.js';
+import {
+  Banner,
+  EmptyState,
+  QueryView,
+  Skeleton,
+  useIsWide,
+} from '../../../components/ui/index.js';
 import { createStyles } from '../../../theme/index.js';
 
 function describeMissingPath(path) {
@@ -14,6 +20,7 @@ function describeMissingPath(path) {
 
 export function ActivityMap({ pathQuery, visits, fitKey, onVisitPress, style }) {
   const styles = useStyles();
+  const isWide = useIsWide();
   const path = pathQuery.data;
   const { lines, markers } = useMemo(() => createPathContent(path, visits), [path, visits]);
 
@@ -33,7 +40,7 @@ export function ActivityMap({ pathQuery, visits, fitKey, onVisitPress, style }) 
         lines={lines}
         markers={markers}
         fitKey={fitKey}
-        hasControls
+        hasControls={isWide}
         onMarkerPress={handleMarkerPress}
         style={styles.map}
       >

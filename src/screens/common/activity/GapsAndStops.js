@@ -1,6 +1,7 @@
 import { differenceInMinutes } from 'date-fns';
 
 import { GroupedList, ListRow, Section, Text } from '../../../components/ui/index.js';
+import { isStopAtVisit } from '../../../domain/activity.js';
 import { formatDuration, formatTimeRange } from '../../../utils/format.js';
 
 const INTERVAL_KINDS = {
@@ -8,10 +9,11 @@ const INTERVAL_KINDS = {
   gap: { icon: 'slash', title: 'No positions recorded' },
 };
 
-/** When the person stayed in one place, and when the line is not joined. */
-export function GapsAndStops({ path }) {
+/** When the person stopped other than for one of `visits`, and when the line is not joined. */
+export function GapsAndStops({ path, visits }) {
+  const stops = path.stops.filter((stop) => !isStopAtVisit(stop, visits));
   const intervals = [
-    ...path.stops.map(({ arrivedAt, leftAt }) => ({ kind: 'stop', start: arrivedAt, end: leftAt })),
+    ...stops.map(({ arrivedAt, leftAt }) => ({ kind: 'stop', start: arrivedAt, end: leftAt })),
     ...path.gaps.map((gap) => ({ kind: 'gap', ...gap })),
   ].sort((a, b) => Date.parse(a.start) - Date.parse(b.start));
   if (intervals.length === 0) {
@@ -19,7 +21,7 @@ export function GapsAndStops({ path }) {
   }
 
   return (
-    <Section title="Stops and gaps">
+    <Section title="Other stops and gaps">
       <GroupedList>
         {intervals.map(({ kind, start, end }) => (
           <ListRow

@@ -15,7 +15,8 @@ from daymark.visits.models import EventKind, Visit, VisitEvent
 
 MAX_CLOCK_DIFFERENCE = timedelta(minutes=5)
 TRACKED_FIELDS = ("scheduled_start", "assignee_id", "duration_minutes", "notes")
-EMPLOYEE_STEP_KINDS = ("verified", "started", "submitted")
+# An employee reads these events only when they are their own.
+RESTRICTED_KINDS = ("verified", "started", "submitted", "reviewed")
 
 
 def record_event(
@@ -71,7 +72,7 @@ def list_history(visit: Visit, reader: User) -> list[dict[str, Any]]:
     statement = select(VisitEvent).where(VisitEvent.visit_id == visit.id).order_by(VisitEvent.id)
     if not reader.is_admin:
         statement = statement.where(
-            (VisitEvent.user_id == reader.id) | VisitEvent.kind.not_in(EMPLOYEE_STEP_KINDS)
+            (VisitEvent.user_id == reader.id) | VisitEvent.kind.not_in(RESTRICTED_KINDS)
         )
     creation = VisitEvent(kind="created", user_id=visit.created_by, details={})
     creation.occurred_at = creation.received_at = visit.created_at

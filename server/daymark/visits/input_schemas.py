@@ -5,7 +5,7 @@ from marshmallow import ValidationError, fields, validate, validates_schema
 
 from daymark.pagination import PageQuerySchema
 from daymark.schemas import BaseSchema, Text, Timestamp
-from daymark.visits.models import DEFAULT_DURATION_MINUTES, MAX_DURATION_MINUTES, VisitStatus
+from daymark.visits.models import DEFAULT_DURATION_MINUTES, MAX_DURATION_MINUTES, ReviewKind, VisitStatus
 from daymark.visits.steps.schemas import UploadSchema
 
 MAX_BULK_SIZE = 500
@@ -14,6 +14,11 @@ SORT_KEYS = ("scheduledStart", "siteName", "assigneeName", "status")
 
 is_valid_duration = validate.Range(1, MAX_DURATION_MINUTES)
 is_valid_bulk_size = validate.Length(1, MAX_BULK_SIZE, error="Choose {min} to {max} at a time.")
+
+
+class ReviewKindField(fields.String):
+    def __init__(self, **options: Any) -> None:
+        super().__init__(validate=validate.OneOf(get_args(ReviewKind)), **options)
 
 
 class VisitPlanSchema(BaseSchema):
@@ -54,6 +59,15 @@ class VisitChangeSchema(VisitPlanSchema):
 
 class CancellationSchema(BaseSchema):
     updated_at = Timestamp()
+
+
+class ReviewSchema(BaseSchema):
+    kinds = fields.List(
+        ReviewKindField(),
+        required=True,
+        validate=validate.Length(min=1),
+        metadata={"description": "The problems that the admin saw. Any other stays listed."},
+    )
 
 
 class BulkItemSchema(CancellationSchema):

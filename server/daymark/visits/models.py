@@ -42,6 +42,18 @@ EventKind = Literal[
     "started",
     "submitted",
     "not_completed",
+    "reviewed",
+]
+# In the order of importance.
+ReviewKind = Literal[
+    "conflict",
+    "not_completed",
+    "mock_location",
+    "unexpected_answer",
+    "location_unavailable",
+    "mismatch",
+    "missed",
+    "late",
 ]
 
 OPEN_STATUSES = ("planned", "verified", "in_progress")
@@ -77,10 +89,7 @@ class Visit(UuidPrimaryKey, UpdatedAt, Base):
         ),
         create_partial_index("follow_up", "follow_up_of_id IS NOT NULL", "follow_up_of_id"),
         create_partial_index("mismatch", "mismatch", "scheduled_start"),
-        create_partial_index("mocked", "is_mocked", "scheduled_start"),
-        create_partial_index("unexpected_answer", "unexpected_answer", "scheduled_start"),
         create_partial_index("incomplete", "incomplete_reason IS NOT NULL", "scheduled_start"),
-        create_partial_index("conflict", "has_conflict", "scheduled_start"),
     )
 
     site_id: Mapped[UUID] = mapped_column(ForeignKey("sites.id"))
@@ -106,6 +115,11 @@ class Visit(UuidPrimaryKey, UpdatedAt, Base):
     incomplete_reason: Mapped[str | None]
     incomplete_reported_by: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     has_conflict: Mapped[bool] = mapped_column(server_default=false())
+
+    # The problems that an admin has marked as reviewed.
+    reviewed_kinds: Mapped[list[ReviewKind]] = mapped_column(ARRAY(Text), server_default="{}")
+    # A review of `late` or `missed` holds only while `scheduled_start` equals this value.
+    reviewed_start: Mapped[datetime | None]
 
     series_id: Mapped[UUID | None] = mapped_column(ForeignKey("visit_series.id"))
     # The occurrence that this visit stands for, which does not change when the visit is moved.

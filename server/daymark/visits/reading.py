@@ -16,6 +16,7 @@ from daymark.users.models import User
 from daymark.visits.filters import match_status
 from daymark.visits.history import list_history
 from daymark.visits.models import Visit
+from daymark.visits.review import list_review_kinds
 from daymark.visits.steps.models import IncompleteReport, Submission, Verification, VisitConflict
 from daymark.visits.steps.progress import summarize_work
 
@@ -76,6 +77,7 @@ def describe_visit_detail(visit: Visit, reader: User) -> Description:
     )
     return describe_visit(visit, reader) | {
         "history": list_history(visit, reader),
+        "review_kinds": list_review_kinds([visit.id])[visit.id] if reader.is_admin else [],
         "series": visit.series,
         "follow_up_id": db.session.scalar(follow_up.order_by(Visit.created_at).limit(1)),
     }

@@ -7,7 +7,7 @@ from daymark.api import ApiBlueprint
 from daymark.pagination import Page
 from daymark.permissions import get_current_user, require_admin, require_user
 from daymark.schemas import create_list_schema
-from daymark.visits import access, agenda, bulk, creation, editing, input_schemas, listing, schemas
+from daymark.visits import access, agenda, bulk, creation, editing, input_schemas, listing, review, schemas
 from daymark.visits.reading import (
     Description,
     describe_rows,
@@ -102,6 +102,15 @@ def cancel_visit(values: dict[str, Any], visit_id: UUID) -> Description:
     visit = access.lock_visit(visit_id)
     editing.cancel_visit(visit, values.get("updated_at"), user)
     return describe_visit(visit, user)
+
+
+@blueprint.post("/visits/<uuid:visit_id>/review")
+@require_admin
+@blueprint.arguments(input_schemas.ReviewSchema)
+@blueprint.response(204)
+def review_visit(values: dict[str, Any], visit_id: UUID) -> None:
+    """Mark problems of a visit as reviewed, and record that in its history."""
+    review.mark_reviewed(access.lock_visit(visit_id), values["kinds"], get_current_user())
 
 
 @blueprint.post("/visits/bulk-change")

@@ -6,7 +6,7 @@ from marshmallow import fields, validate
 
 from daymark.schemas import BaseSchema, Timestamp
 from daymark.sites.schemas import SiteSchema
-from daymark.visits.input_schemas import BulkChangeItemSchema
+from daymark.visits.input_schemas import BulkChangeItemSchema, ReviewKindField
 from daymark.visits.models import EventKind, VisitStatus
 from daymark.visits.series.schemas import VisitSeriesSchema
 from daymark.visits.steps.schemas import (
@@ -110,6 +110,9 @@ class VisitDetailSchema(VisitSchema):
     conflicts = fields.List(fields.Nested(VisitConflictSchema))
     series = fields.Nested(VisitSeriesSchema, allow_none=True)
     follow_up_id = fields.UUID(allow_none=True)
+    review_kinds = fields.List(
+        ReviewKindField(), metadata={"description": "The problems that await an admin's review."}
+    )
 
 
 class SubmissionResultSchema(SubmissionSchema):

@@ -29,6 +29,8 @@ def update_progress(visit: Visit, user_id: UUID) -> None:
     db.session.merge(VisitConflict(visit_id=visit.id, user_id=user_id, kind=kind))
     visit.has_conflict = True
     visit.is_withdrawn = False
+    # A review of the conflict did not cover this work.
+    visit.reviewed_kinds = [name for name in visit.reviewed_kinds if name != "conflict"]
 
 
 def find_conflict_kind(visit: Visit, user_id: UUID) -> ConflictKind | None:

@@ -1,0 +1,87 @@
+import { useVisitActions } from '../../../components/planning/useVisitActions.js';
+import {
+  ActionMenu,
+  DetailPage,
+  EmptyState,
+  QueryView,
+  Skeleton,
+  SkeletonList,
+} from '../../../components/ui/index.js';
+import { ROUTES } from '../../../config/routes.js';
+import { useVisitDetail } from '../../../hooks/visits/adminVisits.js';
+import { formatDateTime, joinDetails } from '../../../utils/format.js';
+import { ConflictWork } from './ConflictWork.js';
+import { PanelButtons } from './PanelButtons.js';
+import { PlanDetails } from './PlanDetails.js';
+import { VerificationCard } from './VerificationCard.js';
+import { VisitFlags } from './VisitFlags.js';
+import { VisitHistory } from './VisitHistory.js';
+import { WorkResult } from './WorkResult.js';
+
+function VisitContent({ visit }) {
+  const { verification, submission, incompleteReport, conflict } = visit;
+  // With a `conflict`, the visit's own work is the conflicting work, which ConflictWork shows.
+  const hasOwnWork = !conflict;
+
+  return (
+    <>
+      <VisitFlags visit={visit} />
+      {hasOwnWork && <VerificationCard visit={visit} verification={verification} />}
+      <WorkResult
+        visit={visit}
+        submission={hasOwnWork ? submission : null}
+        report={incompleteReport?.userId === conflict?.userId ? null : incompleteReport}
+      />
+      {visit.conflicts?.map((item) => (
+        <ConflictWork key={item.userId} visit={visit} conflict={item} />
+      ))}
+      <PlanDetails visit={visit} />
+      <VisitHistory history={visit.history} />
+    </>
+  );
+}
+
+export function VisitPanelScreen({ navigation, route }) {
+  const query = useVisitDetail(route.params.visitId);
+  const { listMenuItems, dialogs } = useVisitActions();
+  const visit = query.data;
+
+  if (!visit) {
+    const skeleton = (
+      <>
+        <Skeleton height={220} />
+        <SkeletonList />
+      </>
+    );
+    return (
+      <DetailPage title="Visit">
+        {query.error?.status === 404 ? (
+          <EmptyState
+            icon="calendar"
+            tone="neutral"
+            title="This visit doesn’t exist"
+            message="The link may be incomplete."
+            actionLabel="See all visits"
+            onAction={() => navigation.navigate(ROUTES.AdminVisits)}
+          />
+        ) : (
+          <QueryView query={query} skeleton={skeleton} />
+        )}
+      </DetailPage>
+    );
+  }
+
+  const menuItems = listMenuItems(visit);
+  return (
+    <DetailPage
+      title={visit.site.name}
+      subtitle={joinDetails(visit.assigneeName, formatDateTime(visit.scheduledStart))}
+      actions={menuItems.length > 0 && <ActionMenu actions={menuItems} />}
+      footer={<PanelButtons visit={visit} />}
+      onRefresh={query.refetch}
+    >
+      <VisitContent visit={visit} />
+      {dialogs}
+    </DetailPage>
+  );
+}

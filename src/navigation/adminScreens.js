@@ -40,6 +40,15 @@ export const ADMIN_SCREENS = [
     ),
   },
   {
+    name: ROUTES.VisitPanel,
+    title: 'Visit',
+    isPanel: true,
+    component: createLazyScreen(
+      () => import('../screens/admin/visitPanel/VisitPanelScreen.js'),
+      'VisitPanelScreen',
+    ),
+  },
+  {
     name: ROUTES.VisitForm,
     title: 'Plan a visit',
     isPanel: true,

@@ -28,7 +28,12 @@ export const routes = {
       ),
     ),
 
-  'GET /visits/{id}': ({ db, params }) => db.visits.get(params.id),
+  'GET /visits/{id}': ({ db, params }) => ({
+    history: [],
+    conflicts: [],
+    reviewKinds: [],
+    ...db.visits.get(params.id),
+  }),
 
   'POST /visits': ({ db, user, body: { sentAt, ...body } }) => {
     const payload = { ...body, site: db.sites.get(body.siteId), updatedAt: new Date().toJSON() };

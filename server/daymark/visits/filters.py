@@ -30,6 +30,8 @@ def match_status(status: str) -> ColumnElement[bool]:
     """Return the condition for one of `STATUS_FILTERS`."""
     if status == "open":
         return and_(Visit.is_open)
+    if status == "not_started":
+        return Visit.status.in_(("planned", "verified")) & Visit.incomplete_reason.is_(None)
     if status == "not_completed":
         return Visit.incomplete_reason.is_not(None)
     if status == "missed":

@@ -5,11 +5,16 @@ from marshmallow import ValidationError, fields, validate, validates_schema
 
 from daymark.pagination import PageQuerySchema
 from daymark.schemas import BaseSchema, Text, Timestamp
-from daymark.visits.models import DEFAULT_DURATION_MINUTES, MAX_DURATION_MINUTES, ReviewKind, VisitStatus
+from daymark.visits.models import (
+    DEFAULT_DURATION_MINUTES,
+    MAX_DURATION_MINUTES,
+    ReviewKind,
+    VisitStatus,
+)
 from daymark.visits.steps.schemas import UploadSchema
 
 MAX_BULK_SIZE = 500
-STATUS_FILTERS = (*get_args(VisitStatus), "open", "late", "missed", "not_completed")
+STATUS_FILTERS = (*get_args(VisitStatus), "open", "not_started", "late", "missed", "not_completed")
 SORT_KEYS = ("scheduledStart", "siteName", "assigneeName", "status")
 
 is_valid_duration = validate.Range(1, MAX_DURATION_MINUTES)

@@ -7,7 +7,17 @@ from daymark.api import ApiBlueprint
 from daymark.pagination import Page
 from daymark.permissions import get_current_user, require_admin, require_user
 from daymark.schemas import create_list_schema
-from daymark.visits import access, agenda, bulk, creation, editing, input_schemas, listing, review, schemas
+from daymark.visits import (
+    access,
+    agenda,
+    bulk,
+    creation,
+    editing,
+    input_schemas,
+    listing,
+    review,
+    schemas,
+)
 from daymark.visits.reading import (
     Description,
     describe_rows,

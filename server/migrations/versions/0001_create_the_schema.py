@@ -338,6 +338,8 @@ def upgrade() -> None:
         sa.Column("incomplete_reason", sa.Text(), nullable=True),
         sa.Column("incomplete_reported_by", sa.Uuid(), nullable=True),
         sa.Column("has_conflict", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.Column("reviewed_kinds", sa.ARRAY(sa.Text()), server_default="{}", nullable=False),
+        sa.Column("reviewed_start", sa.DateTime(timezone=True), nullable=True),
         sa.Column("series_id", sa.Uuid(), nullable=True),
         sa.Column("series_date", sa.Date(), nullable=True),
         sa.Column(
@@ -393,13 +395,6 @@ def upgrade() -> None:
         postgresql_where=sa.text("completed_at IS NOT NULL"),
     )
     op.create_index(
-        "ix_visits_conflict",
-        "visits",
-        ["scheduled_start"],
-        unique=False,
-        postgresql_where=sa.text("has_conflict"),
-    )
-    op.create_index(
         "ix_visits_follow_up",
         "visits",
         ["follow_up_of_id"],
@@ -421,13 +416,6 @@ def upgrade() -> None:
         postgresql_where=sa.text("mismatch"),
     )
     op.create_index(
-        "ix_visits_mocked",
-        "visits",
-        ["scheduled_start"],
-        unique=False,
-        postgresql_where=sa.text("is_mocked"),
-    )
-    op.create_index(
         "ix_visits_open",
         "visits",
         ["assignee_id", "scheduled_start"],
@@ -443,11 +431,13 @@ def upgrade() -> None:
         "ix_visits_status_start", "visits", ["status", "scheduled_start", "id"], unique=False
     )
     op.create_index(
-        "ix_visits_unexpected_answer",
+        "ix_visits_unreviewed",
         "visits",
         ["scheduled_start"],
         unique=False,
-        postgresql_where=sa.text("unexpected_answer"),
+        postgresql_where=sa.text(
+            "has_conflict AND 'conflict' != ALL (reviewed_kinds) OR incomplete_reason IS NOT NULL AND 'not_completed' != ALL (reviewed_kinds) OR is_mocked AND 'mock_location' != ALL (reviewed_kinds) OR unexpected_answer AND 'unexpected_answer' != ALL (reviewed_kinds) OR location_unavailable AND 'location_unavailable' != ALL (reviewed_kinds) OR mismatch AND NOT location_unavailable AND 'mismatch' != ALL (reviewed_kinds)"
+        ),
     )
     op.create_table(
         "incomplete_reports",

@@ -23,6 +23,7 @@ RULES = [
     AccessRule("GET /visits/<uuid:visit_id>", ADMIN, arrange_visit("/visits/{}")),
     AccessRule("PATCH /visits/<uuid:visit_id>", ADMIN),
     AccessRule("POST /visits/<uuid:visit_id>/cancellation", ADMIN),
+    AccessRule("POST /visits/<uuid:visit_id>/review", ADMIN),
     AccessRule(
         "POST /visits/<uuid:visit_id>/verification",
         OWNER_ONLY,

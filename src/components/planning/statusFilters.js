@@ -15,6 +15,7 @@ const FILTERED_STATUSES = [
 export const STATUS_FILTER_OPTIONS = [
   { value: undefined, label: 'All statuses' },
   { value: 'open', label: 'Still to do' },
+  { value: 'not_started', label: 'Not started' },
   ...FILTERED_STATUSES.map((value) => ({ value, label: DISPLAY_STATUSES[value].label })),
 ];
 

@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import { useApi } from '../../context/ApiContext.js';
 import { addAgendaEntries } from '../../domain/agenda.js';
 import { useTeamOfficeLogs } from '../officeLogs.js';
+import { useRecordsWithOperations } from '../operations.js';
 import { usePagedList } from '../records.js';
 
 // Push events deliver changes sooner. Polling covers a lost event.
@@ -50,6 +51,21 @@ export function useAgenda({ from, to, search, status, hasOfficeLogs }) {
   const officeLogs = hasOfficeLogs ? officeLogsQuery.data : undefined;
   const people = useMemo(() => addAgendaEntries(items, officeLogs), [items, officeLogs]);
   return { query, people, personCount: query.data?.personCount };
+}
+
+/** Returns one visit with its history and everyone's work, and with the admin's unsent report. */
+export function useVisitDetail(visitId) {
+  const api = useApi();
+  const query = useQuery({
+    queryKey: ['visits', 'panel', visitId],
+    queryFn: ({ signal }) => api.get(`/visits/${visitId}`, { signal }),
+    staleTime: 0,
+    refetchInterval: POLL_INTERVAL_MS,
+    meta: { persist: false },
+  });
+  const records = useMemo(() => (query.data ? [query.data] : NO_ITEMS), [query.data]);
+  const visit = useRecordsWithOperations('visits', records).find(({ id }) => id === visitId);
+  return { query, visit };
 }
 
 /** Returns a query of one visit that is never served from a cache, as the basis of an edit. */

@@ -33,6 +33,7 @@ export function useVisitCommands() {
         const { updatedAt } = await api.get(`/visit-series/${seriesId}`);
         return sendCommand('post', `/visit-series/${seriesId}/end`, { fromVisitId: id, updatedAt });
       },
+      reviewVisit: ({ id }, kinds) => sendCommand('post', `/visits/${id}/review`, { kinds }),
       changeVisits: (visits) =>
         sendCommand('post', '/visits/bulk-change', {
           visits: visits.map(({ id, updatedAt, scheduledStart, assigneeId }) => ({

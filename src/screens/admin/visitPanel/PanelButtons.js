@@ -10,7 +10,7 @@ export function PanelButtons({ visit }) {
   const navigation = useNavigation();
   const shouldGrow = !useIsWide();
   const { markReviewed, isSaving } = useMarkReviewed();
-  const { id, reviewKinds = [] } = visit;
+  const { id, reviewKinds } = visit;
 
   function getPlanningAction() {
     const openForm = (params) => () => navigation.navigate(ROUTES.VisitForm, params);

@@ -8,8 +8,7 @@ import { useNow } from '../../../hooks/useNow.js';
 export function VisitFlags({ visit }) {
   const now = useNow();
   const clockDifference = describeClockDifference(visit.history);
-  const isReviewed =
-    visit.reviewKinds?.length === 0 && visit.history.at(-1)?.kind === 'reviewed';
+  const isReviewed = visit.reviewKinds.length === 0 && visit.history.at(-1)?.kind === 'reviewed';
 
   return (
     <>

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { useVisitActions } from '../../../components/planning/useVisitActions.js';
 import {
   ActionMenu,
@@ -7,7 +9,9 @@ import {
   Skeleton,
   SkeletonList,
 } from '../../../components/ui/index.js';
+import { IncompleteReportSheet } from '../../../components/visits/IncompleteReportSheet.js';
 import { ROUTES } from '../../../config/routes.js';
+import { isOpenVisit } from '../../../domain/visitStatus.js';
 import { useVisitDetail } from '../../../hooks/visits/adminVisits.js';
 import { formatDateTime, joinDetails } from '../../../utils/format.js';
 import { ConflictWork } from './ConflictWork.js';
@@ -32,7 +36,7 @@ function VisitContent({ visit }) {
         submission={hasOwnWork ? submission : null}
         report={incompleteReport?.userId === conflict?.userId ? null : incompleteReport}
       />
-      {visit.conflicts?.map((item) => (
+      {visit.conflicts.map((item) => (
         <ConflictWork key={item.userId} visit={visit} conflict={item} />
       ))}
       <PlanDetails visit={visit} />
@@ -42,9 +46,9 @@ function VisitContent({ visit }) {
 }
 
 export function VisitPanelScreen({ navigation, route }) {
-  const query = useVisitDetail(route.params.visitId);
+  const { query, visit } = useVisitDetail(route.params.visitId);
   const { listMenuItems, dialogs } = useVisitActions();
-  const visit = query.data;
+  const [isReporting, setIsReporting] = useState(false);
 
   if (!visit) {
     const skeleton = (
@@ -65,23 +69,35 @@ export function VisitPanelScreen({ navigation, route }) {
             onAction={() => navigation.navigate(ROUTES.AdminVisits)}
           />
         ) : (
-          <QueryView query={query} skeleton={skeleton} />
+          <QueryView query={query} skeleton={skeleton}>
+            {() => null}
+          </QueryView>
         )}
       </DetailPage>
     );
   }
 
-  const menuItems = listMenuItems(visit);
+  const reportItem = {
+    label: 'Can’t complete',
+    icon: 'slash',
+    onPress: () => setIsReporting(true),
+  };
   return (
     <DetailPage
       title={visit.site.name}
       subtitle={joinDetails(visit.assigneeName, formatDateTime(visit.scheduledStart))}
-      actions={menuItems.length > 0 && <ActionMenu actions={menuItems} />}
+      actions={isOpenVisit(visit) && <ActionMenu actions={[...listMenuItems(visit), reportItem]} />}
       footer={<PanelButtons visit={visit} />}
       onRefresh={query.refetch}
     >
       <VisitContent visit={visit} />
       {dialogs}
+      <IncompleteReportSheet
+        visit={visit}
+        subtitle="It closes as not completed"
+        isOpen={isReporting}
+        onClose={() => setIsReporting(false)}
+      />
     </DetailPage>
   );
 }

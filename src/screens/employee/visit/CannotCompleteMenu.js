@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { ActionMenu } from '../../../components/ui/index.js';
-import { IncompleteReportSheet } from './IncompleteReportSheet.js';
+import { IncompleteReportSheet } from '../../../components/visits/IncompleteReportSheet.js';
 
 export function CannotCompleteMenu({ visit }) {
   const [isOpen, setIsOpen] = useState(false);
@@ -10,7 +10,12 @@ export function CannotCompleteMenu({ visit }) {
   return (
     <>
       <ActionMenu actions={[action]} />
-      <IncompleteReportSheet visit={visit} isOpen={isOpen} onClose={() => setIsOpen(false)} />
+      <IncompleteReportSheet
+        visit={visit}
+        subtitle="Your supervisor will plan a follow-up"
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+      />
     </>
   );
 }

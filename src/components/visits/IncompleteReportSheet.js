@@ -1,6 +1,11 @@
 import { useForm } from 'react-hook-form';
 
-import { PhotoInput } from '../../../components/photos/PhotoInput.js';
+import { isAnswered } from '../../domain/checklistAnswers.js';
+import { TEXT_LIMITS, validateLength } from '../../domain/limits.js';
+import { INCOMPLETE_REASONS } from '../../domain/visitStatus.js';
+import { useChecklistDraft } from '../../hooks/visits/checklistDraft.js';
+import { useVisitSteps } from '../../hooks/visits/visitSteps.js';
+import { PhotoInput } from '../photos/PhotoInput.js';
 import {
   Banner,
   Button,
@@ -10,12 +15,7 @@ import {
   FormTextField,
   Sheet,
   Stack,
-} from '../../../components/ui/index.js';
-import { isAnswered } from '../../../domain/checklistAnswers.js';
-import { TEXT_LIMITS, validateLength } from '../../../domain/limits.js';
-import { INCOMPLETE_REASONS } from '../../../domain/visitStatus.js';
-import { useChecklistDraft } from '../../../hooks/visits/checklistDraft.js';
-import { useVisitSteps } from '../../../hooks/visits/visitSteps.js';
+} from '../ui/index.js';
 
 const REASON_OPTIONS = Object.entries(INCOMPLETE_REASONS).map(([value, label]) => ({
   value,
@@ -44,7 +44,7 @@ function PhotoField({ value, onChange }) {
 }
 
 /** Reports that the visit cannot be completed. The form keeps its content while it is closed. */
-export function IncompleteReportSheet({ visit, isOpen, onClose }) {
+export function IncompleteReportSheet({ visit, subtitle, isOpen, onClose }) {
   const { reportIncompleteVisit } = useVisitSteps();
   const { answers, discardDraft } = useChecklistDraft(visit.id);
   const { control, handleSubmit, setError, formState } = useForm({
@@ -65,7 +65,7 @@ export function IncompleteReportSheet({ visit, isOpen, onClose }) {
     <Sheet
       isOpen={isOpen}
       title="Can’t complete this visit"
-      subtitle="Your supervisor will plan a follow-up"
+      subtitle={subtitle}
       onClose={onClose}
       footer={
         <>

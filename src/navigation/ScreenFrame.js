@@ -20,7 +20,6 @@ export function ScreenFrame({ title, isTab = false, children, ...pageContext }) 
   return (
     <PageContext.Provider value={pageContext}>
       <FocusScope>
-        {' '}
         <ErrorBoundary renderPage={(content) => <Page title={title}>{content}</Page>}>
           <Suspense
             fallback={

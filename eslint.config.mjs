@@ -102,6 +102,7 @@ export default [
   {
     files: ['src/**'],
     ignores: ['src/adapters/web/**', ...TEST_FILES],
+    languageOptions: { globals: { Response: 'readonly' } },
     rules: {
       'no-restricted-globals': [
         'error',

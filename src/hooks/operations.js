@@ -7,21 +7,28 @@ import { describeOperation, listPhotoKeys } from '../services/sync/operations/in
 
 const NO_RECORDS = [];
 
+/** The selection keeps its identity when only another resource's operations change. */
+function createResourceSelector(queue, resource) {
+  let selection = [];
+  return () => {
+    const operations = queue.getState().filter((operation) => operation.resource === resource);
+    const isUnchanged =
+      operations.length === selection.length &&
+      operations.every((operation, index) => operation === selection[index]);
+    selection = isUnchanged ? selection : operations;
+    return selection;
+  };
+}
+
 /**
  * Returns `records` with the user's queued operations on `resource` applied. It includes records
  * that exist only in the queue, so callers filter and sort the result.
  */
 export function useRecordsWithOperations(resource, records = NO_RECORDS) {
   const { queue } = useServices();
-  const operations = useSyncExternalStore(queue.subscribe, queue.getState);
-  return useMemo(
-    () =>
-      applyPendingOperations(
-        records,
-        operations.filter((operation) => operation.resource === resource),
-      ),
-    [resource, records, operations],
-  );
+  const getOperations = useMemo(() => createResourceSelector(queue, resource), [queue, resource]);
+  const operations = useSyncExternalStore(queue.subscribe, getOperations);
+  return useMemo(() => applyPendingOperations(records, operations), [records, operations]);
 }
 
 /** Returns the queued operations as the Sync screen lists them. */

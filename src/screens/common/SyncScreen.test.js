@@ -13,6 +13,8 @@ async function addTask({ isOnline = true, faults = [] }) {
   return app;
 }
 
+beforeEach(() => jest.useFakeTimers());
+
 test('a rejected change shows a toast and its reason, and Retry sends it', async () => {
   const { server } = await addTask({ faults: [respondWithStatus(422)] });
   expect(screen.getByText(/New task not sent: Book van/)).toBeOnTheScreen();

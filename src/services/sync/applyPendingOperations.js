@@ -1,5 +1,21 @@
 import { getDefinition } from './operations/index.js';
 
+// Keeps a result's identity while its inputs are unchanged, so that memoized rows skip rendering.
+const lastResults = new WeakMap();
+
+function applyOperation(record, operation) {
+  const lastResult = lastResults.get(operation);
+  if (lastResult && lastResult.input === record) {
+    return lastResult.output;
+  }
+  const { type, payload, failure, userId } = operation;
+  const nextRecord = getDefinition(type).apply(record, payload, userId);
+  const hasFailed = failure !== null || record?.syncStatus === 'failed';
+  const output = nextRecord && { ...nextRecord, syncStatus: hasFailed ? 'failed' : 'pending' };
+  lastResults.set(operation, { input: record, output });
+  return output;
+}
+
 /**
  * Returns `records` as they will be once `operations` are delivered. Records that an operation
  * creates are appended, so callers filter and sort the result. Each affected record gains
@@ -13,14 +29,12 @@ export function applyPendingOperations(records, operations) {
     return records;
   }
   const recordsById = new Map(records.map((record) => [record.id, record]));
-  for (const { type, recordId, payload, failure, userId } of operations) {
-    const record = recordsById.get(recordId);
-    const nextRecord = getDefinition(type).apply(record, payload, userId);
-    if (nextRecord) {
-      const hasFailed = failure !== null || record?.syncStatus === 'failed';
-      recordsById.set(recordId, { ...nextRecord, syncStatus: hasFailed ? 'failed' : 'pending' });
+  for (const operation of operations) {
+    const record = applyOperation(recordsById.get(operation.recordId), operation);
+    if (record) {
+      recordsById.set(operation.recordId, record);
     } else {
-      recordsById.delete(recordId);
+      recordsById.delete(operation.recordId);
     }
   }
   return [...recordsById.values()];

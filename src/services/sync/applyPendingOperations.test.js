@@ -16,6 +16,15 @@ test('a record without operations keeps its identity', () => {
   expect(applyPendingOperations([untouched, started], [buildStart(started)])[0]).toBe(untouched);
 });
 
+test('a changed record keeps its identity when an operation on another one is added', () => {
+  const visits = [buildVisit(), buildVisit()];
+  const operations = visits.map(buildStart);
+
+  const [firstResult] = applyPendingOperations(visits, operations.slice(0, 1));
+
+  expect(applyPendingOperations(visits, operations)[0]).toBe(firstResult);
+});
+
 test('operations apply in order and mark the record as pending', () => {
   const visit = buildVisit({ status: 'verified' });
   const operations = [

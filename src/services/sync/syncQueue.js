@@ -65,7 +65,9 @@ export function createSyncQueue({ adapters, api, userId, isOnline, saveResult, o
       }
       const message = Object.values(error.fields)[0] ?? error.message;
       await operations.update(operation.id, { failure: { code: error.code, message } });
-      onRejected(describeOperation(operation));
+      if (!isStopped) {
+        onRejected(describeOperation(operation));
+      }
       return 'rejected';
     }
   }

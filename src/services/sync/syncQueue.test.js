@@ -10,6 +10,7 @@ import {
   respondWithStatus,
 } from '../../../test/faults.js';
 import { startServices } from '../../../test/startServices.js';
+import { createPingQueue } from '../tracking/pingQueue.js';
 
 const user = buildUser();
 const visit = buildVisit({ assigneeId: user.id });
@@ -155,6 +156,26 @@ test('order survives a restart after the clock was set back', async () => {
   await restartServices();
 
   expect(listTypes()).toEqual(['createOfficeLog', 'deleteOfficeLog']);
+});
+
+test('a checklist queued beside 20,000 pings survives a restart in small stored values', async () => {
+  adapters.network.setOnline(false);
+  const { append } = createPingQueue(adapters, user.id);
+  const pings = Array.from({ length: 20_000 }, (_, index) => ({
+    lat: 52.2,
+    lng: 0.12,
+    accuracyM: 10,
+    recordedAt: new Date(Date.now() - index * 5000).toJSON(),
+  }));
+  await Promise.all(pings.toReversed().map(append));
+  const payload = buildSubmissionPayload(visit);
+  await enqueueAndSend('submitChecklist', payload);
+
+  await restartServices();
+
+  expect(queue.getState()).toMatchObject([{ payload }]);
+  const valueLengths = [...adapters.storage.values.values()].map(({ length }) => length);
+  expect(Math.max(...valueLengths)).toBeLessThan(100_000);
 });
 
 test('a full device rejects the operation and queues nothing', async () => {

@@ -1,3 +1,4 @@
+import { startOfMinute } from 'date-fns';
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
@@ -62,7 +63,8 @@ function PeriodFields({ control, logId }) {
         <TimeField label="Start" value={start} onChange={startField.onChange} style={styles.time} />
         <TimeField
           label="End"
-          value={end}
+          // A value that changed every second would reset an open picker.
+          value={end && startOfMinute(end)}
           hint={duration && endField.value === null ? `Now · ${duration}` : duration}
           error={fieldState.error?.message}
           onChange={endField.onChange}

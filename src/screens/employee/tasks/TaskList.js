@@ -26,7 +26,7 @@ export function TaskList({ sections, pagedQuery, onRefresh, ...rowProps }) {
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
       initialNumToRender={20}
-      windowSize={5}
+      windowSize={3}
       renderSectionHeader={({ section }) => (
         <SectionHeader
           title={section.title}

@@ -19,6 +19,8 @@ function readList() {
   return screen.getAllByText(/^(Pending|Completed|Task )/).map((text) => text.props.children);
 }
 
+beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 0, 12, 10) }));
+
 test('acceptance check 3: a new employee sees an empty task list', async () => {
   await renderTasks([]);
 

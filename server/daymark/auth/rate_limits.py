@@ -5,6 +5,8 @@ from flask import Response, request
 from daymark.schemas import clean_text
 
 ACCOUNT_LIMIT = "10 per 15 minutes"
+# Every request counts, because each one sends a message.
+RESET_MAIL_LIMIT = "5 per 15 minutes"
 # A whole office shares one address.
 ADDRESS_LIMIT = "500 per 15 minutes"
 

@@ -6,11 +6,12 @@ from daymark.auth import service
 from daymark.auth.models import AuthSession
 from daymark.auth.rate_limits import ACCOUNT_LIMIT, ADDRESS_LIMIT, get_account_key, is_failure
 from daymark.auth.refresh_cookie import clear_refresh_cookie, get_refresh_cookie, set_refresh_cookie
-from daymark.auth.schemas import LoginSchema, RefreshTokenSchema, TokensSchema
+from daymark.auth.schemas import LoginSchema, PasswordChangeSchema, RefreshTokenSchema, TokensSchema
 from daymark.auth.tokens import authenticate_token, issue_access_token, issue_refresh_token
 from daymark.errors import UnauthorizedError
 from daymark.extensions import limiter
-from daymark.locations.sharing import end_sharing
+from daymark.permissions import get_current_session, get_current_user, require_user
+from daymark.auth.responses import issue_first_tokens, issue_tokens
 
 blueprint = ApiBlueprint("auth", __name__)
 
@@ -24,10 +25,7 @@ blueprint = ApiBlueprint("auth", __name__)
 def sign_in(body: dict[str, Any]) -> dict[str, Any]:
     """Open a session."""
     user = service.authenticate_password(body["email"], body["password"])
-    session = service.open_session(user, body.get("device", {}))
-    if session.platform == "web":
-        return issue_tokens(session)
-    return issue_tokens(session) | {"refresh_token": issue_refresh_token(session)}
+    return issue_first_tokens(service.open_session(user, body.get("device", {})))
 
 
 @blueprint.post("/auth/refresh")
@@ -48,18 +46,19 @@ def refresh_access_token(body: dict[str, str]) -> dict[str, Any]:
 def sign_out(body: dict[str, str]) -> None:
     """Revoke the session. Succeeds also when it has already ended."""
     with suppress(UnauthorizedError):
-        session = authenticate_refresh_token(body)
-        service.revoke_session(session)
-        end_sharing(session.user_id, session.id)
+        service.revoke_session(authenticate_refresh_token(body))
     clear_refresh_cookie()
+
+
+@blueprint.post("/auth/password")
+@require_user
+@limiter.limit(ACCOUNT_LIMIT, key_func=lambda: str(get_current_user().id), deduct_when=is_failure)
+@blueprint.arguments(PasswordChangeSchema)
+@blueprint.response(204)
+def change_password(body: dict[str, str]) -> None:
+    """Change the caller's password and revoke their other sessions."""
+    service.change_password(get_current_session(), body["current_password"], body["new_password"])
 
 
 def authenticate_refresh_token(body: dict[str, str]) -> AuthSession:
     return authenticate_token(body.get("refresh_token") or get_refresh_cookie() or "", "refresh")
-
-
-def issue_tokens(session: AuthSession) -> dict[str, Any]:
-    """Return a new access token, and renew the refresh cookie of a browser."""
-    if session.platform == "web":
-        set_refresh_cookie(issue_refresh_token(session))
-    return {"access_token": issue_access_token(session), "user": session.user}

@@ -37,6 +37,11 @@ class LoginSchema(BaseSchema):
     device = fields.Nested(DeviceSchema)
 
 
+class PasswordChangeSchema(BaseSchema):
+    current_password = Password(required=True)
+    new_password = NewPassword(required=True)
+
+
 class RefreshTokenSchema(BaseSchema):
     refresh_token = fields.String(metadata={"description": "Browsers send a cookie instead."})
 

@@ -1,13 +1,15 @@
 import secrets
 from collections.abc import Mapping
 
-from sqlalchemy import update
+from sqlalchemy import select, update
 from werkzeug.security import check_password_hash, generate_password_hash
 
+from daymark.auth.links.service import revoke_unused_links
+from daymark.locations.sharing import end_sharing
 from daymark.auth.models import AuthSession
 from daymark.clock import get_current_time
 from daymark.database import db
-from daymark.errors import ApiError, UnauthorizedError
+from daymark.errors import ApiError, InvalidInputError, UnauthorizedError
 from daymark.users.models import User
 from daymark.users.service import find_user_by_email, is_organization_address
 
@@ -58,3 +60,35 @@ def record_session_use(session: AuthSession) -> None:
 
 def revoke_session(session: AuthSession) -> None:
     session.revoked_at = get_current_time()
+    end_sharing(session.user_id, session.id)
+
+
+def list_open_sessions(user: User) -> list[AuthSession]:
+    statement = (
+        select(AuthSession)
+        .where(AuthSession.user_id == user.id, AuthSession.is_open)
+        .order_by(AuthSession.last_used_at.desc())
+    )
+    return list(db.session.scalars(statement))
+
+
+def revoke_sessions(user: User, kept_session: AuthSession | None = None) -> None:
+    for session in list_open_sessions(user):
+        if session is not kept_session:
+            revoke_session(session)
+
+
+def set_password(user: User, password: str, kept_session: AuthSession | None = None) -> None:
+    """Store `password`, and revoke the user's links and every session except `kept_session`."""
+    user.password_hash = generate_password_hash(password)
+    db.session.flush()
+    revoke_unused_links(user.id)
+    revoke_sessions(user, kept_session)
+
+
+def change_password(session: AuthSession, current_password: str, new_password: str) -> None:
+    if not check_password_hash(session.user.password_hash or DUMMY_PASSWORD_HASH, current_password):
+        # Not 401, which would make the client refresh its token and repeat the request.
+        message = "This isn’t your current password."
+        raise InvalidInputError(message, {"currentPassword": message})
+    set_password(session.user, new_password, kept_session=session)

@@ -1,7 +1,8 @@
 from datetime import datetime
 from enum import StrEnum
 
-from sqlalchemy import CheckConstraint, Index, func
+from sqlalchemy import CheckConstraint, ColumnElement, Index, case, func
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
 
 from daymark.clock import get_current_time
@@ -13,6 +14,13 @@ class Role(StrEnum):
     ADMIN = "admin"
 
 
+class UserState(StrEnum):
+    INVITED = "invited"
+    ACTIVE = "active"
+    DEACTIVATED = "deactivated"
+    DELETED = "deleted"
+
+
 class User(UuidPrimaryKey, UpdatedAt, Base):
     __tablename__ = "users"
     __table_args__ = (CheckConstraint("email = lower(email)", name="email_is_lower_case"),)
@@ -22,6 +30,7 @@ class User(UuidPrimaryKey, UpdatedAt, Base):
     # NULL until the user has accepted the invitation.
     password_hash: Mapped[str | None]
     role: Mapped[Role] = mapped_column(create_enum_type(Role), default=Role.EMPLOYEE)
+    # Also true while invited, so that visits can be planned before the first sign-in.
     active: Mapped[bool] = mapped_column(default=True)
     last_seen_at: Mapped[datetime | None]
     deletion_requested_at: Mapped[datetime | None]
@@ -32,6 +41,22 @@ class User(UuidPrimaryKey, UpdatedAt, Base):
     @property
     def is_admin(self) -> bool:
         return self.role == Role.ADMIN
+
+    @hybrid_property
+    def state(self) -> UserState:
+        if not self.active:
+            return UserState.DELETED if self.deleted_at else UserState.DEACTIVATED
+        return UserState.ACTIVE if self.password_hash else UserState.INVITED
+
+    @state.inplace.expression
+    @classmethod
+    def _state_expression(cls) -> ColumnElement[UserState]:
+        return case(
+            (cls.deleted_at.is_not(None), UserState.DELETED.value),
+            (~cls.active, UserState.DEACTIVATED.value),
+            (cls.password_hash.is_(None), UserState.INVITED.value),
+            else_=UserState.ACTIVE.value,
+        )
 
 
 Index("ix_users_name_id", func.lower(User.name), User.id)

@@ -2,7 +2,7 @@ from marshmallow import fields
 
 from daymark.pagination import PageQuerySchema
 from daymark.schemas import BaseSchema, Text, Timestamp, create_list_schema
-from daymark.users.models import Role
+from daymark.users.models import Role, UserState
 
 MAX_NAME_LENGTH = 120
 
@@ -13,6 +13,8 @@ class UserSchema(BaseSchema):
     email = fields.String(required=True)
     role = fields.Enum(Role, by_value=True, required=True)
     active = fields.Boolean(required=True)
+    state = fields.Enum(UserState, by_value=True, required=True)
+    deletion_requested_at = Timestamp(required=True, allow_none=True)
     last_seen_at = Timestamp(required=True, allow_none=True)
     created_at = Timestamp(required=True)
     updated_at = Timestamp(required=True)
@@ -25,3 +27,4 @@ class UserQuerySchema(PageQuerySchema):
     search = Text()
     role = fields.Enum(Role, by_value=True)
     active = fields.Boolean()
+    state = fields.Enum(UserState, by_value=True)

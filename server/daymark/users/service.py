@@ -2,7 +2,7 @@ import uuid
 from typing import Any
 
 from flask import current_app
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, Text, and_, func, select
 
 from daymark.database import db
 from daymark.errors import NotFoundError
@@ -26,10 +26,16 @@ def find_user_by_email(email: str) -> User | None:
     return db.session.scalar(select(User).where(User.email == email))
 
 
+def match_users(query: dict[str, Any], *filter_names: str) -> ColumnElement[bool]:
+    """Match the `search` of `query` and its `filter_names`. Deleted users never match."""
+    return and_(
+        User.deleted_at.is_(None),
+        match_search(query.get("search"), User.name, User.email),
+        *(getattr(User, name) == query[name] for name in filter_names if name in query),
+    )
+
+
 def list_users(query: dict[str, Any]) -> Page:
-    statement = select(User).where(match_search(query.get("search"), User.name, User.email))
-    if "role" in query:
-        statement = statement.where(User.role == query["role"])
-    if "active" in query:
-        statement = statement.where(User.active == query["active"])
-    return fetch_page(statement, [User.name, User.id], cursor=query["cursor"], limit=query["limit"])
+    statement = select(User).where(match_users(query, "role", "active", "state"))
+    sort_columns = [func.lower(User.name, type_=Text), User.id]
+    return fetch_page(statement, sort_columns, cursor=query["cursor"], limit=query["limit"])

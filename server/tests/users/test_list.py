@@ -34,3 +34,20 @@ def test_query_count_does_not_grow_with_the_list(admin_client, count_queries):
     UserFactory.create_batch(5)
 
     assert count_queries(lambda: admin_client.get("/users")) == expected_count
+
+
+def test_state_filter_does_not_change_the_state_counts(admin_client):
+    UserFactory(name="Invited Person", password_hash=None)
+    UserFactory.create_batch(2, active=False)
+
+    response = admin_client.get("/user-summaries?state=invited&role=employee")
+
+    assert get_names(response) == ["Invited Person"]
+    assert response.json["stateCounts"] == {"invited": 1, "active": 0, "deactivated": 2}
+
+
+def test_summary_query_count_does_not_grow_with_the_list(admin_client, count_queries):
+    expected_count = count_queries(lambda: admin_client.get("/user-summaries"))
+    UserFactory.create_batch(5, password_hash=None)
+
+    assert count_queries(lambda: admin_client.get("/user-summaries")) == expected_count

@@ -1,0 +1,1 @@
+"""What admins do with accounts: invite, change, deactivate and delete."""

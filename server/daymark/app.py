@@ -10,7 +10,7 @@ from daymark.api import register_api
 from daymark.config import read_config
 from daymark.database import db
 from daymark.error_handlers import register_error_handlers
-from daymark.extensions import jwt, limiter, migrate
+from daymark.extensions import jwt, limiter, mail, migrate
 from daymark.features import BLUEPRINTS, PERIODIC_JOBS
 from daymark.jobs import register_jobs
 from daymark.locations.live_push import register_live_push
@@ -34,6 +34,7 @@ def create_app(config: Mapping[str, Any] | None = None) -> Flask:
     migrate.init_app(app, db, directory=str(MIGRATIONS_DIRECTORY))
     jwt.init_app(app)
     limiter.init_app(app)
+    mail.init_app(app)
     register_jobs(app, PERIODIC_JOBS)
     register_push(app)
     register_live_push(app)

@@ -4,11 +4,13 @@ from hypothesis import settings
 from sqlalchemy import event, text
 
 from daymark.app import create_app
+from daymark.config import read_mail_config
 from daymark.database import Base, db
 from daymark.extensions import limiter, socketio
 from daymark.locations.live_push import register_live_push
 from daymark.organization.service import get_organization
 from daymark.users.models import Role
+from dev.server.mailbox import Mailbox
 from tests.factories.users import PASSWORD, UserFactory
 from tests.support.client import ApiClient
 from tests.support.config import create_config, create_environ, create_temporary_database
@@ -24,8 +26,20 @@ def environ(tmp_path_factory):
 
 
 @pytest.fixture(scope="session")
-def app(environ):
-    app = create_app(create_config(environ))
+def mailbox():
+    return Mailbox()
+
+
+@pytest.fixture
+def received_mail(mailbox):
+    """The messages that arrive over SMTP during the test."""
+    mailbox.messages.clear()
+    return mailbox.messages
+
+
+@pytest.fixture(scope="session")
+def app(environ, mailbox):
+    app = create_app(create_config(environ) | read_mail_config(mailbox.start_server()))
     with app.app_context():
         upgrade()
     return app

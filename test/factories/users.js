@@ -8,6 +8,8 @@ export function buildUser(overrides = {}) {
     email: `${name.toLowerCase().replaceAll(' ', '.')}@example.com`,
     role: 'employee',
     active: true,
+    state: overrides.active === false ? 'deactivated' : 'active',
+    deletionRequestedAt: null,
     lastSeenAt: null,
     createdAt: '2026-01-05T08:00:00Z',
     updatedAt: '2026-01-05T08:00:00Z',

@@ -5,13 +5,13 @@ from daymark.api import ApiBlueprint
 from daymark.auth import service
 from daymark.auth.models import AuthSession
 from daymark.auth.rate_limits import ACCOUNT_LIMIT, ADDRESS_LIMIT, get_account_key, is_failure
-from daymark.auth.refresh_cookie import clear_refresh_cookie, get_refresh_cookie, set_refresh_cookie
+from daymark.auth.refresh_cookie import clear_refresh_cookie, get_refresh_cookie
+from daymark.auth.responses import issue_first_tokens, issue_tokens
 from daymark.auth.schemas import LoginSchema, PasswordChangeSchema, RefreshTokenSchema, TokensSchema
-from daymark.auth.tokens import authenticate_token, issue_access_token, issue_refresh_token
+from daymark.auth.tokens import authenticate_token
 from daymark.errors import UnauthorizedError
 from daymark.extensions import limiter
 from daymark.permissions import get_current_session, get_current_user, require_user
-from daymark.auth.responses import issue_first_tokens, issue_tokens
 
 blueprint = ApiBlueprint("auth", __name__)
 

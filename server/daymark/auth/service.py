@@ -5,11 +5,11 @@ from sqlalchemy import select, update
 from werkzeug.security import check_password_hash, generate_password_hash
 
 from daymark.auth.links.service import revoke_unused_links
-from daymark.locations.sharing import end_sharing
 from daymark.auth.models import AuthSession
 from daymark.clock import get_current_time
 from daymark.database import db
 from daymark.errors import ApiError, InvalidInputError, UnauthorizedError
+from daymark.locations.sharing import end_sharing
 from daymark.users.models import User
 from daymark.users.service import find_user_by_email, is_organization_address
 

@@ -38,6 +38,27 @@ def upgrade() -> None:
         "ix_users_name_id", "users", [sa.literal_column("lower(name)"), "id"], unique=False
     )
     op.create_table(
+        "account_links",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "purpose", sa.Enum("invitation", "password_reset", name="linkpurpose"), nullable=False
+        ),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("invited_by", sa.Uuid(), nullable=True),
+        sa.Column("code_hash", sa.Text(), nullable=True),
+        sa.Column("is_undeliverable", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("used_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["invited_by"], ["users.id"], name=op.f("fk_account_links_invited_by")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_account_links_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_account_links")),
+        sa.UniqueConstraint("code_hash", name=op.f("uq_account_links_code_hash")),
+    )
+    op.create_index(op.f("ix_account_links_user_id"), "account_links", ["user_id"], unique=False)
+    op.create_table(
         "auth_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),

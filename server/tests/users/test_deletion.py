@@ -1,7 +1,7 @@
 import pytest
-from sqlalchemy import select, text
+from sqlalchemy import select
 
-from daymark.database import Base, db
+from daymark.database import db
 from daymark.office_logs.models import OfficeLog
 from daymark.users.management.jobs import erase_late_uploads
 from tests.factories.office_logs import OfficeLogFactory

@@ -17,7 +17,7 @@ def build_mail_content(link: AccountLink, recipient: User, code: str) -> MailCon
             action_label="Choose a new password",
             action_path=f"reset-password?code={code}",
             validity="This link works once and expires in 1 hour.",
-            footnote="Didn’t ask for this? You can ignore this message. Your password is unchanged.",
+            footnote="Didn’t ask for this? You can ignore it. Your password is unchanged.",
         )
 
     inviter_name = link.inviter.name if link.inviter else organization_name

@@ -18,7 +18,14 @@
         table-layout: fixed;
         padding: 32px 16px;
         color: #475467;
-        font-family: Inter, -apple-system, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
+        font-family:
+          Inter,
+          -apple-system,
+          'Segoe UI',
+          Roboto,
+          Helvetica,
+          Arial,
+          sans-serif;
         font-size: 15px;
         line-height: 23px;
         overflow-wrap: break-word;

@@ -25,7 +25,7 @@ def list_user_summaries(query: dict[str, Any]) -> dict[str, Any]:
     return {
         "items": summarize_users(page.items),
         "next_cursor": page.next_cursor,
-        "state_counts": {state: count for state, count in counts},
+        "state_counts": dict(counts.all()),
     }
 
 

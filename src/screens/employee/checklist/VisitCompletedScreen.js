@@ -34,13 +34,14 @@ function VisitNumbers({ visit }) {
   const itemCount = useTemplateVersion(visit.templateId, visit.templateVersion).data?.items.length;
   const { answers, submittedAt } = visit.submission;
   const minutes = differenceInMinutes(submittedAt, visit.verification?.verifiedAt);
+  const photoCount = collectPhotoKeys(answers).length;
 
   return (
     <NumberStrip
       items={[
         { label: 'On site', value: formatDuration(Math.max(minutes, 1)) },
         { label: 'Answered', value: itemCount && `${answers.length} of ${itemCount}` },
-        { label: 'Photos', value: collectPhotoKeys(answers).length },
+        { label: photoCount === 1 ? 'Photo' : 'Photos', value: photoCount },
       ]}
     />
   );

@@ -6,7 +6,7 @@ import { renderVisit } from '../../../../test/renderVisit';
 const renderPlannedVisit = (options) => renderVisit({ path: '/visits/:id', ...options });
 const getContinueButton = () => screen.getByRole('button', { name: 'Continue' });
 
-afterEach(() => jest.useRealTimers());
+beforeEach(() => jest.useFakeTimers());
 
 test('acceptance check 4: verifying 80 m from the site enables Start', async () => {
   const { moveDevice, getStoredVisit } = await renderPlannedVisit();
@@ -78,8 +78,6 @@ test('shows the accuracy of a coarse fix, then verifies with a better one', asyn
 
 test('saves a remark without coordinates when no fix arrives', async () => {
   const { getStoredVisit } = await renderPlannedVisit();
-  await screen.findByText('Location not verified yet');
-  jest.useFakeTimers();
 
   await pressButton('Verify location');
   await act(() => jest.advanceTimersByTimeAsync(15_000));

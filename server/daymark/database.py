@@ -23,8 +23,10 @@ from sqlalchemy import (
     insert,
     literal,
     select,
+    update,
 )
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
+from sqlalchemy.sql.selectable import TableValuedAlias
 
 from daymark.clock import get_current_time
 
@@ -73,7 +75,21 @@ def insert_rows(model: type[Base], rows: Sequence[Mapping[str, Any]]) -> None:
     """
     if not rows:
         return
+    source = create_row_table(model, rows)
+    db.session.execute(insert(model).from_select(list(rows[0]), select(source)))
+
+
+def update_rows(model: type[Base], rows: Sequence[Mapping[str, Any]]) -> None:
+    """Update many `rows` with the same keys, `id` among them, in one statement."""
+    if not rows:
+        return
+    source = create_row_table(model, rows)
+    values = {name: source.c[name] for name in rows[0] if name != "id"}
+    statement = update(model).where(model.__table__.c.id == source.c.id).values(values)
+    db.session.execute(statement, execution_options={"synchronize_session": False})
+
+
+def create_row_table(model: type[Base], rows: Sequence[Mapping[str, Any]]) -> TableValuedAlias:
     columns = [ColumnClause(name, model.__table__.c[name].type) for name in rows[0]]
     document = cast(literal(json.dumps(rows, default=str)), JSON)
-    source = func.json_to_recordset(document).table_valued(*columns).render_derived(with_types=True)
-    db.session.execute(insert(model).from_select(list(rows[0]), select(source)))
+    return func.json_to_recordset(document).table_valued(*columns).render_derived(with_types=True)

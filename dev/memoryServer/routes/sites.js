@@ -10,13 +10,18 @@ function listSites(db, { search = '', isArchived = false }) {
 
 export const routes = {
   'GET /sites': ({ db, query }) => createPage(listSites(db, query)),
-  'GET /site-pins': ({ db, query }) => createPage(listSites(db, query)),
+
+  'GET /site-pins': ({ db, query }) =>
+    createPage(listSites(db, query).map(({ id, lat, lng }) => ({ id, lat, lng }))),
 
   'GET /site-summaries': ({ db, query }) => {
-    const items = listSites(db, query).map((site) => ({
+    const items = listSites(db, query).map(({ id, name, address, externalId }) => ({
+      id,
+      name,
+      address,
+      externalId,
       lastVisitAt: null,
       nextVisitAt: null,
-      ...site,
     }));
     return { ...createPage(items), totalCount: items.length };
   },

@@ -1,12 +1,13 @@
 from collections import Counter
-from dataclasses import asdict, dataclass
+from dataclasses import dataclass
+from functools import cached_property
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import func, insert, select, update
+from sqlalchemy import func, select
 
 from daymark.clock import get_current_time
-from daymark.database import db
+from daymark.database import db, insert_rows, update_rows
 from daymark.errors import InvalidInputError
 from daymark.site_imports.columns import find_missing_fields, guess_column_fields, order_columns
 from daymark.site_imports.directory import Directory
@@ -16,7 +17,7 @@ from daymark.site_imports.spreadsheet import Sheet
 from daymark.sites.models import DEFAULT_RADIUS_M, Site
 from daymark.sites.service import VERSIONED_ATTRIBUTES, notify_site_changes, record_site_versions
 from daymark.users.models import User
-from daymark.visits.series.imports import SeriesPlan, save_imported_series
+from daymark.visits.series.imports import SeriesPlan, find_changed_site_ids, save_imported_series
 
 IMPORT_LOCK_NAME = "site_import"
 SKIPPED_STATUSES = (RowStatus.DUPLICATE, RowStatus.ERROR)
@@ -43,17 +44,19 @@ class ImportPlan:
     rows: list[ImportRow]
     stored_sites: dict[UUID, SiteValues]
 
-    def list_site_rows(self) -> list[ImportRow]:
-        """Return the first accepted row of each site."""
-        first_rows: dict[UUID | None, ImportRow] = {}
+    @cached_property
+    def site_rows(self) -> dict[UUID, ImportRow]:
+        """The first accepted row of each site."""
+        first_rows: dict[UUID, ImportRow] = {}
         for row in self.rows:
-            if row.status not in SKIPPED_STATUSES:
+            if row.site_id and row.status not in SKIPPED_STATUSES:
                 first_rows.setdefault(row.site_id, row)
-        return list(first_rows.values())
+        return first_rows
 
-    def list_series_plans(self) -> list[SeriesPlan]:
+    @cached_property
+    def series_plans(self) -> list[SeriesPlan]:
         return [
-            SeriesPlan(site_id=row.site_id, **asdict(row.schedule))
+            SeriesPlan(site_id=row.site_id, **vars(row.schedule))
             for row in self.rows
             if row.site_id and row.schedule and row.status not in SKIPPED_STATUSES
         ]
@@ -70,7 +73,21 @@ def plan_import(sheet: Sheet, options: dict[str, Any]) -> ImportPlan:
     rows = [parse_row(sheet_row, columns, directory) for sheet_row in sheet.rows]
     stored_sites = load_stored_sites()
     match_rows(rows, stored_sites)
-    return ImportPlan(sheet, column_fields, [], rows, stored_sites)
+    plan = ImportPlan(sheet, column_fields, [], rows, stored_sites)
+    mark_changed_series(plan)
+    return plan
+
+
+def mark_changed_series(plan: ImportPlan) -> None:
+    """A stored site whose weekly visits change counts as updated, even if the site does not."""
+    site_ids = find_changed_site_ids(
+        [series for series in plan.series_plans if series.site_id in plan.stored_sites]
+    )
+    for row in plan.rows:
+        if row.site_id in site_ids and row.status == RowStatus.UNCHANGED:
+            row.status = RowStatus.UPDATED
+    for site_id in site_ids:
+        plan.site_rows[site_id].messages.append("Changes the site’s weekly visits.")
 
 
 def import_sites(sheet: Sheet, options: dict[str, Any], admin: User) -> ImportPlan:
@@ -86,35 +103,30 @@ def import_sites(sheet: Sheet, options: dict[str, Any], admin: User) -> ImportPl
             dict.fromkeys(plan.missing_fields, "Choose a column."),
         )
     save_sites(plan, admin.id)
-    if series_plans := plan.list_series_plans():
-        save_imported_series(series_plans, admin)
+    save_imported_series(plan.series_plans, admin)
     return plan
 
 
 def save_sites(plan: ImportPlan, created_by: UUID) -> None:
-    now = get_current_time()
     new_sites = []
     changed_sites = []
-    for row in plan.list_site_rows():
-        values = {**row.values, "id": row.site_id, "updated_at": now}
-        if row.status == RowStatus.NEW:
-            new_sites.append({**NEW_SITE_DEFAULTS, **values, "created_by": created_by})
-        elif row.status == RowStatus.UPDATED and row.site_id:
-            stored_site = plan.stored_sites[row.site_id]
-            # Every row gets the same keys, so that SQLAlchemy sends them as one batch.
-            site = {**stored_site, **values}
+    for site_id, row in plan.site_rows.items():
+        stored_site = plan.stored_sites.get(site_id)
+        if stored_site is None:
+            new_sites.append(
+                NEW_SITE_DEFAULTS | row.values | {"id": site_id, "created_by": created_by}
+            )
+        elif (site := {**stored_site, **row.values}) != stored_site:
             site["version"] += any(site[name] != stored_site[name] for name in VERSIONED_ATTRIBUTES)
-            changed_sites.append(site)
-    if new_sites:
-        db.session.execute(insert(Site).execution_options(render_nulls=True), new_sites)
-    if changed_sites:
-        db.session.execute(update(Site), changed_sites)
-    record_site_versions()
+            changed_sites.append(site | {"updated_at": get_current_time()})
+    insert_rows(Site, new_sites)
+    update_rows(Site, changed_sites)
+    record_site_versions([site["id"] for site in new_sites + changed_sites])
     notify_site_changes([site["id"] for site in changed_sites])
 
 
 def summarize_plan(plan: ImportPlan) -> dict[str, Any]:
-    counts = Counter(row.status for row in plan.list_site_rows())
+    counts = Counter(row.status for row in plan.site_rows.values())
     counts.update(row.status for row in plan.rows if row.status in SKIPPED_STATUSES)
     listed_counts: Counter[RowStatus] = Counter()
     listed_rows = []
@@ -132,7 +144,7 @@ def summarize_plan(plan: ImportPlan) -> dict[str, Any]:
         "missing_fields": plan.missing_fields,
         "row_count": len(plan.sheet.rows),
         "counts": {status.value: counts[status] for status in RowStatus},
-        "series_count": len(plan.list_series_plans()),
+        "series_count": len(plan.series_plans),
         "rows": listed_rows,
     }
 

@@ -1,7 +1,7 @@
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, Text, and_, exists, func, literal, select
+from sqlalchemy import ColumnElement, Text, and_, func, literal, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.exc import IntegrityError
 
@@ -53,7 +53,7 @@ def create_site(values: dict[str, Any], created_by: UUID) -> Site:
         raise InvalidInputError(EXTERNAL_ID_MESSAGE, {"externalId": EXTERNAL_ID_MESSAGE})
     if any(getattr(site, name) != value for name, value in values.items()):
         raise ConflictError("id_in_use", "This site was already saved with other details.")
-    record_site_versions(Site.id == site.id)
+    record_site_versions([site.id])
     notify_everyone("sites")
     return site
 
@@ -72,7 +72,7 @@ def update_site(site: Site, changes: dict[str, Any]) -> Site:
     except IntegrityError as error:
         # The schema enforces every other constraint of the table.
         raise InvalidInputError(EXTERNAL_ID_MESSAGE, {"externalId": EXTERNAL_ID_MESSAGE}) from error
-    record_site_versions(Site.id == site.id)
+    record_site_versions([site.id])
     notify_site_changes([site.id])
     return site
 
@@ -85,16 +85,13 @@ def notify_site_changes(site_ids: list[UUID]) -> None:
     notify_everyone("sites")
 
 
-def record_site_versions(*conditions: ColumnElement[bool]) -> None:
-    """Store the current SiteVersion of each site that matches `conditions` and still lacks it."""
-    is_recorded = exists().where(
-        SiteVersion.site_id == Site.id, SiteVersion.version == Site.version
-    )
+def record_site_versions(site_ids: list[UUID]) -> None:
+    """Store the current SiteVersion of each site that does not have it yet."""
     current_versions = select(
         Site.id, Site.version, Site.lat, Site.lng, Site.radius_m, literal(get_current_time())
-    ).where(~is_recorded, *conditions)
+    ).where(match_any(Site.id, site_ids))
     db.session.execute(
-        insert(SiteVersion).from_select(
-            ["site_id", "version", *VERSIONED_ATTRIBUTES, "created_at"], current_versions
-        )
+        insert(SiteVersion)
+        .from_select(["site_id", "version", *VERSIONED_ATTRIBUTES, "created_at"], current_versions)
+        .on_conflict_do_nothing()
     )

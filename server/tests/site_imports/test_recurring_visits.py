@@ -72,6 +72,16 @@ def test_importing_again_replaces_the_weekly_visit(admin_client, list_weekly_vis
     assert list_weekly_visits() == {"Jonas Berg, Tue 10:00, Store check"}
 
 
+@pytest.mark.parametrize(("weekday", "expected_status"), [("Mon", "unchanged"), ("Tue", "updated")])
+def test_preview_reports_whether_the_weekly_visit_changes(admin_client, weekday, expected_status):
+    upload_file(admin_client, [HEADERS, [*SITE, "Maya Okafor", "Mon", "9:00"]])
+
+    rows = [HEADERS, [*SITE, "Maya Okafor", weekday, "9:00"]]
+    preview = upload_file(admin_client, rows, is_preview=True).json
+
+    assert preview["rows"][0]["status"] == expected_status
+
+
 def test_importing_the_same_plan_again_keeps_its_visits(admin_client):
     rows = [HEADERS, [*SITE, "Maya Okafor", "Mon", "9:00"]]
     upload_file(admin_client, rows)

@@ -17,7 +17,7 @@ from daymark.organization.working_hours import ONE_DAY
 from daymark.users.models import User
 from daymark.visits.models import DEFAULT_DURATION_MINUTES
 from daymark.visits.references import select_changes
-from daymark.visits.series.generation import generate_visits, regenerate_visits
+from daymark.visits.series.generation import generate_visits, get_today, regenerate_visits
 from daymark.visits.series.models import VisitSeries
 
 
@@ -39,9 +39,7 @@ class SeriesImportCounts(NamedTuple):
 def save_imported_series(plans: Sequence[SeriesPlan], admin: User) -> SeriesImportCounts:
     """Make `plans` the imported series of the sites that they name. Other sites keep theirs."""
     now = get_current_time().astimezone(get_organization().zone)
-    plans_by_site = defaultdict(list)
-    for plan in dict.fromkeys(plans):
-        plans_by_site[plan.site_id].append(vars(plan) | {"weekdays": sorted(set(plan.weekdays))})
+    plans_by_site = group_plans(plans)
     series_by_site = lock_imported_series(list(plans_by_site), now.date())
 
     created, updated = [], []
@@ -56,6 +54,25 @@ def save_imported_series(plans: Sequence[SeriesPlan], admin: User) -> SeriesImpo
     insert_rows(VisitSeries, created)
     generate_visits([VisitSeries(**row) for row in created])
     return SeriesImportCounts(len(created), len(updated))
+
+
+def find_changed_site_ids(plans: Sequence[SeriesPlan]) -> set[UUID]:
+    """Return the sites whose series `save_imported_series(plans)` would change."""
+    plans_by_site = group_plans(plans)
+    series_by_site = lock_imported_series(list(plans_by_site), get_today())
+    return {
+        site_id
+        for site_id, site_plans in plans_by_site.items()
+        if pair_changes(series_by_site[site_id], site_plans)
+    }
+
+
+def group_plans(plans: Sequence[SeriesPlan]) -> dict[UUID, list[dict[str, Any]]]:
+    """Return each site's distinct plans as column values."""
+    plans_by_site = defaultdict(list)
+    for plan in dict.fromkeys(plans):
+        plans_by_site[plan.site_id].append(vars(plan) | {"weekdays": sorted(set(plan.weekdays))})
+    return plans_by_site
 
 
 def lock_imported_series(site_ids: list[UUID], today: date) -> defaultdict[UUID, list[VisitSeries]]:

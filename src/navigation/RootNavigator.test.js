@@ -1,0 +1,68 @@
+import { screen } from '@testing-library/react-native';
+
+import { pressButton, signInAs } from '../../test/actions.js';
+import { DESKTOP_WIDTH, renderApp } from '../../test/renderApp.js';
+
+const findHeading = (name) => screen.findByRole('heading', { name });
+
+test('an employee has five tabs on a phone', async () => {
+  await renderApp();
+
+  await findHeading('Today');
+
+  expect(screen.getAllByRole('tab')).toHaveLength(5);
+  expect(screen.getByRole('tab', { name: 'Today' })).toBeSelected();
+});
+
+test('an admin reaches the management screens through More and returns to it', async () => {
+  await renderApp({ role: 'admin', url: '/admin/more' });
+
+  await pressButton('Visits');
+  await findHeading('Visits');
+  expect(screen.getByRole('tab', { name: 'More' })).toBeSelected();
+  await pressButton('Back');
+
+  expect(await findHeading('More')).toBeOnTheScreen();
+});
+
+test('the sidebar opens a tab from a pushed screen', async () => {
+  await renderApp({ url: '/profile', width: DESKTOP_WIDTH });
+  await findHeading('Profile');
+
+  await pressButton('My Tasks', 'link');
+
+  expect(await findHeading('My Tasks')).toBeOnTheScreen();
+  expect(screen.queryByRole('tab')).toBeNull();
+});
+
+test('Back from a linked screen leads to the tab that it belongs to', async () => {
+  await renderApp({ role: 'admin', url: '/admin/visits/edit' });
+  await screen.findByText('Create a checklist first');
+
+  await pressButton('Back');
+
+  expect(await findHeading('Visits')).toBeOnTheScreen();
+});
+
+test('a link opened while signed out opens after signing in', async () => {
+  const { user } = await renderApp({ url: '/tasks', isSignedIn: false });
+
+  await signInAs(user);
+
+  expect(await findHeading('My Tasks')).toBeOnTheScreen();
+});
+
+test.each(['/no-such-page', '/admin/agenda'])('%s is not found for an employee', async (url) => {
+  await renderApp({ url });
+  await findHeading('Page not found');
+
+  await pressButton('Go to the start');
+
+  expect(await findHeading('Today')).toBeOnTheScreen();
+});
+
+test('the sign-in address leads a signed-in user to the first tab', async () => {
+  await renderApp({ url: '/login' });
+
+  expect(await findHeading('Today')).toBeOnTheScreen();
+});

@@ -61,7 +61,9 @@ describe('plan warnings', () => {
     const visit = buildVisitAt(createTime(9));
     const assigneeVisits = [visit, buildVisitAt(createTime(9), { status: 'completed' })];
 
-    expect(listPlanWarnings(shiftVisits([visit], createTime(9, 15)), { assigneeVisits })).toEqual([]);
+    expect(listPlanWarnings(shiftVisits([visit], createTime(9, 15)), { assigneeVisits })).toEqual(
+      [],
+    );
   });
 
   test.each([

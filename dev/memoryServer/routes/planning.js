@@ -1,5 +1,11 @@
+import specification from '../../../server/openapi.json';
 import { buildVisit } from '../../../test/factories/visits';
 import { createPage, isInRange } from '../collection';
+
+const AGENDA_FIELDS = Object.keys(specification.components.schemas.AgendaVisit.properties);
+
+const convertToAgendaVisit = (visit) =>
+  Object.fromEntries(AGENDA_FIELDS.map((name) => [name, visit[name]]));
 
 function changeVisit(db, id, changes) {
   return db.visits.update(id, { ...changes, updatedAt: new Date().toJSON() });
@@ -20,7 +26,7 @@ export const routes = {
             visit.status !== 'cancelled' &&
             isInRange(visit.scheduledStart, query),
         );
-        return { id, name, active, visits };
+        return { id, name, active, visits: visits.map(convertToAgendaVisit) };
       });
     return { ...createPage(people), personCount: people.length };
   },

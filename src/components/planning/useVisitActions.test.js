@@ -21,7 +21,10 @@ const listValues = (server, name) => server.db.visits.list().map((visit) => visi
 async function selectRemainingVisits(
   visits = [buildPlannedVisit(CLINIC, 9), buildPlannedVisit(GROCER, 11)],
 ) {
-  const app = await renderPlanning({ url: `/admin/agenda?date=${PLAN_DATE_KEY}`, records: { visits } });
+  const app = await renderPlanning({
+    url: `/admin/agenda?date=${PLAN_DATE_KEY}`,
+    records: { visits },
+  });
   await pressButton('Actions for Maya Okafor');
   await pressButton(/^Select all remaining/, 'menuitem');
   return app;

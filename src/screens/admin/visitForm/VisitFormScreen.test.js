@@ -82,7 +82,10 @@ describe('a new visit', () => {
   });
 
   test('warns of an overlap before it is saved', async () => {
-    await renderPlanning({ url: PREFILLED_URL, records: { visits: [buildPlannedVisit(GROCER, 9)] } });
+    await renderPlanning({
+      url: PREFILLED_URL,
+      records: { visits: [buildPlannedVisit(GROCER, 9)] },
+    });
 
     expect(await screen.findByText('Overlaps Corner Grocer at 09:00.')).toBeOnTheScreen();
   });

@@ -60,6 +60,16 @@ test.describe('a side panel', () => {
     await expect(page).toHaveURL('/admin/visits');
   });
 
+  test('asks before Escape discards edits', async ({ factory, admin, openPage }) => {
+    const page = await openVisitForm({ factory, admin, openPage });
+    await page.getByLabel('Notes').fill('Use the side door');
+
+    await page.keyboard.press('Escape');
+    await getButton(page, 'Discard').click();
+
+    await expect(page).toHaveURL('/admin/visits');
+  });
+
   test('asks before the browser’s Back discards edits', async ({ factory, admin, openPage }) => {
     const page = await openVisitForm({ factory, admin, openPage });
     await page.getByLabel('Notes').fill('Use the side door');

@@ -40,3 +40,9 @@ export function checkResponseBody(route, body) {
   checkJson(`The response of ${route}`, response.content, body);
   return Number(status);
 }
+
+/** Returns the properties of `record` that the OpenAPI schema `schemaName` declares. */
+export function selectSchemaFields(schemaName, record) {
+  const names = Object.keys(specification.components.schemas[schemaName].properties);
+  return Object.fromEntries(names.map((name) => [name, record[name]]));
+}

@@ -18,6 +18,8 @@ export function PanelFrame({ title, onBack, children }) {
 
   function closeOnEscape(event) {
     if (event.nativeEvent.key === 'Escape' && !topOverlayId && !confirmDialog) {
+      // Otherwise the same key press would also close the confirmation that `onBack` may open.
+      event.preventDefault();
       onBack();
     }
   }
@@ -27,7 +29,7 @@ export function PanelFrame({ title, onBack, children }) {
     <View
       ref={panelRef}
       tabIndex={-1}
-      onKeyUpCapture={closeOnEscape}
+      onKeyDownCapture={closeOnEscape}
       {...(isWide && { role: 'dialog', 'aria-label': title })}
       style={styles.layer}
     >

@@ -59,10 +59,16 @@ export function TabNavigator({ screens }) {
         <TabBar {...props} screens={screens} />
       </>
     );
+  const renderFrame = ({ route, navigation, children }) => (
+    <TabFrame screen={screens.find(({ name }) => name === route.name)} navigation={navigation}>
+      {children}
+    </TabFrame>
+  );
   return (
     <Tab.Navigator
       backBehavior="fullHistory"
       tabBar={renderTabBar}
+      screenLayout={renderFrame}
       screenOptions={{ headerShown: false }}
     >
       {screens.map((screen) => (
@@ -71,11 +77,6 @@ export function TabNavigator({ screens }) {
           name={screen.name}
           component={screen.component}
           options={{ title: screen.title }}
-          layout={({ children, navigation }) => (
-            <TabFrame screen={screen} navigation={navigation}>
-              {children}
-            </TabFrame>
-          )}
         />
       ))}
     </Tab.Navigator>

@@ -1,11 +1,6 @@
-import specification from '../../../server/openapi.json';
 import { buildVisit } from '../../../test/factories/visits';
 import { createPage, isInRange } from '../collection';
-
-const AGENDA_FIELDS = Object.keys(specification.components.schemas.AgendaVisit.properties);
-
-const convertToAgendaVisit = (visit) =>
-  Object.fromEntries(AGENDA_FIELDS.map((name) => [name, visit[name]]));
+import { selectSchemaFields } from '../openApi';
 
 function changeVisit(db, id, changes) {
   return db.visits.update(id, { ...changes, updatedAt: new Date().toJSON() });
@@ -26,15 +21,25 @@ export const routes = {
             visit.status !== 'cancelled' &&
             isInRange(visit.scheduledStart, query),
         );
-        return { id, name, active, visits: visits.map(convertToAgendaVisit) };
+        return {
+          id,
+          name,
+          active,
+          visits: visits.map((visit) => selectSchemaFields('AgendaVisit', visit)),
+        };
       });
     return { ...createPage(people), personCount: people.length };
   },
 
-  'POST /visits/batch': ({ db, body: { siteIds, ...plan } }) =>
-    createPage(siteIds.map((id) => db.visits.put(buildVisit({ ...plan, site: db.sites.get(id) })))),
+  'POST /visits/batch': ({ db, body: { siteIds, ...plan } }) => {
+    const visits = siteIds.map((id) =>
+      db.visits.put(buildVisit({ ...plan, site: db.sites.get(id) })),
+    );
+    return createPage(visits.map((visit) => selectSchemaFields('VisitRow', visit)));
+  },
 
-  'PATCH /visits/{id}': ({ db, params, body }) => changeVisit(db, params.id, body),
+  'PATCH /visits/{id}': ({ db, params, body }) =>
+    selectSchemaFields('Visit', changeVisit(db, params.id, body)),
 
   'POST /visits/bulk-change': ({ db, body }) => {
     const undo = body.visits.map(({ id, ...changes }) => {

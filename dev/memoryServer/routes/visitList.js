@@ -1,9 +1,5 @@
-import specification from '../../../server/openapi.json';
 import { createPage, isInRange } from '../collection.js';
-
-const ROW_FIELDS = Object.keys(specification.components.schemas.VisitRow.properties);
-
-const convertToRow = (visit) => Object.fromEntries(ROW_FIELDS.map((name) => [name, visit[name]]));
+import { selectSchemaFields } from '../openApi.js';
 
 export const routes = {
   'GET /visits': ({ db, query: { assigneeId, dateField = 'scheduledStart', from, to } }) => {
@@ -13,6 +9,6 @@ export const routes = {
         visit[dateField] !== null &&
         isInRange(visit[dateField], { from, to }),
     );
-    return createPage(visits.map(convertToRow));
+    return createPage(visits.map((visit) => selectSchemaFields('VisitRow', visit)));
   },
 };

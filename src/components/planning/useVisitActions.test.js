@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { pressButton } from '../../../test/actions.js';
 import { buildRecurringVisit } from '../../../test/factories/series.js';
@@ -32,8 +32,7 @@ async function selectRemainingVisits(
 
 async function reassignToJonas() {
   await pressButton('Reassign');
-  const row = await screen.findByText(JONAS.email);
-  await act(async () => fireEvent.press(row));
+  await pressButton(/^Jonas Berg/);
 }
 
 test('reassigning the remaining visits leaves a started one alone', async () => {
@@ -102,7 +101,7 @@ test('moving several visits keeps their gaps and warns of working hours', async 
   await enterDate('Time', getPlanTime(17));
   expect(await screen.findByText('Outside working hours.')).toBeOnTheScreen();
 
-  await act(async () => fireEvent.press(screen.getAllByRole('button', { name: 'Move' })[0]));
+  await pressButton('Move');
 
   await screen.findByRole('button', { name: 'Undo' });
   const expectedStarts = [getPlanTime(17), getPlanTime(19)].map((date) => date.toISOString());

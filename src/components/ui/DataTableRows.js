@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { View } from 'react-native';
 
 import { createStyles } from '../../theme/index.js';
@@ -81,14 +80,7 @@ function BodyCell({ column, row }) {
   );
 }
 
-export const DataTableRow = memo(function DataTableRow({
-  row,
-  columns,
-  selectionLabel,
-  isSelected,
-  onToggle,
-  onPress,
-}) {
+export function DataTableRow({ row, columns, selectionLabel, isSelected, onToggle, onPress }) {
   const styles = useStyles();
   const Row = onPress ? Touchable : View;
   return (
@@ -113,7 +105,7 @@ export const DataTableRow = memo(function DataTableRow({
       ))}
     </Row>
   );
-});
+}
 
 const useStyles = createStyles(({ colors, sizes, spacing }) => ({
   row: {

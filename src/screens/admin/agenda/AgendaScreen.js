@@ -50,7 +50,7 @@ export function AgendaScreen({ navigation, route: { params = {} } }) {
   const { day, days } = usePeriod(params.date, isWeek, now);
   const range = getDayRange(days[0], days.length);
   const agenda = useAgenda({ ...range, search, status, hasOfficeLogs: !isWeek && !status });
-  const { selectedIds, setSelectedIds, actions, handlers, dialogs } = useAgendaHandlers({
+  const { selectedIds, setSelectedIds, openedId, actions, handlers, dialogs } = useAgendaHandlers({
     day,
     isWeek,
   });
@@ -61,7 +61,11 @@ export function AgendaScreen({ navigation, route: { params = {} } }) {
       const Board = isWeek ? WeekBoard : DayBoard;
       const Content = isWide ? Board : AgendaList;
       return (
-        <Content key={range.from} {...agenda} {...{ day, days, now, selectedIds, handlers }} />
+        <Content
+          key={range.from}
+          {...agenda}
+          {...{ day, days, now, selectedIds, openedId, handlers }}
+        />
       );
     }
     return (

@@ -31,6 +31,7 @@ export const BoardRow = memo(function BoardRow({
   scrollX,
   now,
   selectedIds,
+  openedId,
   draggedId,
   dropPreview,
   handlers,
@@ -58,7 +59,7 @@ export const BoardRow = memo(function BoardRow({
         personName={person.name}
         state={{
           isSelecting: selectedIds !== null,
-          isSelected: selectedIds?.has(entry.id) ?? false,
+          isSelected: selectedIds?.has(entry.id) ?? entry.id === openedId,
           isDragged: entry.id === draggedId,
         }}
         onTouch={

@@ -45,7 +45,16 @@ function getDropPreview({ entry, target, start }, workingPeriods) {
 }
 
 /** One row per person on a time axis. Only the rows near the viewport are rendered. */
-export function DayBoard({ day, people, personCount, query, now, selectedIds, handlers }) {
+export function DayBoard({
+  day,
+  people,
+  personCount,
+  query,
+  now,
+  selectedIds,
+  openedId,
+  handlers,
+}) {
   const styles = useStyles();
   const { sizes, spacing } = useTheme();
   const { width: windowWidth, fontScale } = useWindowDimensions();
@@ -88,7 +97,7 @@ export function DayBoard({ day, people, personCount, query, now, selectedIds, ha
 
   const renderRow = ({ item: row }) => (
     <BoardRow
-      {...{ row, scale, scrollX, now, selectedIds, handlers, onBlockTouch }}
+      {...{ row, scale, scrollX, now, selectedIds, openedId, handlers, onBlockTouch }}
       draggedId={drag?.source.id === row.id ? drag.entry.id : undefined}
       dropPreview={drag?.target.id === row.id ? getDropPreview(drag, workingPeriods) : undefined}
     />

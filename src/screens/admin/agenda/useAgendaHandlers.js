@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo, useRef, useState } from 'react';
 
 import { useVisitActions } from '../../../components/planning/useVisitActions.js';
@@ -17,13 +17,17 @@ function describeDrop({ entry, source, target, start }) {
 }
 
 function createHandlers({ navigation, day, isWeek, selectedIds, setSelectedIds, ...dependencies }) {
-  const { getActions, setPopup } = dependencies;
+  const { getActions, setPopup, setOpenedId } = dependencies;
   const closePopup = () => setPopup(null);
-  const openVisit = (visit) => navigation.navigate(ROUTES.VisitPanel, { visitId: visit.id });
   const selectVisits = (visits) =>
     setSelectedIds(new Set([...(selectedIds ?? []), ...visits.map((visit) => visit.id)]));
   const planVisit = (person, start) =>
     navigation.navigate(ROUTES.VisitForm, { assigneeId: person.id, start });
+
+  function openVisit(visit) {
+    setOpenedId(visit.id);
+    navigation.navigate(ROUTES.VisitPanel, { visitId: visit.id });
+  }
 
   function toggleVisit(visit) {
     if (!isChangeableVisit(visit)) {
@@ -115,12 +119,14 @@ function createHandlers({ navigation, day, isWeek, selectedIds, setSelectedIds, 
 }
 
 /**
- * Returns the agenda's selection (`selectedIds` is null outside selection mode), the `handlers`
- * of its rows, and the `dialogs` that they open.
+ * Returns the agenda's selection (`selectedIds` is null outside selection mode), the `openedId`
+ * of the visit whose panel is open, the `handlers` of its rows, and the `dialogs` that they open.
  */
 export function useAgendaHandlers({ day, isWeek }) {
   const navigation = useNavigation();
   const [selectedIds, setSelectedIds] = useState(null);
+  const [openedId, setOpenedId] = useState(null);
+  const isFocused = useIsFocused();
   const [popup, setPopup] = useState(null);
   const actions = useVisitActions({ onChanged: () => setSelectedIds(null) });
   const actionsRef = useRef(actions);
@@ -128,16 +134,28 @@ export function useAgendaHandlers({ day, isWeek }) {
     actionsRef.current = actions;
   });
   useEffect(() => setSelectedIds(null), [day, isWeek]);
+  useEffect(() => {
+    if (isFocused) {
+      setOpenedId(null);
+    }
+  }, [isFocused]);
 
   // Rows are memoized, so the handlers keep their identity and read the actions through a ref.
   const handlers = useMemo(
     () =>
       createHandlers({
-        ...{ navigation, day, isWeek, selectedIds, setSelectedIds, setPopup },
+        ...{ navigation, day, isWeek, selectedIds, setSelectedIds, setPopup, setOpenedId },
         getActions: () => actionsRef.current,
       }),
     [navigation, day, isWeek, selectedIds],
   );
 
-  return { selectedIds, setSelectedIds, actions, handlers, dialogs: popup ?? actions.dialogs };
+  return {
+    selectedIds,
+    setSelectedIds,
+    openedId,
+    actions,
+    handlers,
+    dialogs: popup ?? actions.dialogs,
+  };
 }

@@ -143,7 +143,7 @@ test('a visit is moved with the keyboard alone', async ({ factory, admin, employ
   await page.getByRole('checkbox', { name: /^Riverside Pharmacy/ }).press('Space');
   await getButton(page, 'Move').press('Enter');
   await page.getByLabel('Time', { exact: true }).fill('16:30');
-  await getButton(page.getByRole('dialog'), 'Move').press('Enter');
+  await getButton(page, 'Move visit').press('Enter');
 
   await expect(getVisitBlock(page, 'Riverside Pharmacy, 16:30')).toBeVisible();
 });

@@ -17,7 +17,7 @@ export function MoveVisitsSheet({ title, visits, onMove, onClose }) {
       onClose={onClose}
       footer={
         <Button
-          label="Move"
+          label={visits.length > 1 ? 'Move visits' : 'Move visit'}
           shouldGrow={!isWide}
           isDisabled={start.getTime() === currentStart}
           onPress={() => onMove(movedVisits, start)}

@@ -101,7 +101,7 @@ test('moving several visits keeps their gaps and warns of working hours', async 
   await enterDate('Time', getPlanTime(17));
   expect(await screen.findByText('Outside working hours.')).toBeOnTheScreen();
 
-  await pressButton('Move');
+  await pressButton('Move visits');
 
   await screen.findByRole('button', { name: 'Undo' });
   const expectedStarts = [getPlanTime(17), getPlanTime(19)].map((date) => date.toISOString());

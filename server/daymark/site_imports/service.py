@@ -108,8 +108,8 @@ def import_sites(sheet: Sheet, options: dict[str, Any], admin: User) -> ImportPl
 
 
 def save_sites(plan: ImportPlan, created_by: UUID) -> None:
-    new_sites = []
-    changed_sites = []
+    new_sites: list[dict[str, Any]] = []
+    changed_sites: list[dict[str, Any]] = []
     for site_id, row in plan.site_rows.items():
         stored_site = plan.stored_sites.get(site_id)
         if stored_site is None:

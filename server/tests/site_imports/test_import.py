@@ -1,5 +1,6 @@
 from concurrent.futures import ThreadPoolExecutor
 
+import pytest
 from sqlalchemy import func, select
 
 from daymark.clock import get_current_time
@@ -184,6 +185,7 @@ def test_file_over_the_limit_is_refused_naming_the_limit(admin_client):
     assert "10 MB" in response.json["message"]
 
 
+@pytest.mark.usefixtures("organization")
 def test_query_count_is_independent_of_the_row_count(admin_client, count_queries):
     def count_import_queries(prefix, row_count):
         rows = [[f"{prefix} {index}", "", 51.4, -2.5] for index in range(row_count)]

@@ -17,8 +17,9 @@ from daymark.organization.working_hours import ONE_DAY
 from daymark.users.models import User
 from daymark.visits.models import DEFAULT_DURATION_MINUTES
 from daymark.visits.references import select_changes
-from daymark.visits.series.generation import generate_visits, get_today, regenerate_visits
+from daymark.visits.series.generation import generate_visits, regenerate_visits
 from daymark.visits.series.models import VisitSeries
+from daymark.visits.series.occurrences import get_today
 
 
 @dataclass(frozen=True)

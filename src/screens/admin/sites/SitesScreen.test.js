@@ -40,7 +40,7 @@ describe('the list', () => {
 
     await pressButton('Show map');
 
-    expect(screen.getByTestId('map-frame')).toBeOnTheScreen();
+    expect(await screen.findByTestId('map-frame')).toBeOnTheScreen();
     expect(screen.queryByText(pharmacy.name)).not.toBeOnTheScreen();
   });
 
@@ -48,7 +48,7 @@ describe('the list', () => {
     await renderSites({ width: DESKTOP_WIDTH });
 
     expect(await screen.findByText('Next visit')).toBeOnTheScreen();
-    expect(screen.getByTestId('map-frame')).toBeOnTheScreen();
+    expect(await screen.findByTestId('map-frame')).toBeOnTheScreen();
   });
 });
 

@@ -56,6 +56,7 @@ ReviewKind = Literal[
     "late",
 ]
 
+STEP_KINDS = ("verified", "started", "submitted", "not_completed")
 OPEN_STATUSES = ("planned", "verified", "in_progress")
 OPEN_CONDITION = f"status IN {OPEN_STATUSES} AND incomplete_reason IS NULL"
 
@@ -156,6 +157,14 @@ class VisitEvent(Base):
     """One entry of a visit's history. Creation has no row: the visit itself records it."""
 
     __tablename__ = "visit_events"
+    __table_args__ = (
+        Index(
+            "ix_visit_events_steps",
+            "occurred_at",
+            "user_id",
+            postgresql_where=text(f"kind IN {STEP_KINDS}"),
+        ),
+    )
 
     id: Mapped[int] = mapped_column(BigInteger, primary_key=True)
     visit_id: Mapped[UUID] = mapped_column(ForeignKey("visits.id"), index=True)

@@ -8,6 +8,7 @@ from daymark.auth import routes as auth_routes
 from daymark.auth.links import jobs as link_jobs
 from daymark.auth.links import routes as link_routes
 from daymark.checklists import routes as checklist_routes
+from daymark.dashboard import routes as dashboard_routes
 from daymark.jobs import DAILY, PeriodicJob
 from daymark.locations import jobs as location_jobs
 from daymark.locations import routes as location_routes
@@ -29,6 +30,7 @@ from daymark.visits.steps import routes as step_routes
 BLUEPRINTS = [
     auth_routes.blueprint,
     checklist_routes.blueprint,
+    dashboard_routes.blueprint,
     health.blueprint,
     link_routes.blueprint,
     location_routes.blueprint,

@@ -93,3 +93,17 @@ export function formatRange({ min = null, max = null }) {
   }
   return max === null ? null : `at most ${max}`;
 }
+
+export function formatAnswerValue(item, value) {
+  if (item.type === 'bool') {
+    return value ? 'Yes' : 'No';
+  }
+  return item.unit ? `${value} ${item.unit}` : String(value);
+}
+
+/** Returns the expected answer or range of an item, such as "Yes" or "2 to 8 °C". */
+export function formatExpectation(item) {
+  return item.type === 'number'
+    ? formatAnswerValue(item, formatRange(item))
+    : formatAnswerValue(item, item.expectedAnswer);
+}

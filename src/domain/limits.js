@@ -2,6 +2,7 @@ import { countCharacters } from '../utils/text.js';
 
 /** Text lengths that the server accepts, in code points after trimming. */
 export const TEXT_LIMITS = {
+  organizationName: { min: 1, max: 120 },
   visitNotes: { min: 0, max: 2000 },
   mismatchRemark: { min: 5, max: 500 },
   textAnswer: { min: 0, max: 5000 },
@@ -25,6 +26,7 @@ export const TEXT_LIMITS = {
 };
 
 export const SITE_RADIUS_M = { min: 10, max: 5000, default: 150 };
+export const PING_RETENTION_DAYS = { min: 1, max: 3650 };
 export const MAX_TEMPLATE_ITEMS = 200;
 export const MAX_ITEM_OPTIONS = 30;
 export const MAX_IMPORT_BYTES = 10 * 1024 * 1024;

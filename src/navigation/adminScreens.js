@@ -9,6 +9,24 @@ function MoreRoute(props) {
 /** @type {import('./screenList.js').ScreenEntry[]} */
 export const ADMIN_SCREENS = [
   {
+    name: ROUTES.Overview,
+    title: 'Overview',
+    icon: 'grid',
+    section: 'Dashboard',
+    component: createLazyScreen(
+      () => import('../screens/admin/overview/OverviewScreen.js'),
+      'OverviewScreen',
+    ),
+  },
+  {
+    name: ROUTES.ReviewItems,
+    title: 'Needs attention',
+    component: createLazyScreen(
+      () => import('../screens/admin/overview/ReviewItemsScreen.js'),
+      'ReviewItemsScreen',
+    ),
+  },
+  {
     name: ROUTES.LiveMap,
     title: 'Live Map',
     icon: 'map',
@@ -115,6 +133,17 @@ export const ADMIN_SCREENS = [
     component: createLazyScreen(
       () => import('../screens/admin/PersonActivityScreen.js'),
       'PersonActivityScreen',
+    ),
+  },
+  {
+    name: ROUTES.Settings,
+    title: 'Settings',
+    icon: 'settings',
+    section: 'Manage',
+    isUnderMore: true,
+    component: createLazyScreen(
+      () => import('../screens/admin/settings/SettingsScreen.js'),
+      'SettingsScreen',
     ),
   },
   { name: ROUTES.More, title: 'More', icon: 'menu', isPhoneOnly: true, component: MoreRoute },

@@ -16,6 +16,7 @@ from dev.server.seed.catalog import seed_photos, seed_sites, seed_templates, see
 from dev.server.seed.content import TEAM
 from dev.server.seed.office_work import seed_office_logs, seed_tasks
 from dev.server.seed.pings import seed_pings
+from dev.server.seed.reviews import review_visits
 from dev.server.seed.shifts import SHIFT_HOURS, Shift, plan_shift
 from dev.server.seed.visits import (
     ensure_next_visit,
@@ -94,6 +95,7 @@ def seed_database() -> list[Shift]:
     seed_series(today)
     withdraw_stale_visits(before=get_day_period(organization, today - timedelta(days=1)).start)
     ensure_next_visit(now, *get_day_period(organization, today))
+    review_visits(before=get_day_period(organization, today - timedelta(days=1)).start)
     seed_office_logs(shifts, now)
     for person in team:
         seed_tasks(person, today, now)

@@ -565,4 +565,11 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["visit_id"], ["visits.id"], name=op.f("fk_visit_events_visit_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_visit_events")),
     )
+    op.create_index(
+        "ix_visit_events_steps",
+        "visit_events",
+        ["occurred_at", "user_id"],
+        unique=False,
+        postgresql_where=sa.text("kind IN ('verified', 'started', 'submitted', 'not_completed')"),
+    )
     op.create_index(op.f("ix_visit_events_visit_id"), "visit_events", ["visit_id"], unique=False)

@@ -1,23 +1,15 @@
 import { View } from 'react-native';
 
-import { formatRange, isAnswered, isUnexpectedValue } from '../../domain/checklistAnswers.js';
+import {
+  formatAnswerValue,
+  formatExpectation,
+  isAnswered,
+  isUnexpectedValue,
+} from '../../domain/checklistAnswers.js';
 import { createStyles } from '../../theme/index.js';
 import { PhotoGallery } from '../photos/PhotoGallery.js';
 import { GroupedList, Icon, Inline, Text } from '../ui/index.js';
 import { SignatureImage } from './SignatureImage.js';
-
-function formatValue(item, value) {
-  if (item.type === 'bool') {
-    return value ? 'Yes' : 'No';
-  }
-  return item.unit ? `${value} ${item.unit}` : String(value);
-}
-
-function formatExpectation(item) {
-  return item.type === 'number'
-    ? formatValue(item, formatRange(item))
-    : formatValue(item, item.expectedAnswer);
-}
 
 function AnswerValue({ item, answer, isUnexpected }) {
   const styles = useStyles();
@@ -44,7 +36,7 @@ function AnswerValue({ item, answer, isUnexpected }) {
     <Inline gap="xs" style={styles.value}>
       {color !== 'text' && <Icon name={isExpected ? 'check' : 'flag'} size={15} color={color} />}
       <Text variant="bodyStrong" color={color} style={styles.value}>
-        {formatValue(item, answer.value)}
+        {formatAnswerValue(item, answer.value)}
       </Text>
     </Inline>
   );

@@ -29,7 +29,7 @@ function BackBar({ title, subtitle, actions, onBack }) {
         )}
       </View>
       <Inline gap={isWide ? 'sm' : undefined} style={[styles.actions, !isWide && styles.side]}>
-        {actions}
+        {actions || <View style={styles.spacer} />}
       </Inline>
     </Inline>
   );
@@ -90,6 +90,8 @@ const useStyles = createStyles(({ colors, sizes, spacing }) => ({
   bar: { minHeight: sizes.primaryAction, paddingHorizontal: 6 },
   wideBar: { minHeight: 64, paddingLeft: spacing.lg, paddingRight: spacing.xl },
   side: { flexGrow: 1, minWidth: sizes.touch },
+  // Balances the back button, so that the title is centred.
+  spacer: { width: sizes.touch },
   actions: { justifyContent: 'flex-end' },
   titles: { flex: 1 },
   centeredTitles: { flexShrink: 1 },

@@ -1,5 +1,6 @@
-import { differenceInCalendarDays, format, getISODay, startOfISOWeek } from 'date-fns';
+import { differenceInCalendarDays, format } from 'date-fns';
 
+import { WEEKDAY_OPTIONS } from '../../../components/planning/weekdayOptions.js';
 import {
   ChoiceChips,
   DateField,
@@ -8,7 +9,6 @@ import {
   SegmentedControl,
   SelectField,
 } from '../../../components/ui/index.js';
-import { listDays } from '../../../utils/dates.js';
 import { getEffectiveWeekdays } from './formValues.js';
 
 const FREQUENCY_OPTIONS = [
@@ -17,11 +17,6 @@ const FREQUENCY_OPTIONS = [
   { value: 'monthly', label: 'Monthly' },
 ];
 const INTERVALS = [1, 2, 3, 4, 5, 6, 8, 12];
-const WEEKDAY_OPTIONS = listDays(startOfISOWeek(0), 7).map((day) => ({
-  value: getISODay(day),
-  label: format(day, 'EEEEEE'),
-  accessibilityLabel: format(day, 'EEEE'),
-}));
 
 function listIntervalOptions({ frequency, interval }) {
   const unit = frequency === 'weekly' ? 'week' : 'month';

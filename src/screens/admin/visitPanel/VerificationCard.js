@@ -8,18 +8,19 @@ import { createStyles } from '../../../theme/index.js';
 import { formatDistance, formatInitials } from '../../../utils/format.js';
 import { MovePinLink } from './MovePinLink.js';
 
+function describeFix({ distanceM, accuracyM }, origin) {
+  return `${formatDistance(distanceM)} from the ${origin}, accurate to ${formatDistance(accuracyM)}`;
+}
+
 function describeVerification(visit, verification) {
   if (!verification) {
     return isOpenVisit(visit) ? 'Location not verified yet' : 'Location not verified';
   }
-  const { distanceM, accuracyM, mismatch } = verification;
+  const { distanceM, mismatch } = verification;
   if (distanceM === null) {
     return 'The device couldn’t find its location';
   }
-  const accuracy = `accurate to ${formatDistance(accuracyM)}`;
-  return mismatch
-    ? `${formatDistance(distanceM)} from the site, ${accuracy}`
-    : `At the site: ${formatDistance(distanceM)} from the pin, ${accuracy}`;
+  return mismatch ? describeFix(verification, 'site') : 'Verified at the site';
 }
 
 /** The site's circle is the one that the verification was judged by, not the current one. */
@@ -65,6 +66,9 @@ export function VerificationCard({ visit, verification }) {
       />
       <Stack gap="xs" style={styles.details}>
         <Text variant="bodyStrong">{describeVerification(visit, verification)}</Text>
+        {verification?.mismatch === false && (
+          <Text variant="secondary">{describeFix(verification, 'pin')}</Text>
+        )}
         {Boolean(verification?.mismatchRemark) && (
           <Text selectable variant="secondary">
             “{verification.mismatchRemark}”

@@ -1,0 +1,102 @@
+import { View } from 'react-native';
+
+import {
+  Avatar,
+  Button,
+  IconButton,
+  Inline,
+  ListRow,
+  StatusChip,
+  Text,
+  useIsWide,
+} from '../../../components/ui/index.js';
+import { createStyles } from '../../../theme/index.js';
+import { joinDetails } from '../../../utils/format.js';
+
+/**
+ * One row of "Needs attention".
+ * @param {object} props
+ * @param {{label: string, tone: string}} props.chip
+ * @param {{label: string, onPress: () => void}} props.action
+ * @param {() => void} [props.onMarkReviewed] Offered on wide windows; phones review in the panel.
+ */
+export function AttentionRow({
+  chip,
+  title,
+  detail,
+  personName,
+  age,
+  action,
+  onPress,
+  onMarkReviewed,
+}) {
+  const styles = useStyles();
+  const isWide = useIsWide();
+  const rowProps = { title, subtitle: detail, onPress };
+  const button = (
+    <Button
+      {...action}
+      aria-label={`${action.label}: ${title}`}
+      variant="secondary"
+      size="small"
+      style={styles.button}
+    />
+  );
+
+  if (!isWide) {
+    return (
+      <ListRow {...rowProps} action={button}>
+        <Text variant="caption">{joinDetails(personName, age)}</Text>
+        <StatusChip {...chip} style={styles.chipBelow} />
+      </ListRow>
+    );
+  }
+  return (
+    <ListRow
+      {...rowProps}
+      leading={
+        <View style={styles.chipColumn}>
+          <StatusChip {...chip} />
+        </View>
+      }
+      trailing={
+        <Inline style={styles.person}>
+          <Avatar name={personName} size={26} />
+          <View style={styles.personTexts}>
+            <Text variant="secondary" color="text" numberOfLines={1}>
+              {personName}
+            </Text>
+            <Text variant="caption" color="textSecondary">
+              {age}
+            </Text>
+          </View>
+        </Inline>
+      }
+      action={
+        <>
+          {button}
+          <View style={styles.reviewSlot}>
+            {onMarkReviewed && (
+              <IconButton
+                icon="check"
+                label={`Mark as reviewed: ${title}`}
+                variant="outlined"
+                color="textSecondary"
+                onPress={onMarkReviewed}
+              />
+            )}
+          </View>
+        </>
+      }
+    />
+  );
+}
+
+const useStyles = createStyles(({ sizes, spacing }) => ({
+  button: { minWidth: 104, paddingHorizontal: spacing.sm },
+  chipBelow: { alignSelf: 'flex-start', marginTop: 6 },
+  chipColumn: { width: 128, alignItems: 'flex-start' },
+  person: { width: 124 },
+  personTexts: { flex: 1 },
+  reviewSlot: { width: sizes.touch, marginLeft: spacing.xs },
+}));

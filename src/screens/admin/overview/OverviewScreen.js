@@ -1,0 +1,123 @@
+import { isSameDay, startOfDay } from 'date-fns';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { NewVisitButton } from '../../../components/planning/NewVisitButton.js';
+import { OfflineBanner } from '../../../components/sync/OfflineBanner.js';
+import {
+  Banner,
+  DateStepper,
+  Inline,
+  Stack,
+  TabPage,
+  useIsWide,
+} from '../../../components/ui/index.js';
+import { useIsOnline } from '../../../context/SyncContext.js';
+import { useDashboard, useReviewPreview } from '../../../hooks/dashboard.js';
+import { useNow } from '../../../hooks/useNow.js';
+import { getDayRange, parseDateKey, toDateKey } from '../../../utils/dates.js';
+import { formatCount, formatNumber, joinDetails } from '../../../utils/format.js';
+import { DayCounts } from './DayCounts.js';
+import { GettingStarted } from './GettingStarted.js';
+import { NeedsAttention } from './NeedsAttention.js';
+import { TeamNow } from './TeamNow.js';
+import { TeamProgress } from './TeamProgress.js';
+import { VisitsByHour } from './VisitsByHour.js';
+
+const TWO_COLUMN_WIDTH = 1280;
+
+function describeDay(counts, reviewCount) {
+  const progress =
+    counts?.total > 0
+      ? `${formatNumber(counts.completed)} of ${formatCount(counts.total, 'visit')} done`
+      : 'No visits planned';
+  return joinDetails(
+    counts && progress,
+    reviewCount > 0 && formatCount(reviewCount, 'needs attention', 'need attention'),
+  );
+}
+
+function Sections({ day, query, reviewQuery }) {
+  const hasTwoColumns = useWindowDimensions().width >= TWO_COLUMN_WIDTH;
+  const needsAttention = <NeedsAttention query={reviewQuery} />;
+  const visitsByHour = <VisitsByHour query={query} day={day} />;
+  const progress = <TeamProgress query={query} day={day} />;
+
+  return hasTwoColumns ? (
+    <Inline gap="xl" style={styles.columns}>
+      <Stack style={styles.mainColumn}>
+        {needsAttention}
+        {visitsByHour}
+      </Stack>
+      <Stack style={styles.sideColumn}>
+        <TeamNow />
+        {progress}
+      </Stack>
+    </Inline>
+  ) : (
+    <>
+      {needsAttention}
+      {progress}
+      <TeamNow />
+      {visitsByHour}
+    </>
+  );
+}
+
+/** Route parameter: `date` (`yyyy-MM-dd`). Without it the screen follows the current day. */
+export function OverviewScreen({ navigation, route }) {
+  const isWide = useIsWide();
+  const isOnline = useIsOnline();
+  const now = useNow();
+  const day = parseDateKey(route.params?.date) ?? startOfDay(now);
+  const query = useDashboard(getDayRange(day));
+  const reviewQuery = useReviewPreview();
+  const refresh = () => Promise.all([query.refetch(), reviewQuery.refetch()]);
+  const { counts, setup } = query.data ?? {};
+
+  if (setup && !setup.hasVisit) {
+    return (
+      <TabPage title="Overview" subtitle="Welcome to Daymark" onRefresh={refresh}>
+        <OfflineBanner />
+        <GettingStarted setup={setup} />
+        {reviewQuery.data?.totalCount > 0 && <NeedsAttention query={reviewQuery} />}
+      </TabPage>
+    );
+  }
+
+  const changeDay = (date) =>
+    navigation.setParams({ date: isSameDay(date, now) ? undefined : toDateKey(date) });
+  const stepper = <DateStepper value={day} onChange={changeDay} />;
+  return (
+    <TabPage
+      title="Overview"
+      subtitle={describeDay(counts, isWide ? reviewQuery.data?.totalCount : 0)}
+      width="full"
+      actions={
+        <>
+          {isWide && stepper}
+          <NewVisitButton params={{ start: toDateKey(day) }} />
+        </>
+      }
+      onRefresh={refresh}
+    >
+      <OfflineBanner />
+      {isOnline && query.isRefetchError && (
+        <Banner
+          tone="warning"
+          message="These figures couldn’t be updated."
+          actionLabel="Retry"
+          onAction={refresh}
+        />
+      )}
+      {!isWide && stepper}
+      <DayCounts counts={counts} day={day} now={now} />
+      <Sections day={day} query={query} reviewQuery={reviewQuery} />
+    </TabPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { alignItems: 'flex-start' },
+  mainColumn: { flex: 7 },
+  sideColumn: { flex: 3 },
+});

@@ -1,0 +1,134 @@
+import { format, parse } from 'date-fns';
+import { useWatch } from 'react-hook-form';
+
+import { WEEKDAY_OPTIONS } from '../../../components/planning/weekdayOptions.js';
+import {
+  Card,
+  ChoiceChips,
+  Field,
+  FormField,
+  FormTextField,
+  Inline,
+  SearchPicker,
+  Section,
+  Text,
+  TimeField,
+} from '../../../components/ui/index.js';
+import { TEXT_LIMITS, validateLength } from '../../../domain/limits.js';
+import { describeOvernightHours, validateRetentionDays } from '../../../domain/organizationForm.js';
+import { useTimeZones } from '../../../hooks/organization.js';
+import { createStyles } from '../../../theme/index.js';
+import { matchesSearch } from '../../../utils/search.js';
+
+const WALL_TIME_PATTERN = 'HH:mm';
+// A day without a daylight-saving change, on which every wall time exists.
+const REFERENCE_DAY = new Date(2001, 0, 15);
+
+const createZoneItem = (id) => ({ id, name: id.replace(/_/g, ' ').replace(/\//g, ' / ') });
+
+function useZoneItems(search) {
+  const query = useTimeZones();
+  const items = (query.data?.items ?? []).map(createZoneItem);
+  return { query, items: items.filter(({ id, name }) => matchesSearch(search, id, name)) };
+}
+
+function TimeZoneField({ value, onChange, error }) {
+  return (
+    <SearchPicker
+      label="Time zone"
+      hint="Used for working hours, recurring visits, missed visits and reports."
+      useItems={useZoneItems}
+      value={createZoneItem(value)}
+      error={error}
+      onChange={(item) => onChange(item.id)}
+    />
+  );
+}
+
+function WorkingDaysField({ error, ...chipProps }) {
+  return (
+    <Field label="Working days" error={error}>
+      <ChoiceChips isMultiple label="Working days" options={WEEKDAY_OPTIONS} {...chipProps} />
+    </Field>
+  );
+}
+
+function WallTimeField({ value, onChange, ...fieldProps }) {
+  return (
+    <TimeField
+      value={value ? parse(value, WALL_TIME_PATTERN, REFERENCE_DAY) : null}
+      onChange={(date) => onChange(date ? format(date, WALL_TIME_PATTERN) : '')}
+      {...fieldProps}
+    />
+  );
+}
+
+export function SettingsFields({ control, onSubmit }) {
+  const styles = useStyles();
+  const [workStart, workEnd] = useWatch({ control, name: ['workStart', 'workEnd'] });
+  const timeProps = {
+    component: WallTimeField,
+    control,
+    rules: { required: 'Choose a time' },
+    style: styles.time,
+  };
+
+  return (
+    <>
+      <Section title="Organization">
+        <Card style={styles.fields}>
+          <FormTextField
+            control={control}
+            name="name"
+            label="Name"
+            autoCapitalize="words"
+            rules={{
+              validate: (name) =>
+                validateLength(name, TEXT_LIMITS.organizationName, 'Enter a name'),
+            }}
+            onSubmitEditing={onSubmit}
+          />
+          <FormField component={TimeZoneField} control={control} name="timeZone" />
+        </Card>
+      </Section>
+      <Section title="Working hours">
+        <Card style={styles.fields}>
+          <FormField
+            component={WorkingDaysField}
+            control={control}
+            name="workingDays"
+            rules={{ required: 'Choose at least one day' }}
+          />
+          <Inline gap="md" style={styles.times}>
+            <FormField {...timeProps} name="workStart" label="Start" />
+            <FormField {...timeProps} name="workEnd" label="End" />
+          </Inline>
+          <Text variant="secondary">
+            Nobody’s location is recorded outside these hours.{' '}
+            {describeOvernightHours(workStart, workEnd)}
+          </Text>
+        </Card>
+      </Section>
+      <Section title="Location history">
+        <Card>
+          <FormTextField
+            control={control}
+            name="pingRetentionDays"
+            label="Keep travel paths for"
+            suffix="days"
+            hint="Older positions are deleted. Daily distances stay."
+            inputMode="numeric"
+            rules={{ validate: validateRetentionDays }}
+            onSubmitEditing={onSubmit}
+          />
+        </Card>
+      </Section>
+    </>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  fields: { gap: spacing.lg },
+  times: { alignItems: 'flex-start' },
+  time: { flex: 1 },
+}));

@@ -1,0 +1,56 @@
+import { OfflineBanner } from '../../../components/sync/OfflineBanner.js';
+import { Banner, Button, QueryView, TabPage, useIsWide } from '../../../components/ui/index.js';
+import { useOrganization } from '../../../hooks/organization.js';
+import { SettingsFields } from './SettingsFields.js';
+import { useSettingsForm } from './useSettingsForm.js';
+
+const STALE_MESSAGE =
+  'Someone else has just changed the settings. Save again to apply your changes on top of theirs.';
+
+function SettingsForm({ organization }) {
+  const shouldGrow = !useIsWide();
+  const { form, submit, discard, isStale, isSaving, error } = useSettingsForm(organization);
+  const { isDirty } = form.formState;
+
+  return (
+    <TabPage
+      title="Settings"
+      subtitle={isDirty ? 'You have unsaved changes' : 'They apply to everyone'}
+      footerNote={
+        error && (
+          <Banner
+            tone={isStale ? 'warning' : 'danger'}
+            message={isStale ? STALE_MESSAGE : error.message}
+          />
+        )
+      }
+      footer={
+        isDirty && (
+          <>
+            <Button label="Discard" variant="secondary" shouldGrow={shouldGrow} onPress={discard} />
+            <Button
+              label="Save settings"
+              shouldGrow={shouldGrow}
+              isLoading={isSaving}
+              onPress={submit}
+            />
+          </>
+        )
+      }
+    >
+      <OfflineBanner />
+      <SettingsFields control={form.control} onSubmit={submit} />
+    </TabPage>
+  );
+}
+
+export function SettingsScreen() {
+  const query = useOrganization();
+  return query.data ? (
+    <SettingsForm organization={query.data} />
+  ) : (
+    <TabPage title="Settings">
+      <QueryView query={query} />
+    </TabPage>
+  );
+}

@@ -96,10 +96,12 @@ test('acceptance check 7: a visit completed offline with a photo reaches the adm
   expect(submissions).toMatchObject([
     { answers: [{ value: true }, { photoKeys: [expect.any(String)] }] },
   ]);
-  await page.goto(`/visits/${visit.id}`);
-  await getButton(page, 'View photo 1: Shelf').click();
-  await expect(page.getByRole('img', { name: 'Shelf: Photo 1 of 1' })).toBeVisible();
-  await expectAccessible(page);
+
+  const adminPage = await openPage(admin, { url: `/admin/visits/${visit.id}` });
+  await expect(adminPage.getByText(STOCKED.label)).toHaveCount(1);
+  await getButton(adminPage, 'View photo 1: Shelf').click();
+  await expect(adminPage.getByRole('img', { name: 'Shelf: Photo 1 of 1' })).toBeVisible();
+  await expectAccessible(adminPage);
 });
 
 test('a draft of every typed and drawn answer survives a reload', async ({

@@ -102,7 +102,7 @@ const useStyles = createStyles(({ colors, radius, shadows, sizes, spacing }) => 
   dialog: { width: 480, paddingHorizontal: spacing.xs, borderRadius: radius.sheet },
   panel: { flexGrow: 1, width: sizes.panel, paddingHorizontal: spacing.sm },
   tall: { height: 620 },
-  header: { paddingLeft: spacing.lg, paddingRight: spacing.xs, paddingTop: spacing.md },
+  header: { padding: spacing.xs, paddingLeft: spacing.lg, paddingTop: spacing.md },
   titles: { flex: 1 },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   list: { flex: 1 },

@@ -20,3 +20,10 @@ export async function signInAs({ email }, password = MEMORY_SERVER_PASSWORD) {
   await enterText('Password', password);
   await pressButton('Sign in');
 }
+
+/** Ends every session on the memory server and waits until the app notices. Needs fake timers. */
+export async function expireSession(server) {
+  server.revokeSessions();
+  server.disconnectSockets();
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+}

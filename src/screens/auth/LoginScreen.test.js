@@ -1,15 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { MEMORY_SERVER_PASSWORD } from '../../../dev/memoryServer/routes/auth.js';
-import { pressButton, signInAs } from '../../../test/actions.js';
+import { expireSession, pressButton, signInAs } from '../../../test/actions.js';
 import { buildUser } from '../../../test/factories/users.js';
 import { renderApp } from '../../../test/renderApp.js';
 
-async function endSessionOnServer({ server, setOnline }) {
-  await setOnline(false);
-  server.revokeSessions();
-  await setOnline(true);
-}
+beforeEach(() => jest.useFakeTimers());
 
 test('acceptance check 1: an account outside the organization is refused and loads no data', async () => {
   const { server } = await renderApp({ isSignedIn: false });
@@ -62,7 +58,7 @@ test('the keyboard submits the form with the device details', async () => {
 test('after the session expires, signing in returns to the same screen', async () => {
   const app = await renderApp({ url: '/sync' });
   await screen.findByText('Everything is sent');
-  await endSessionOnServer(app);
+  await expireSession(app.server);
   await screen.findByText(/Your session ended/);
 
   await signInAs(app.user);
@@ -74,7 +70,7 @@ test('another user does not return to the screen of the expired session', async 
   const colleague = buildUser({ name: 'Jonas Berg' });
   const app = await renderApp({ url: '/sync', records: { users: [colleague] } });
   await screen.findByText('Everything is sent');
-  await endSessionOnServer(app);
+  await expireSession(app.server);
 
   await signInAs(colleague);
 

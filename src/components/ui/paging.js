@@ -4,10 +4,12 @@ import { Button } from './Button.js';
 import { Spinner } from './Spinner.js';
 
 function PagingFooter({ query }) {
-  return query.isFetchNextPageError && !query.isFetching ? (
+  // A spinner that idled below the last row would animate, and use the CPU, indefinitely.
+  if (query.isFetchingNextPage) {
+    return <Spinner label="Loading more" style={styles.spinner} />;
+  }
+  return (
     <Button label="Load more" variant="plain" size="small" onPress={() => query.fetchNextPage()} />
-  ) : (
-    <Spinner label="Loading more" style={styles.spinner} />
   );
 }
 

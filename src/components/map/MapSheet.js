@@ -12,9 +12,16 @@ export function MapSheet({ height, isExpanded, onExpandedChange, header, style, 
   const { panHandlers } = useMemo(
     () =>
       PanResponder.create({
+        onStartShouldSetPanResponder: () => true,
         onMoveShouldSetPanResponderCapture: (_, { dx, dy }) =>
           Math.abs(dy) > Math.max(MIN_DRAG_DISTANCE, Math.abs(dx)),
-        onPanResponderRelease: (_, { dy }) => onExpandedChange(dy < 0),
+        // A horizontal list in the header still scrolls.
+        onShouldBlockNativeResponder: () => false,
+        onPanResponderRelease(_, { dy }) {
+          if (Math.abs(dy) > MIN_DRAG_DISTANCE) {
+            onExpandedChange(dy < 0);
+          }
+        },
       }),
     [onExpandedChange],
   );
@@ -49,7 +56,7 @@ const useStyles = createStyles(({ colors, radius, shadows, sizes, spacing }) => 
     backgroundColor: colors.card,
     boxShadow: shadows.overlay,
   },
-  top: { paddingTop: spacing.lg },
+  top: { paddingTop: spacing.lg, userSelect: 'none' },
   handle: {
     position: 'absolute',
     top: 0,

@@ -22,4 +22,6 @@ export function LiveUpdateBanner({ query, updatedAt }) {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({ banner: { marginHorizontal: spacing.lg } }));
+const useStyles = createStyles(({ spacing }) => ({
+  banner: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+}));

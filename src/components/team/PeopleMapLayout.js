@@ -124,6 +124,7 @@ function PhoneLayout({
             onLayout={({ nativeEvent }) => setCardHeight(nativeEvent.layout.height)}
           >
             {card}
+            {banner}
           </ScrollView>
         )}
       </View>

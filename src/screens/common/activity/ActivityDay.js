@@ -93,7 +93,7 @@ export function ActivityDay({ userId, date, deviceVisits = NO_VISITS, onVisitPre
 
 const useStyles = createStyles(({ spacing }) => ({
   row: { flex: 1, flexDirection: 'row', gap: spacing.xl },
-  column: { flexGrow: 0, flexBasis: 360 },
+  column: { flexGrow: 0, flexBasis: 400, maxWidth: '48%' },
   content: { gap: spacing.md, paddingBottom: spacing.xl },
   map: { minHeight: 240 },
   wideMap: { flex: 1, marginBottom: spacing.xl },

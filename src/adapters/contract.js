@@ -131,6 +131,8 @@
  * @typedef {object} Links
  * @property {(destination: {lat: number, lng: number, name: string}) => Promise<void>} openDirections
  * @property {(phoneNumber: string) => Promise<void>} openDialer
+ * @property {((path: string) => void) | null} openPhoneApp Opens the installed app at a screen's
+ *   URL path. Null except in a phone's browser.
  */
 
 /**

@@ -3,6 +3,7 @@ import { countCharacters } from '../utils/text.js';
 /** Text lengths that the server accepts, in code points after trimming. */
 export const TEXT_LIMITS = {
   organizationName: { min: 1, max: 120 },
+  userName: { min: 1, max: 120 },
   visitNotes: { min: 0, max: 2000 },
   mismatchRemark: { min: 5, max: 500 },
   textAnswer: { min: 0, max: 5000 },
@@ -30,6 +31,7 @@ export const PING_RETENTION_DAYS = { min: 1, max: 3650 };
 export const MAX_TEMPLATE_ITEMS = 200;
 export const MAX_ITEM_OPTIONS = 30;
 export const MAX_IMPORT_BYTES = 10 * 1024 * 1024;
+export const MAX_INVITEE_COUNT = 500;
 export const MAX_PHOTOS_PER_ITEM = 5;
 
 /** Returns the message for a text outside `limit`, or undefined: a react-hook-form `validate`. */

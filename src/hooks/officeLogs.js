@@ -35,11 +35,12 @@ export function useMyOfficeLogs(day) {
 }
 
 /** Returns a query of everyone's logs that start in a half-open range. Admins only. */
-export function useTeamOfficeLogs({ from, to, isEnabled = true }) {
+export function useTeamOfficeLogs({ from, to, userId, isEnabled = true }) {
   const api = useApi();
   return useQuery({
-    queryKey: ['officeLogs', 'team', from, to],
-    queryFn: ({ signal }) => fetchAllPages(api, '/office-logs', { params: { from, to }, signal }),
+    queryKey: ['officeLogs', 'team', from, to, userId],
+    queryFn: ({ signal }) =>
+      fetchAllPages(api, '/office-logs', { params: { from, to, userId }, signal }),
     enabled: isEnabled,
     meta: { persist: false },
   });

@@ -128,6 +128,26 @@ export const ADMIN_SCREENS = [
     ),
   },
   {
+    name: ROUTES.People,
+    title: 'People',
+    icon: 'users',
+    section: 'Manage',
+    isUnderMore: true,
+    component: createLazyScreen(
+      () => import('../screens/admin/people/PeopleScreen.js'),
+      'PeopleScreen',
+    ),
+  },
+  {
+    name: ROUTES.Person,
+    title: 'Person',
+    isPanel: true,
+    component: createLazyScreen(
+      () => import('../screens/admin/people/PersonScreen.js'),
+      'PersonScreen',
+    ),
+  },
+  {
     name: ROUTES.PersonActivity,
     title: 'Activity',
     component: createLazyScreen(

@@ -21,7 +21,7 @@ export function createTestAdapters(server) {
       setReminders: createAsyncMock(),
     },
     documents: { pickSpreadsheet: createAsyncMock(), save: createAsyncMock() },
-    links: { openDirections: createAsyncMock(), openDialer: createAsyncMock() },
+    links: { openDirections: createAsyncMock(), openDialer: createAsyncMock(), openPhoneApp: null },
     appUpdates: { subscribe: jest.fn(() => () => {}), apply: createAsyncMock() },
     Camera,
     DateTimeInput,

@@ -17,6 +17,11 @@ function issueAccessToken(db, session) {
   return accessToken;
 }
 
+export function signIn(db, user) {
+  const session = createSessionRecord(db, user);
+  return { accessToken: issueAccessToken(db, session), refreshToken: session.id, user };
+}
+
 export const routes = {
   'POST /auth/login': ({ db, body }) => {
     const email = body.email.trim().toLowerCase();
@@ -27,8 +32,7 @@ export const routes = {
     if (!user || body.password !== MEMORY_SERVER_PASSWORD) {
       throw new HttpError(401, 'invalid_credentials', 'Incorrect e-mail or password');
     }
-    const session = createSessionRecord(db, user);
-    return { accessToken: issueAccessToken(db, session), refreshToken: session.id, user };
+    return signIn(db, user);
   },
 
   'POST /auth/refresh': ({ db, body }) => {

@@ -25,4 +25,6 @@ export const links = {
   async openDialer(phoneNumber) {
     await Linking.openURL(createDialerUrl(phoneNumber));
   },
+
+  openPhoneApp: null,
 };

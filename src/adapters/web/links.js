@@ -17,4 +17,8 @@ export const links = {
   async openDialer(phoneNumber) {
     window.location.assign(createDialerUrl(phoneNumber));
   },
+
+  openPhoneApp: /Android|iPhone|iPad/.test(navigator.userAgent)
+    ? (path) => window.location.assign(`daymark://${path}`)
+    : null,
 };

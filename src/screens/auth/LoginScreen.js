@@ -1,20 +1,18 @@
 import { useForm } from 'react-hook-form';
 
+import { createSubmitHandler } from '../../components/accounts/createSubmitHandler.js';
+import { EmailField } from '../../components/accounts/CredentialFields.js';
 import { AuthPage, Banner, Button, FormTextField } from '../../components/ui/index.js';
+import { ROUTES } from '../../config/routes.js';
 import { useAuth } from '../../context/AuthContext.js';
 import { formatCount } from '../../utils/format.js';
-
-const EMAIL_RULES = {
-  required: 'Enter your company e-mail',
-  pattern: { value: /^\s*[^\s@]+@[^\s@]+\s*$/, message: 'Enter an e-mail like name@company.com' },
-};
 
 function SessionEndBanner({ sessionEnd: { reason, unsentCount } }) {
   const unsentWork = formatCount(unsentCount, 'unsent change');
   if (reason === 'deactivated') {
     const message =
       unsentCount > 0
-        ? `This device still holds ${unsentWork}. Ask your supervisor to reactivate it, then sign in to send your work.`
+        ? `This device still holds ${unsentWork}. Ask your supervisor to reactivate your account, then sign in to send your work.`
         : 'Ask your supervisor if you still need access.';
     return <Banner tone="warning" title="Your account was deactivated." message={message} />;
   }
@@ -25,21 +23,15 @@ function SessionEndBanner({ sessionEnd: { reason, unsentCount } }) {
   return <Banner title="Your session ended." message={message} />;
 }
 
-export function LoginScreen() {
+export function LoginScreen({ navigation }) {
   const { signIn, sessionEnd } = useAuth();
-  const { control, handleSubmit, setError, setFocus, formState } = useForm({
-    defaultValues: { email: sessionEnd?.user.email ?? '', password: '' },
-  });
+  const form = useForm({ defaultValues: { email: sessionEnd?.user.email ?? '', password: '' } });
+  const { control, setFocus, formState } = form;
   const signInError = formState.errors.root;
 
-  const submitForm = handleSubmit(async ({ email, password }) => {
-    try {
-      await signIn({ email: email.trim(), password });
-    } catch (error) {
-      const emailMessage = error.fields?.email;
-      setError(emailMessage ? 'email' : 'root', { message: emailMessage ?? error.message });
-    }
-  });
+  const submitForm = createSubmitHandler(form, ({ email, password }) =>
+    signIn({ email: email.trim(), password }),
+  );
 
   return (
     <AuthPage
@@ -49,15 +41,8 @@ export function LoginScreen() {
     >
       {signInError && <Banner tone="danger" message={signInError.message} />}
       {sessionEnd && !signInError && <SessionEndBanner sessionEnd={sessionEnd} />}
-      <FormTextField
+      <EmailField
         control={control}
-        name="email"
-        label="Company e-mail"
-        rules={EMAIL_RULES}
-        inputMode="email"
-        autoCapitalize="none"
-        autoComplete="username"
-        autoCorrect={false}
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('password')}
@@ -70,13 +55,18 @@ export function LoginScreen() {
         isPassword
         autoComplete="current-password"
         enterKeyHint="go"
-        onSubmitEditing={() => !formState.isSubmitting && submitForm()}
+        onSubmitEditing={submitForm}
       />
       <Button
         label="Sign in"
         size="large"
         isLoading={formState.isSubmitting}
         onPress={submitForm}
+      />
+      <Button
+        label="Forgot password"
+        variant="plain"
+        onPress={() => navigation.navigate(ROUTES.ForgotPassword)}
       />
     </AuthPage>
   );

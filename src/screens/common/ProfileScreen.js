@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { ROLES } from '../../components/accounts/roles.js';
 import { SharingCard } from '../../components/sharing/SharingCard.js';
 import {
   Avatar,
@@ -17,6 +18,7 @@ import { ROUTES } from '../../config/routes.js';
 import { useAuth } from '../../context/AuthContext.js';
 import { useSync } from '../../context/SyncContext.js';
 import { formatCount } from '../../utils/format.js';
+import { DeletionRequestRow } from './DeletionRequestRow.js';
 
 function SyncRow({ onPress }) {
   const { pendingCount, failedCount } = useSync();
@@ -80,7 +82,7 @@ function SignOutRow() {
 }
 
 export function ProfileScreen({ navigation }) {
-  const { user, isAdmin } = useAuth();
+  const { user } = useAuth();
   return (
     <DetailPage title="Profile">
       <Card>
@@ -90,8 +92,8 @@ export function ProfileScreen({ navigation }) {
             <Text variant="title">{user.name}</Text>
             <Text variant="secondary">{user.email}</Text>
             <StatusChip
-              label={isAdmin ? 'Admin' : 'Employee'}
-              icon={isAdmin ? 'shield' : 'user'}
+              label={ROLES[user.role].label}
+              icon={ROLES[user.role].icon}
               style={styles.role}
             />
           </View>
@@ -100,6 +102,19 @@ export function ProfileScreen({ navigation }) {
       <SharingCard />
       <GroupedList>
         <SyncRow onPress={() => navigation.navigate(ROUTES.Sync)} />
+        <ListRow
+          icon="lock"
+          title="Change password"
+          onPress={() => navigation.navigate(ROUTES.ChangePassword)}
+        />
+      </GroupedList>
+      <GroupedList>
+        <ListRow
+          icon="eye"
+          title="Who can see what"
+          onPress={() => navigation.navigate(ROUTES.Privacy)}
+        />
+        <DeletionRequestRow />
       </GroupedList>
       <GroupedList>
         <SignOutRow />

@@ -11,8 +11,8 @@ from daymark.users.models import User, UserState
 from daymark.users.schemas import UserSchema
 from daymark.users.service import list_users, match_users
 from daymark.visits.models import Visit
-from daymark.visits.series.generation import get_today
 from daymark.visits.series.models import VisitSeries
+from daymark.visits.series.occurrences import get_today
 
 # The daily job removes the row of an expired link.
 REMOVED_INVITATION = {"status": LinkStatus.EXPIRED, "expires_at": None}

@@ -1,0 +1,44 @@
+import { useForm, useWatch } from 'react-hook-form';
+
+import { createSubmitHandler } from '../../../components/accounts/createSubmitHandler.js';
+import { NameField } from '../../../components/accounts/NameField.js';
+import { RoleField } from '../../../components/accounts/RoleField.js';
+import { Banner, FormField, showToast } from '../../../components/ui/index.js';
+import { useAuth } from '../../../context/AuthContext.js';
+import { useSaveRecord } from '../../../hooks/records.js';
+import { FormSheet } from './FormSheet.js';
+
+export function EditPersonSheet({ account, onClose }) {
+  const isOwnAccount = useAuth().user?.id === account.id;
+  const saveUser = useSaveRecord('users');
+  const form = useForm({ defaultValues: { name: account.name, role: account.role } });
+  const role = useWatch({ control: form.control, name: 'role' });
+
+  const submitForm = createSubmitHandler(form, async (values) => {
+    // Only edited fields are sent, so that another admin's change to the other one is kept.
+    const changes = Object.entries(values).filter(
+      ([name, value]) => value !== form.formState.defaultValues[name],
+    );
+    const { id, updatedAt } = account;
+    await saveUser.mutateAsync({ id, updatedAt, ...Object.fromEntries(changes) });
+    showToast({ message: 'Changes saved' });
+    onClose();
+  });
+
+  return (
+    <FormSheet
+      form={form}
+      title="Name and role"
+      subtitle={account.email}
+      submitLabel="Save"
+      onSubmit={submitForm}
+      onClose={onClose}
+    >
+      <NameField control={form.control} onSubmitEditing={submitForm} />
+      <FormField component={RoleField} control={form.control} name="role" />
+      {isOwnAccount && role === 'employee' && (
+        <Banner tone="warning" message="You’ll lose access to the admin screens straight away." />
+      )}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,102 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { ROLE_OPTIONS } from '../../../components/accounts/roles.js';
+import { OfflineBanner } from '../../../components/sync/OfflineBanner.js';
+import {
+  Button,
+  ChoiceChips,
+  FilterSelect,
+  IconButton,
+  Inline,
+  NoResults,
+  SearchField,
+  TabPage,
+  useIsWide,
+  useSearchParam,
+} from '../../../components/ui/index.js';
+import { ROUTES } from '../../../config/routes.js';
+import { useUserSummaries } from '../../../hooks/userManagement.js';
+import { formatCount } from '../../../utils/format.js';
+import { STATES } from './accountLabels.js';
+import { InviteSheet } from './InviteSheet.js';
+import { PeopleTable } from './PeopleTable.js';
+
+const ROLE_FILTERS = [{ value: '', label: 'All roles' }, ...ROLE_OPTIONS];
+
+export function PeopleScreen({ navigation, route }) {
+  const isWide = useIsWide();
+  const [isInviting, setIsInviting] = useState(false);
+  const { search, fieldProps } = useSearchParam();
+  const role = ROLE_OPTIONS.find(({ value }) => value === route.params?.role)?.value;
+  // React Navigation reserves a parameter named `state`.
+  const state = Object.keys(STATES).find((value) => value === route.params?.show);
+  const query = useUserSummaries({ search, role, state });
+  const counts = query.data?.stateCounts;
+  const totalCount = counts && counts.active + counts.invited + counts.deactivated;
+
+  const startInviting = () => setIsInviting(true);
+  const clearFilters = () =>
+    navigation.setParams({ search: undefined, role: undefined, show: undefined });
+
+  const stateFilter = (
+    <ChoiceChips
+      label="State"
+      options={[
+        { value: undefined, label: 'All', count: totalCount },
+        ...Object.entries(STATES).map(([value, { label }]) => ({
+          value,
+          label,
+          count: counts?.[value],
+        })),
+      ]}
+      value={state}
+      onChange={(show) => navigation.setParams({ show })}
+      isScrollable={!isWide}
+    />
+  );
+
+  return (
+    <TabPage
+      title="People"
+      subtitle={counts ? formatCount(totalCount, 'person', 'people') : ' '}
+      width="full"
+      isScrollable={false}
+      actions={
+        isWide ? (
+          <Button label="Invite" icon="user-plus" onPress={startInviting} />
+        ) : (
+          <IconButton label="Invite" icon="user-plus" variant="primary" onPress={startInviting} />
+        )
+      }
+    >
+      <OfflineBanner />
+      <Inline shouldWrap={isWide}>
+        <SearchField
+          label="Search name or e-mail"
+          {...fieldProps}
+          style={isWide ? styles.wideSearch : styles.search}
+        />
+        <FilterSelect
+          label="Role"
+          options={ROLE_FILTERS}
+          value={role ?? ''}
+          onChange={(value) => navigation.setParams({ role: value || undefined })}
+        />
+        {isWide && stateFilter}
+      </Inline>
+      {!isWide && stateFilter}
+      <PeopleTable
+        query={query}
+        emptyState={<NoResults search={search} onClear={clearFilters} />}
+        onPersonPress={(userId) => navigation.navigate(ROUTES.Person, { userId })}
+      />
+      {isInviting && <InviteSheet onClose={() => setIsInviting(false)} />}
+    </TabPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { flex: 1 },
+  wideSearch: { width: 320 },
+});

@@ -1,0 +1,73 @@
+import { StyleSheet, View } from 'react-native';
+
+import { ROLES } from '../../../components/accounts/roles.js';
+import { Avatar, DataTable, Inline, StatusChip, Text } from '../../../components/ui/index.js';
+import { formatAge, joinDetails } from '../../../utils/format.js';
+import { formatLastSeen, getStateChip } from './accountLabels.js';
+
+const renderAvatar = ({ name, state }) => <Avatar name={name} isMuted={state !== 'active'} />;
+const renderState = (user) => <StatusChip {...getStateChip(user)} style={styles.chip} />;
+
+const COLUMNS = [
+  {
+    title: 'Person',
+    render: (user) => (
+      <Inline gap="md">
+        {renderAvatar(user)}
+        <View style={styles.identity}>
+          <Text variant="bodyStrong" numberOfLines={1}>
+            {user.name}
+          </Text>
+          <Text variant="secondary" numberOfLines={1}>
+            {user.email}
+          </Text>
+        </View>
+      </Inline>
+    ),
+  },
+  { title: 'Role', width: 110, render: ({ role }) => ROLES[role].label },
+  { title: 'State', width: 170, render: renderState },
+  {
+    title: 'Last seen',
+    width: 120,
+    render: ({ lastSeenAt }) =>
+      lastSeenAt ? formatAge(lastSeenAt) : <Text variant="secondary">Never</Text>,
+  },
+];
+
+function getRowProps(user) {
+  return {
+    title: user.name,
+    subtitle: user.email,
+    numberOfLines: 1,
+    leading: renderAvatar(user),
+    children: (
+      <Inline shouldWrap style={styles.details}>
+        {(user.state !== 'active' || Boolean(user.deletionRequestedAt)) && renderState(user)}
+        <Text variant="caption" color="caption">
+          {joinDetails(ROLES[user.role].label, user.lastSeenAt && formatLastSeen(user))}
+        </Text>
+      </Inline>
+    ),
+  };
+}
+
+export function PeopleTable({ query, emptyState, onPersonPress }) {
+  return (
+    <DataTable
+      label="People"
+      columns={COLUMNS}
+      rows={query.data?.items ?? []}
+      getRowProps={getRowProps}
+      query={query}
+      emptyState={emptyState}
+      onRowPress={(user) => onPersonPress(user.id)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: { flex: 1 },
+  chip: { alignSelf: 'flex-start' },
+  details: { marginTop: 2 },
+});

@@ -104,5 +104,5 @@ export function OfficeLogFields({ control, logId }) {
 
 const styles = StyleSheet.create({
   period: { alignItems: 'flex-start' },
-  time: { flexGrow: 1, flexBasis: 120 },
+  time: { flexGrow: 1, flexBasis: 140 },
 });

@@ -2,6 +2,7 @@
 
 import os
 from datetime import timedelta
+from uuid import uuid4
 
 import pytest
 import redis
@@ -73,6 +74,21 @@ def test_change_in_the_api_process_reaches_a_socket_of_the_push_process(
     event = employee_socket.receive(processes.TIMEOUT_SECONDS)
 
     assert event == ["changed", {"resource": "organization"}]
+
+
+def test_live_change_in_the_api_process_reaches_an_open_map(
+    api_url, employee_socket, admin, admin_client
+):
+    employee_socket.call("live:subscribe")
+    requests.put(
+        f"{api_url}/sharing-periods/{uuid4()}",
+        json={"startedAt": get_current_time().isoformat()},
+        headers={"Authorization": f"Bearer {admin_client.access_token}"},
+    )
+
+    name, event = employee_socket.receive(processes.TIMEOUT_SECONDS)
+
+    assert (name, event["userIds"]) == ("live", [str(admin.id)])
 
 
 def test_push_process_disconnects_a_deactivated_user(employee_socket, employee):

@@ -20,6 +20,7 @@ const EVENT_DESCRIBERS = {
   not_completed: ({ reason }) => `Not completed: ${INCOMPLETE_REASONS[reason].toLowerCase()}`,
   reviewed: ({ kinds }) =>
     `Reviewed: ${kinds.map((kind) => REVIEW_KINDS[kind].label.toLowerCase()).join(', ')}`,
+  review_undone: () => 'Review undone',
 };
 
 export function describeEvent({ kind, details }) {

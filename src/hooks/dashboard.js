@@ -33,7 +33,12 @@ export function useDashboard(range) {
   return usePolledQuery('/dashboard', range);
 }
 
-/** The newest review items of any day, with the total count. */
+/** The number of review items: `{totalCount, kindCounts}`. */
+export function useReviewCounts() {
+  return usePolledQuery('/review-items/counts', {});
+}
+
+/** The newest review items of any day. */
 export function useReviewPreview() {
   return usePolledQuery('/review-items', { limit: PREVIEW_SIZE });
 }

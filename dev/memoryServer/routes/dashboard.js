@@ -1,6 +1,14 @@
 import { buildDashboard } from '../../../test/factories/dashboard';
 import { createPage } from '../collection';
 
+const listDeletionRequests = (db) => db.users.list((user) => user.deletionRequestedAt);
+
+function listReviewItems(db) {
+  return db.visits
+    .list((visit) => visit.reviewKinds?.length > 0)
+    .map((visit) => ({ occurredAt: visit.scheduledStart, ...visit, kinds: visit.reviewKinds }));
+}
+
 // Nothing is derived here: a test stores the dashboard, and gives visits their `reviewKinds`.
 export const routes = {
   'GET /dashboard': ({ db }) => db.dashboard.list()[0] ?? buildDashboard(),
@@ -8,23 +16,25 @@ export const routes = {
   'GET /dashboard/active-staff': ({ db }) =>
     createPage(db.users.list((user) => user.role === 'employee')),
 
-  'GET /review-items': ({ db, query }) => {
-    const items = db.visits
-      .list((visit) => visit.reviewKinds?.length > 0)
-      .map((visit) => ({ occurredAt: visit.scheduledStart, ...visit, kinds: visit.reviewKinds }));
-    const kinds = items.flatMap((item) => item.kinds);
-    const deletionRequests = db.users.list((user) => user.deletionRequestedAt);
-    return {
-      ...createPage(items.filter((item) => !query.kind || item.kinds.includes(query.kind))),
-      deletionRequests,
-      totalCount: items.length + deletionRequests.length,
-      kindCounts: Object.fromEntries(
-        kinds.map((kind) => [kind, kinds.filter((other) => other === kind).length]),
-      ),
-    };
+  'GET /review-items': ({ db, query: { kind } }) => ({
+    ...createPage(listReviewItems(db).filter((item) => !kind || item.kinds.includes(kind))),
+    deletionRequests: listDeletionRequests(db),
+  }),
+
+  'GET /review-items/counts': ({ db }) => {
+    const items = listReviewItems(db);
+    const kindCounts = {};
+    for (const kind of items.flatMap((item) => item.kinds)) {
+      kindCounts[kind] = (kindCounts[kind] ?? 0) + 1;
+    }
+    return { totalCount: items.length + listDeletionRequests(db).length, kindCounts };
   },
 
   'POST /visits/{id}/review': ({ db, params }) => {
     db.visits.update(params.id, { reviewKinds: [] });
+  },
+
+  'POST /visits/{id}/review/undo': ({ db, params, body }) => {
+    db.visits.update(params.id, { reviewKinds: body.kinds });
   },
 };

@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from datetime import datetime
 from typing import Any, get_args
+from uuid import UUID
 
 from sqlalchemy import ColumnElement, DateTime, case, func, or_, select
 from sqlalchemy.orm import selectinload
@@ -30,28 +31,31 @@ def get_occurrence_time() -> ColumnElement[datetime]:
 
 
 def list_review_items(query: dict[str, Any], admin: User) -> dict[str, Any]:
-    """Return a page of items, newest first. The counts ignore the `kind` filter."""
-    conditions = {kind: match_review_kind(kind) for kind in get_args(ReviewKind)}
-    needs_review = or_(*conditions.values())
-    statement = select(Visit).where(conditions[query["kind"]] if query["kind"] else needs_review)
+    """Return a page of items, newest first, and every request for data deletion."""
+    kinds = [query["kind"]] if query["kind"] else get_args(ReviewKind)
     page = fetch_page(
-        statement.options(selectinload(Visit.template)),
+        select(Visit.id).where(or_(*map(match_review_kind, kinds))),
         [get_occurrence_time(), Visit.id],
         cursor=query["cursor"],
         limit=query["limit"],
         is_descending=True,
     )
-    count_columns = [func.count().filter(condition) for condition in conditions.values()]
-    visit_count, *counts = db.session.execute(
-        select(func.count(), *count_columns).where(needs_review)
-    ).one()
-    deletion_requests = list_deletion_requests()
     return {
         "items": describe_items(page.items, admin),
         "next_cursor": page.next_cursor,
-        "deletion_requests": deletion_requests,
-        "total_count": visit_count + len(deletion_requests),
-        "kind_counts": dict(zip(conditions, counts, strict=True)),
+        "deletion_requests": list_deletion_requests(),
+    }
+
+
+def count_review_items() -> dict[str, Any]:
+    """A visit counts once in the total, and once for each of its kinds."""
+    conditions = {kind: match_review_kind(kind) for kind in get_args(ReviewKind)}
+    columns = [func.count().filter(condition) for condition in conditions.values()]
+    statement = select(func.count(), *columns).where(or_(*conditions.values()))
+    visit_count, *kind_counts = db.session.execute(statement).one()
+    return {
+        "total_count": visit_count + len(list_deletion_requests()),
+        "kind_counts": dict(zip(conditions, kind_counts, strict=True)),
     }
 
 
@@ -60,11 +64,15 @@ def list_deletion_requests() -> Sequence[User]:
     return db.session.scalars(statement.order_by(User.deletion_requested_at)).all()
 
 
-def describe_items(visits: Sequence[Visit], admin: User) -> list[Description]:
-    visit_ids = [visit.id for visit in visits]
+def describe_items(visit_ids: list[UUID], admin: User) -> list[Description]:
+    statement = (
+        select(Visit, get_occurrence_time())
+        .where(match_any(Visit.id, visit_ids))
+        .options(selectinload(Visit.template))
+    )
+    occurrence_times = dict(db.session.execute(statement).all())
+    visits = sorted(occurrence_times, key=lambda visit: visit_ids.index(visit.id))
     kinds = list_review_kinds(visit_ids)
-    times = select(Visit.id, get_occurrence_time()).where(match_any(Visit.id, visit_ids))
-    occurrence_times = dict(db.session.execute(times).all())
     rows = describe_visits(visits, admin)
     user_ids = {conflict.user_id for row in rows for conflict in row["conflicts"]}
     users = select(User.id, User.name).where(match_any(User.id, user_ids))
@@ -73,11 +81,11 @@ def describe_items(visits: Sequence[Visit], admin: User) -> list[Description]:
     for visit, row in zip(visits, rows, strict=True):
         conflict = max(row["conflicts"], key=lambda item: item.created_at, default=None)
         row["kinds"] = kinds[visit.id]
-        row["occurred_at"] = occurrence_times[visit.id]
+        row["occurred_at"] = occurrence_times[visit]
         row["conflict_kind"] = conflict and conflict.kind
         row["conflict_user_name"] = conflict and user_names[conflict.user_id]
         row["unexpected_answers"] = list_unexpected_answers(visit, row)
-    # A visit that another admin reviewed between the two queries has no kinds.
+    # A visit that another admin reviewed between the queries has no kinds.
     return [row for row in rows if row["kinds"]]
 
 

@@ -35,3 +35,11 @@ def list_active_staff(query: dict[str, Any]) -> Page:
 def list_review_items(query: dict[str, Any]) -> dict[str, Any]:
     """List the visits with an unreviewed problem, and the requests for data deletion."""
     return review_items.list_review_items(query, get_current_user())
+
+
+@blueprint.get("/review-items/counts")
+@require_admin
+@blueprint.response(200, schemas.ReviewItemCountsSchema)
+def count_review_items() -> dict[str, Any]:
+    """Count the review items, in total and by kind."""
+    return review_items.count_review_items()

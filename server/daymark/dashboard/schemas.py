@@ -100,5 +100,8 @@ class ReviewItemListSchema(BaseSchema):
     items = fields.List(fields.Nested(ReviewItemSchema), required=True)
     next_cursor = fields.String(required=True, allow_none=True)
     deletion_requests = fields.List(fields.Nested(DeletionRequestSchema), required=True)
+
+
+class ReviewItemCountsSchema(BaseSchema):
     total_count = fields.Integer(required=True)
     kind_counts = fields.Dict(keys=ReviewKindField(), values=fields.Integer(), required=True)

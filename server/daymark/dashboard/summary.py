@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from datetime import timedelta
 from typing import Any
 
-from sqlalchemy import ColumnElement, RowMapping, exists, func, select
+from sqlalchemy import ColumnElement, RowMapping, exists, func, select, tuple_
 
 from daymark.checklists.models import ChecklistTemplate
 from daymark.clock import get_current_time
@@ -18,80 +18,60 @@ from daymark.visits.models import Visit
 from daymark.visits.review import match_review_kind
 
 PROGRESS_ROW_COUNT = 6
+COUNTED_STATUSES = ("open", "late", "missed", "in_progress", "completed", "not_completed")
 
 
 def get_summary(period: Period) -> dict[str, Any]:
+    rows = count_visits(period)
+    [day_counts] = [row for row in rows if row["user_id"] is None and row["start"] is None]
+    busy_rows = [row for row in rows if row["total"] > 0]
     return {
-        "counts": {**count_visits(period), **count_staff(period)},
-        "progress": list_progress(period),
-        "hours": list_hours(period),
+        "counts": {**day_counts, **count_staff(period)},
+        "progress": list_progress([row for row in busy_rows if row["user_id"]]),
+        "hours": [row for row in busy_rows if row["start"]],
         "setup": get_setup_state(),
     }
-
-
-def match_period(period: Period) -> ColumnElement[bool]:
-    return (Visit.scheduled_start >= period.start) & (Visit.scheduled_start < period.end)
 
 
 def count_status(status: str) -> ColumnElement[int]:
     return func.count().filter(match_status(status))
 
 
-def count_visits(period: Period) -> RowMapping:
-    """Each count uses the condition of the `GET /visits` filter that lists its visits."""
-    is_unreviewed = match_review_kind("mismatch") | match_review_kind("location_unavailable")
-    statement = select(
-        func.count().filter(Visit.status != "cancelled").label("total"),
-        count_status("not_started").label("planned"),
-        count_status("late").label("late"),
-        count_status("missed").label("missed"),
-        count_status("in_progress").label("in_progress"),
-        func.min(Visit.started_at).filter(match_status("in_progress")).label("earliest_started_at"),
-        count_status("completed").label("completed"),
-        func.count().filter(Visit.mismatch).label("mismatches"),
-        func.count().filter(is_unreviewed).label("unreviewed_mismatches"),
-    )
-    return db.session.execute(statement.where(match_period(period))).mappings().one()
+def count_visits(period: Period) -> Sequence[RowMapping]:
+    """Return, from one scan, a row for each `user_id`, for each hour's `start`, and with neither.
 
-
-def list_progress(period: Period) -> Sequence[RowMapping]:
-    """Return the people with the most overdue visits first, then those with the least done."""
+    Each count uses the condition of the `GET /visits` filter that lists its visits.
+    """
+    # Hours count from `period.start`, so that they align in a zone with any offset.
+    hour = func.date_bin(timedelta(hours=1), Visit.scheduled_start, period.start)
     is_overdue = Visit.is_open & (Visit.scheduled_start < get_current_time())
-    totals = (
+    is_unreviewed = match_review_kind("mismatch") | match_review_kind("location_unavailable")
+    statement = (
         select(
             Visit.assignee_id.label("user_id"),
-            func.count().label("total"),
-            count_status("completed").label("completed"),
+            hour.label("start"),
+            func.count().filter(Visit.status != "cancelled").label("total"),
+            count_status("not_started").label("planned"),
+            *(count_status(status).label(status) for status in COUNTED_STATUSES),
             func.count().filter(is_overdue).label("overdue"),
+            func.count().filter(Visit.mismatch).label("mismatches"),
+            func.count().filter(is_unreviewed).label("unreviewed_mismatches"),
+            func.min(Visit.started_at).filter(match_status("in_progress")).label("earliest_started_at"),
         )
-        .where(match_period(period), Visit.status != "cancelled")
-        .group_by(Visit.assignee_id)
-        .subquery()
-    )
-    statement = (
-        select(totals, User.name)
-        .join(User, User.id == totals.c.user_id)
-        .order_by(totals.c.overdue.desc(), totals.c.completed / totals.c.total, User.name, User.id)
-        .limit(PROGRESS_ROW_COUNT)
+        .where(Visit.scheduled_start >= period.start, Visit.scheduled_start < period.end)
+        .group_by(func.grouping_sets(Visit.assignee_id, hour, tuple_()))
+        .order_by(hour, Visit.assignee_id)
     )
     return db.session.execute(statement).mappings().all()
 
 
-def list_hours(period: Period) -> Sequence[RowMapping]:
-    """Return the hours that have visits. They count from `period.start`, so any offset works."""
-    hour = func.date_bin(timedelta(hours=1), Visit.scheduled_start, period.start).label("start")
-    statement = (
-        select(
-            hour,
-            count_status("completed").label("completed"),
-            count_status("not_completed").label("not_completed"),
-            count_status("open").label("open"),
-        )
-        .where(match_period(period), Visit.status != "cancelled")
-        .group_by(hour)
-        .order_by(hour)
-    )
-    return db.session.execute(statement).mappings().all()
+def list_progress(person_rows: list[RowMapping]) -> list[dict[str, Any]]:
+    """Return the people with the most overdue visits first, then those with the least done."""
+    ranked_rows = sorted(person_rows, key=lambda row: (-row["overdue"], row["completed"] / row["total"]))
+    rows = ranked_rows[:PROGRESS_ROW_COUNT]
+    users = select(User.id, User.name).where(User.id.in_(row["user_id"] for row in rows))
+    names = dict(db.session.execute(users).all())
+    return [{**row, "name": names[row["user_id"]]} for row in rows]
 
 
 def get_setup_state() -> RowMapping:

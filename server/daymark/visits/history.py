@@ -16,7 +16,7 @@ from daymark.visits.models import EventKind, Visit, VisitEvent
 MAX_CLOCK_DIFFERENCE = timedelta(minutes=5)
 TRACKED_FIELDS = ("scheduled_start", "assignee_id", "duration_minutes", "notes")
 # An employee reads these events only when they are their own.
-RESTRICTED_KINDS = ("verified", "started", "submitted", "reviewed")
+RESTRICTED_KINDS = ("verified", "started", "submitted", "reviewed", "review_undone")
 
 
 def record_event(

@@ -71,7 +71,7 @@ class ReviewSchema(BaseSchema):
         ReviewKindField(),
         required=True,
         validate=validate.Length(min=1),
-        metadata={"description": "The problems that the admin saw. Any other stays listed."},
+        metadata={"description": "The problems that the admin saw. Any other is unaffected."},
     )
 
 

@@ -43,6 +43,7 @@ EventKind = Literal[
     "submitted",
     "not_completed",
     "reviewed",
+    "review_undone",
 ]
 # In the order of importance.
 ReviewKind = Literal[

@@ -1,6 +1,7 @@
 """The problems of a visit that await an admin's review."""
 
 from collections.abc import Collection, Iterable
+from datetime import datetime
 from typing import get_args
 from uuid import UUID
 
@@ -66,12 +67,22 @@ def mark_reviewed(visit: Visit, kinds: Collection[ReviewKind], admin: User) -> N
     is_moved = visit.reviewed_start != visit.scheduled_start
     expired_kinds = SCHEDULE_KINDS if is_moved else ()
     kept_kinds = [kind for kind in visit.reviewed_kinds if kind not in expired_kinds]
-    statement = update(Visit).values(
-        reviewed_kinds=kept_kinds + new_kinds,
-        reviewed_start=visit.scheduled_start,
-        # A review is not an edit: it must not make another admin's open form stale.
-        updated_at=visit.updated_at,
-    )
-    db.session.execute(statement.where(Visit.id == visit.id))
+    save_review(visit, kept_kinds + new_kinds, visit.scheduled_start)
     record_event(visit.id, admin.id, "reviewed", {"kinds": new_kinds})
+
+
+def undo_review(visit: Visit, kinds: Collection[ReviewKind], admin: User) -> None:
+    """Return those of `kinds` that were reviewed on the locked `visit` to the list."""
+    undone_kinds = [kind for kind in visit.reviewed_kinds if kind in kinds]
+    if not undone_kinds:
+        return
+    kept_kinds = [kind for kind in visit.reviewed_kinds if kind not in kinds]
+    save_review(visit, kept_kinds, visit.reviewed_start)
+    record_event(visit.id, admin.id, "review_undone", {"kinds": undone_kinds})
+
+
+def save_review(visit: Visit, kinds: list[ReviewKind], start: datetime | None) -> None:
+    # A review keeps `updated_at`, so that it does not make another admin's open form stale.
+    values = {"reviewed_kinds": kinds, "reviewed_start": start, "updated_at": visit.updated_at}
+    db.session.execute(update(Visit).where(Visit.id == visit.id).values(values))
     notify_change("visits")

@@ -123,6 +123,15 @@ def review_visit(values: dict[str, Any], visit_id: UUID) -> None:
     review.mark_reviewed(access.lock_visit(visit_id), values["kinds"], get_current_user())
 
 
+@blueprint.post("/visits/<uuid:visit_id>/review/undo")
+@require_admin
+@blueprint.arguments(input_schemas.ReviewSchema)
+@blueprint.response(204)
+def undo_review(values: dict[str, Any], visit_id: UUID) -> None:
+    """Return reviewed problems of a visit to the list of review items."""
+    review.undo_review(access.lock_visit(visit_id), values["kinds"], get_current_user())
+
+
 @blueprint.post("/visits/bulk-change")
 @require_admin
 @blueprint.arguments(input_schemas.BulkChangeSchema)

@@ -24,6 +24,7 @@ RULES = [
     AccessRule("PATCH /visits/<uuid:visit_id>", ADMIN),
     AccessRule("POST /visits/<uuid:visit_id>/cancellation", ADMIN),
     AccessRule("POST /visits/<uuid:visit_id>/review", ADMIN),
+    AccessRule("POST /visits/<uuid:visit_id>/review/undo", ADMIN),
     AccessRule(
         "POST /visits/<uuid:visit_id>/verification",
         OWNER_ONLY,

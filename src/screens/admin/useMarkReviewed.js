@@ -3,18 +3,24 @@ import { useState } from 'react';
 import { showToast } from '../../components/ui/index.js';
 import { useVisitCommands } from '../../hooks/visits/visitCommands.js';
 
-/** Marks problems of a visit as reviewed, and reports the outcome in a toast. */
+const showError = (error) => showToast({ message: error.message, tone: 'danger' });
+
+/** Marks problems of a visit as reviewed, and reports the outcome in a toast with Undo. */
 export function useMarkReviewed() {
-  const { reviewVisit } = useVisitCommands();
+  const { reviewVisit, undoReview } = useVisitCommands();
   const [isSaving, setIsSaving] = useState(false);
 
   async function markReviewed(visit, kinds) {
     setIsSaving(true);
     try {
       await reviewVisit(visit, kinds);
-      showToast({ message: `${visit.siteName} marked as reviewed` });
+      showToast({
+        message: `${visit.siteName} marked as reviewed`,
+        actionLabel: 'Undo',
+        onAction: () => undoReview(visit, kinds).catch(showError),
+      });
     } catch (error) {
-      showToast({ message: error.message, tone: 'danger' });
+      showError(error);
     } finally {
       setIsSaving(false);
     }

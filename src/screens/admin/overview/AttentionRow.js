@@ -95,7 +95,7 @@ export function AttentionRow({
 const useStyles = createStyles(({ sizes, spacing }) => ({
   button: { minWidth: 104, paddingHorizontal: spacing.sm },
   chipBelow: { alignSelf: 'flex-start', marginTop: 6 },
-  chipColumn: { width: 128, alignItems: 'flex-start' },
+  chipColumn: { minWidth: 148, alignItems: 'flex-start' },
   person: { width: 124 },
   personTexts: { flex: 1 },
   reviewSlot: { width: sizes.touch, marginLeft: spacing.xs },

@@ -7,10 +7,9 @@ import { AttentionRow } from './AttentionRow.js';
 import { NothingToReview } from './NothingToReview.js';
 import { useAttentionRows } from './useAttentionRows.js';
 
-export function NeedsAttention({ query }) {
+export function NeedsAttention({ query, totalCount }) {
   const navigation = useNavigation();
   const { rows, dialogs } = useAttentionRows(query.data);
-  const totalCount = query.data?.totalCount;
 
   const renderRows = () =>
     rows.length === 0 ? (

@@ -12,7 +12,7 @@ import {
   useIsWide,
 } from '../../../components/ui/index.js';
 import { useIsOnline } from '../../../context/SyncContext.js';
-import { useDashboard, useReviewPreview } from '../../../hooks/dashboard.js';
+import { useDashboard, useReviewCounts, useReviewPreview } from '../../../hooks/dashboard.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { getDayRange, parseDateKey, toDateKey } from '../../../utils/dates.js';
 import { formatCount, formatNumber, joinDetails } from '../../../utils/format.js';
@@ -36,9 +36,8 @@ function describeDay(counts, reviewCount) {
   );
 }
 
-function Sections({ day, query, reviewQuery }) {
+function Sections({ day, query, needsAttention }) {
   const hasTwoColumns = useWindowDimensions().width >= TWO_COLUMN_WIDTH;
-  const needsAttention = <NeedsAttention query={reviewQuery} />;
   const visitsByHour = <VisitsByHour query={query} day={day} />;
   const progress = <TeamProgress query={query} day={day} />;
 
@@ -71,7 +70,10 @@ export function OverviewScreen({ navigation, route }) {
   const day = parseDateKey(route.params?.date) ?? startOfDay(now);
   const query = useDashboard(getDayRange(day));
   const reviewQuery = useReviewPreview();
-  const refresh = () => Promise.all([query.refetch(), reviewQuery.refetch()]);
+  const reviewCountsQuery = useReviewCounts();
+  const reviewCount = reviewCountsQuery.data?.totalCount;
+  const needsAttention = <NeedsAttention query={reviewQuery} totalCount={reviewCount} />;
+  const refresh = () => Promise.all([query, reviewQuery, reviewCountsQuery].map(({ refetch }) => refetch()));
   const { counts, setup } = query.data ?? {};
 
   if (setup && !setup.hasVisit) {
@@ -79,7 +81,7 @@ export function OverviewScreen({ navigation, route }) {
       <TabPage title="Overview" subtitle="Welcome to Daymark" onRefresh={refresh}>
         <OfflineBanner />
         <GettingStarted setup={setup} />
-        {reviewQuery.data?.totalCount > 0 && <NeedsAttention query={reviewQuery} />}
+        {reviewCount > 0 && needsAttention}
       </TabPage>
     );
   }
@@ -90,7 +92,7 @@ export function OverviewScreen({ navigation, route }) {
   return (
     <TabPage
       title="Overview"
-      subtitle={describeDay(counts, isWide ? reviewQuery.data?.totalCount : 0)}
+      subtitle={describeDay(counts, isWide ? reviewCount : 0)}
       width="full"
       actions={
         <>
@@ -111,7 +113,7 @@ export function OverviewScreen({ navigation, route }) {
       )}
       {!isWide && stepper}
       <DayCounts counts={counts} day={day} now={now} />
-      <Sections day={day} query={query} reviewQuery={reviewQuery} />
+      <Sections day={day} query={query} needsAttention={needsAttention} />
     </TabPage>
   );
 }

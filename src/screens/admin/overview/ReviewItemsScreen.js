@@ -12,14 +12,14 @@ import {
   usePullToRefresh,
 } from '../../../components/ui/index.js';
 import { REVIEW_KINDS } from '../../../domain/reviewItems.js';
-import { useReviewItems } from '../../../hooks/dashboard.js';
+import { useReviewCounts, useReviewItems } from '../../../hooks/dashboard.js';
 import { AttentionRow } from './AttentionRow.js';
 import { NothingToReview } from './NothingToReview.js';
 import { useAttentionRows } from './useAttentionRows.js';
 
 const ALL_KINDS = 'all';
 
-function listKindOptions({ totalCount, kindCounts }, selectedKind) {
+function listKindOptions({ totalCount, kindCounts = {} } = {}, selectedKind) {
   const options = Object.entries(REVIEW_KINDS)
     .map(([value, { label }]) => ({ value, label, count: kindCounts[value] }))
     .filter(({ value, count }) => count > 0 || value === selectedKind);
@@ -31,15 +31,16 @@ export function ReviewItemsScreen({ navigation, route }) {
   const isWide = useIsWide();
   const kind = Object.keys(REVIEW_KINDS).find((key) => key === route.params?.kind);
   const query = useReviewItems(kind);
+  const counts = useReviewCounts().data;
   const { rows, dialogs } = useAttentionRows(query.data, kind);
   const refreshProps = usePullToRefresh(query.refetch);
 
-  const renderList = (page) => (
+  const renderList = () => (
     <>
       <ChoiceChips
         label="Kind of problem"
         isScrollable={!isWide}
-        options={listKindOptions(page, kind)}
+        options={listKindOptions(counts, kind)}
         value={kind ?? ALL_KINDS}
         onChange={(value) =>
           navigation.setParams({ kind: value === ALL_KINDS ? undefined : value })

@@ -15,7 +15,11 @@ function createMismatch() {
   return { lat, lng, mismatchRemark: 'The pin is wrong' };
 }
 
-test('a new organization sees the steps until its first visit', async ({ admin, factory, openPage }) => {
+test('a new organization sees the steps until its first visit', async ({
+  admin,
+  factory,
+  openPage,
+}) => {
   const page = await openPage(admin, { viewport: VIEWPORTS.desktop });
   await expect(page.getByText('Get your team started')).toBeVisible();
   await expectAccessible(page);
@@ -25,7 +29,12 @@ test('a new organization sees the steps until its first visit', async ({ admin, 
   await expect(page.getByText('0 of 1 visit done')).toBeVisible();
 });
 
-test('a mismatch appears by itself and a review clears it', async ({ admin, employee, factory, openPage }) => {
+test('a mismatch appears by itself and a review clears it', async ({
+  admin,
+  employee,
+  factory,
+  openPage,
+}) => {
   const visit = await factory.createVisit({ assignee: employee });
   const page = await openPage(admin, { viewport: VIEWPORTS.desktop });
   await expect(page.getByText('Nothing needs attention')).toBeVisible();
@@ -45,7 +54,12 @@ test('a mismatch appears by itself and a review clears it', async ({ admin, empl
   await expect(page.getByText('Nothing needs attention')).toBeVisible();
 });
 
-test('a count opens its visits without an earlier filter', async ({ admin, employee, factory, openPage }) => {
+test('a count opens its visits without an earlier filter', async ({
+  admin,
+  employee,
+  factory,
+  openPage,
+}) => {
   await factory.completeVisit(employee, await factory.createVisit({ assignee: employee }));
   const site = await factory.createSite({ name: 'Harbour Clinic' });
   await factory.startVisit(employee, await factory.createVisit({ assignee: employee, site }));
@@ -60,7 +74,12 @@ test('a count opens its visits without an earlier filter', async ({ admin, emplo
   await expect(getVisibleText(page, 'Riverside Pharmacy')).toHaveCount(0);
 });
 
-test("moving the site's pin keeps the position that the visit was judged by", async ({ admin, employee, factory, openPage }) => {
+test("moving the site's pin keeps the position that the visit was judged by", async ({
+  admin,
+  employee,
+  factory,
+  openPage,
+}) => {
   const visit = await factory.createVisit({ assignee: employee });
   const verification = createMismatch();
   await factory.completeVisit(employee, visit, { verification });
@@ -76,7 +95,12 @@ test("moving the site's pin keeps the position that the visit was judged by", as
   });
 });
 
-test('planning a follow-up clears a visit that was not completed', async ({ admin, employee, factory, openPage }) => {
+test('planning a follow-up clears a visit that was not completed', async ({
+  admin,
+  employee,
+  factory,
+  openPage,
+}) => {
   const visit = await factory.createVisit({ assignee: employee });
   const report = { reason: 'site_closed', reportedAt: new Date() };
   await employee.api.post(`/visits/${visit.id}/incomplete-report`, report);
@@ -85,7 +109,7 @@ test('planning a follow-up clears a visit that was not completed', async ({ admi
   await expectAccessible(page);
 
   await getButton(page, 'Follow up: Riverside Pharmacy').click();
-  await page.getByRole('button', { name: /^Plan (1 )?visit/ }).click();
+  await getButton(page, 'Plan visit').click();
 
   await expect(getVisibleText(page, 'Nothing needs attention')).toBeVisible();
 });

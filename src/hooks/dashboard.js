@@ -9,7 +9,7 @@ import { usePagedList } from './records.js';
 // such event: pings, office logs, and visits that become late.
 const POLL_INTERVAL_MS = 30_000;
 const PREVIEW_SIZE = 5;
-const PAGE_SIZE = 30;
+const PAGE_SIZE = 20;
 
 /** A query of `url` that is refetched when the calling screen gains focus, and while it has it. */
 function usePolledQuery(url, params) {

@@ -1,12 +1,20 @@
 import { buildDashboard } from '../../../test/factories/dashboard';
 import { createPage } from '../collection';
 
-const listDeletionRequests = (db) => db.users.list((user) => user.deletionRequestedAt);
+function listDeletionRequests(db) {
+  return db.users
+    .list((user) => user.deletionRequestedAt)
+    .map(({ id, name, deletionRequestedAt }) => ({ id, name, deletionRequestedAt }));
+}
 
 function listReviewItems(db) {
   return db.visits
     .list((visit) => visit.reviewKinds?.length > 0)
-    .map((visit) => ({ occurredAt: visit.scheduledStart, ...visit, kinds: visit.reviewKinds }));
+    .map(({ site, submission, conflict, lastVisit, reviewKinds, ...row }) => ({
+      ...row,
+      kinds: reviewKinds,
+      occurredAt: row.scheduledStart,
+    }));
 }
 
 // Nothing is derived here: a test stores the dashboard, and gives visits their `reviewKinds`.
@@ -14,7 +22,9 @@ export const routes = {
   'GET /dashboard': ({ db }) => db.dashboard.list()[0] ?? buildDashboard(),
 
   'GET /dashboard/active-staff': ({ db }) =>
-    createPage(db.users.list((user) => user.role === 'employee')),
+    createPage(
+      db.users.list((user) => user.role === 'employee').map(({ id, name }) => ({ id, name })),
+    ),
 
   'GET /review-items': ({ db, query: { kind } }) => ({
     ...createPage(listReviewItems(db).filter((item) => !kind || item.kinds.includes(kind))),

@@ -9,6 +9,7 @@ from werkzeug.security import generate_password_hash
 from daymark.checklists.models import ChecklistItem, ChecklistTemplate
 from daymark.checklists.schemas import ChecklistItemSchema
 from daymark.checklists.service import create_template, get_template_version
+from daymark.clock import get_current_time
 from daymark.database import db
 from daymark.photos.models import Photo
 from daymark.photos.service import reference_photos, store_photo
@@ -18,6 +19,7 @@ from daymark.users.models import Role, User
 from dev.server.photos import draw_shelf_photo
 from dev.server.seed.content import (
     ADMIN,
+    PAUSED_EMPLOYEE,
     SITES,
     TEAM,
     TEMPLATE_ITEMS,
@@ -59,6 +61,7 @@ def seed_users() -> None:
                     email=person.email,
                     role=Role.ADMIN if person == ADMIN else Role.EMPLOYEE,
                     password_hash=password_hash,
+                    deletion_requested_at=get_current_time() if person == PAUSED_EMPLOYEE else None,
                 )
             )
     db.session.flush()

@@ -56,7 +56,9 @@ def count_visits(period: Period) -> Sequence[RowMapping]:
             func.count().filter(is_overdue).label("overdue"),
             func.count().filter(Visit.mismatch).label("mismatches"),
             func.count().filter(is_unreviewed).label("unreviewed_mismatches"),
-            func.min(Visit.started_at).filter(match_status("in_progress")).label("earliest_started_at"),
+            func.min(Visit.started_at)
+            .filter(match_status("in_progress"))
+            .label("earliest_started_at"),
         )
         .where(Visit.scheduled_start >= period.start, Visit.scheduled_start < period.end)
         .group_by(func.grouping_sets(Visit.assignee_id, hour, tuple_()))
@@ -67,7 +69,9 @@ def count_visits(period: Period) -> Sequence[RowMapping]:
 
 def list_progress(person_rows: list[RowMapping]) -> list[dict[str, Any]]:
     """Return the people with the most overdue visits first, then those with the least done."""
-    ranked_rows = sorted(person_rows, key=lambda row: (-row["overdue"], row["completed"] / row["total"]))
+    ranked_rows = sorted(
+        person_rows, key=lambda row: (-row["overdue"], row["completed"] / row["total"])
+    )
     rows = ranked_rows[:PROGRESS_ROW_COUNT]
     users = select(User.id, User.name).where(User.id.in_(row["user_id"] for row in rows))
     names = dict(db.session.execute(users).all())

@@ -6,7 +6,6 @@ from typing import get_args
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Index, all_, exists, literal, or_, select, update
-from sqlalchemy.orm import aliased
 
 from daymark.database import db, match_any
 from daymark.push.events import notify_change
@@ -16,6 +15,10 @@ from daymark.visits.history import record_event
 from daymark.visits.models import ReviewKind, Visit
 
 SCHEDULE_KINDS: tuple[ReviewKind, ...] = ("missed", "late")
+FOLLOW_UPS = Visit.__table__.alias("follow_ups")
+HAS_FOLLOW_UP = exists().where(
+    FOLLOW_UPS.c.follow_up_of_id == Visit.id, FOLLOW_UPS.c.status != "cancelled"
+)
 
 
 def match_unreviewed(kind: ReviewKind) -> ColumnElement[bool]:
@@ -43,11 +46,7 @@ def match_review_kind(kind: ReviewKind) -> ColumnElement[bool]:
         is_moved = Visit.reviewed_start.is_distinct_from(Visit.scheduled_start)
         return match_status(kind) & (match_unreviewed(kind) | is_moved)
     if kind == "not_completed":
-        follow_up = aliased(Visit)
-        has_follow_up = exists().where(
-            follow_up.follow_up_of_id == Visit.id, follow_up.status != "cancelled"
-        )
-        return FLAG_CONDITIONS[kind] & ~has_follow_up
+        return FLAG_CONDITIONS[kind] & ~HAS_FOLLOW_UP
     return FLAG_CONDITIONS[kind]
 
 

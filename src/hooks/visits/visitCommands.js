@@ -34,6 +34,7 @@ export function useVisitCommands() {
         return sendCommand('post', `/visit-series/${seriesId}/end`, { fromVisitId: id, updatedAt });
       },
       reviewVisit: ({ id }, kinds) => sendCommand('post', `/visits/${id}/review`, { kinds }),
+      undoReview: ({ id }, kinds) => sendCommand('post', `/visits/${id}/review/undo`, { kinds }),
       changeVisits: (visits) =>
         sendCommand('post', '/visits/bulk-change', {
           visits: visits.map(({ id, updatedAt, scheduledStart, assigneeId }) => ({

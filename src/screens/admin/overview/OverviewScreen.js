@@ -73,7 +73,8 @@ export function OverviewScreen({ navigation, route }) {
   const reviewCountsQuery = useReviewCounts();
   const reviewCount = reviewCountsQuery.data?.totalCount;
   const needsAttention = <NeedsAttention query={reviewQuery} totalCount={reviewCount} />;
-  const refresh = () => Promise.all([query, reviewQuery, reviewCountsQuery].map(({ refetch }) => refetch()));
+  const refresh = () =>
+    Promise.all([query, reviewQuery, reviewCountsQuery].map(({ refetch }) => refetch()));
   const { counts, setup } = query.data ?? {};
 
   if (setup && !setup.hasVisit) {

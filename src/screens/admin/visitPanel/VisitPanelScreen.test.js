@@ -32,7 +32,12 @@ const buildEvent = (overrides) => ({
 });
 
 const renderPanel = (visit) =>
-  renderVisit({ user: buildUser({ role: 'admin' }), path: '/admin/visits/:id', items: [ITEM], visit });
+  renderVisit({
+    user: buildUser({ role: 'admin' }),
+    path: '/admin/visits/:id',
+    items: [ITEM],
+    visit,
+  });
 
 test('describes a mismatch and marks it as reviewed', async () => {
   const { server } = await renderPanel({ ...MISMATCH, reviewKinds: ['mismatch'] });

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { Suspense } from 'react';
+import { createContext, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ErrorBoundary } from '../components/ErrorBoundary.js';
@@ -14,24 +14,28 @@ function FocusScope({ children }) {
   );
 }
 
-/** Gives one screen its PageContext, a placeholder while its code loads, and an error boundary. */
+const FallbackPageContext = createContext(null);
+
+/** The current screen's page with a skeleton, shown while its code loads. */
+export function ScreenPlaceholder() {
+  return useContext(FallbackPageContext)(<SkeletonList rowCount={6} />);
+}
+
+/** Gives one screen its PageContext and an error boundary. */
 export function ScreenFrame({ title, isTab = false, children, ...pageContext }) {
   const Page = isTab ? TabPage : DetailPage;
+  const renderPage = (content) => (
+    <Page title={title} width="full">
+      {content}
+    </Page>
+  );
   return (
     <PageContext.Provider value={pageContext}>
-      <FocusScope>
-        <ErrorBoundary renderPage={(content) => <Page title={title}>{content}</Page>}>
-          <Suspense
-            fallback={
-              <Page title={title} width="full">
-                <SkeletonList rowCount={6} />
-              </Page>
-            }
-          >
-            {children}
-          </Suspense>
-        </ErrorBoundary>
-      </FocusScope>
+      <FallbackPageContext.Provider value={renderPage}>
+        <FocusScope>
+          <ErrorBoundary renderPage={renderPage}>{children}</ErrorBoundary>
+        </FocusScope>
+      </FallbackPageContext.Provider>
     </PageContext.Provider>
   );
 }

@@ -1,4 +1,6 @@
-import { lazy } from 'react';
+import { useEffect, useState } from 'react';
+
+import { ScreenPlaceholder } from './ScreenFrame.js';
 
 /**
  * One entry of a screen list. Its URL pattern is `ROUTE_PATHS[name]`.
@@ -13,9 +15,33 @@ import { lazy } from 'react';
  * @property {boolean} [isPanel] On wide windows it opens as a side panel over the current page.
  */
 
-/** Returns a component that loads the export `exportName` of a module when first rendered. */
+/**
+ * Returns a component that loads the export `exportName` of a module when first rendered. Unlike
+ * React.lazy, it does not keep the placeholder for at least 300 ms or remember a failed load.
+ */
 export function createLazyScreen(importModule, exportName) {
-  return lazy(async () => ({ default: (await importModule())[exportName] }));
+  let loadedModule = null;
+
+  return function LazyScreen(props) {
+    const [result, setResult] = useState({ module: loadedModule });
+    useEffect(() => {
+      if (!result.module) {
+        importModule().then(
+          (module) => {
+            loadedModule = module;
+            setResult({ module });
+          },
+          (error) => setResult({ error }),
+        );
+      }
+    }, [result.module]);
+
+    if (result.error) {
+      throw result.error;
+    }
+    const Screen = result.module?.[exportName];
+    return Screen ? <Screen {...props} /> : <ScreenPlaceholder />;
+  };
 }
 
 /** @param {ScreenEntry} screen */

@@ -1,4 +1,4 @@
-import { FlatList } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { createStyles } from '../../theme/index.js';
 import { Card } from './Card.js';
@@ -135,6 +135,13 @@ export function DataTable({
           role="rowgroup"
           tabIndex={onRowPress ? undefined : 0}
           renderItem={renderTableRow}
+          ListFooterComponent={
+            listProps.ListFooterComponent && (
+              <View role="row">
+                <View role="cell">{listProps.ListFooterComponent}</View>
+              </View>
+            )
+          }
         />
       </Card>
     );

@@ -62,7 +62,7 @@ const PersonCard = memo(function PersonCard({ person, days, now, selectedIds, ha
       <PersonSummary person={person} handlers={handlers} style={styles.person} />
       {days.length > 1 ? (
         <Inline style={styles.week}>
-          <WeekCells isCompact {...{ person, days, now, handlers }} />
+          <WeekCells hasDayLabel {...{ person, days, now, handlers }} />
         </Inline>
       ) : (
         person.entries.map((entry) => (

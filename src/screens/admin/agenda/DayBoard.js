@@ -131,7 +131,8 @@ export function DayBoard({
               length: rows[index].height,
             })}
             initialNumToRender={12}
-            maxToRenderPerBatch={4}
+            maxToRenderPerBatch={2}
+            updateCellsBatchingPeriod={16}
             windowSize={3}
             scrollEventThrottle={16}
             onScroll={(event) => (viewportRef.current.y = event.nativeEvent.contentOffset.y)}

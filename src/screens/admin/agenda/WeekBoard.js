@@ -64,5 +64,5 @@ const useStyles = createStyles(({ colors, sizes, spacing }) => ({
   header: { backgroundColor: colors.subtle },
   nameCell: { width: NAME_COLUMN_WIDTH, borderRightWidth: 1, borderRightColor: colors.divider },
   countCell: { justifyContent: 'center', paddingLeft: 14 },
-  dayCell: { flex: 1, justifyContent: 'center', minHeight: sizes.touch, paddingLeft: spacing.sm },
+  dayCell: { flex: 1, alignItems: 'center', justifyContent: 'center', minHeight: sizes.touch },
 }));

@@ -1,7 +1,14 @@
 import { format } from 'date-fns';
 import { View } from 'react-native';
 
-import { Icon, Inline, StatusDot, Text, Touchable } from '../../../components/ui/index.js';
+import {
+  Icon,
+  Inline,
+  StatusDot,
+  Text,
+  Touchable,
+  useIsWide,
+} from '../../../components/ui/index.js';
 import { DISPLAY_STATUSES, getDisplayStatus } from '../../../domain/visitStatus.js';
 import { createStyles } from '../../../theme/index.js';
 import { toDateKey } from '../../../utils/dates.js';
@@ -9,6 +16,8 @@ import { formatCount, formatLongDate } from '../../../utils/format.js';
 import { STATUS_ICONS } from './statusIcons.js';
 
 const MAX_LINE_COUNT = 4;
+// In narrower windows a cell has no room for site names and shows a count.
+const PREVIEW_MIN_WIDTH = 1280;
 
 function VisitPreview({ visit, now }) {
   const styles = useStyles();
@@ -48,9 +57,27 @@ function VisitPreviews({ visits, now }) {
   );
 }
 
+/** The number of visits, with the icon of the first one that has a problem. */
+function VisitCount({ visits, now }) {
+  const status = visits
+    .map((visit) => getDisplayStatus(visit, now))
+    .find((name) => ['warning', 'danger'].includes(DISPLAY_STATUSES[name].tone));
+  return (
+    <Inline gap="xs">
+      <Text weight="semibold" maxFontSizeMultiplier={1.3}>
+        {visits.length}
+      </Text>
+      {status && (
+        <Icon name={STATUS_ICONS[status]} size={12} color={DISPLAY_STATUSES[status].tone} />
+      )}
+    </Inline>
+  );
+}
+
 /** One person's `visits` on one `day`. It opens that day, or the form when the day is free. */
-export function WeekDayCell({ person, day, visits, now, isCompact, handlers, style }) {
+export function WeekDayCell({ person, day, visits, now, hasDayLabel, handlers, style }) {
   const styles = useStyles();
+  const isCompact = !useIsWide(PREVIEW_MIN_WIDTH);
   const isFree = visits.length === 0;
   const summary = isFree ? 'no visits, plan one' : formatCount(visits.length, 'visit');
   return (
@@ -62,17 +89,13 @@ export function WeekDayCell({ person, day, visits, now, isCompact, handlers, sty
       }
       style={[styles.cell, (isCompact || isFree) && styles.centered, style]}
     >
-      {isCompact && (
+      {hasDayLabel && (
         <Text variant="caption" maxFontSizeMultiplier={1.3}>
           {format(day, 'EEEEEE')}
         </Text>
       )}
       {isFree && <Icon name="plus" size={14} style={styles.plus} />}
-      {!isFree && isCompact && (
-        <Text weight="semibold" maxFontSizeMultiplier={1.3}>
-          {visits.length}
-        </Text>
-      )}
+      {!isFree && isCompact && <VisitCount visits={visits} now={now} />}
       {!isFree && !isCompact && <VisitPreviews visits={visits} now={now} />}
     </Touchable>
   );

@@ -37,6 +37,7 @@ def read_core_config(environ: Mapping[str, str]) -> dict[str, Any]:
         "ORGANIZATION_NAME": environ.get("ORGANIZATION_NAME") or "Daymark",
         "ORGANIZATION_TIME_ZONE": read_time_zone(environ),
         "PHOTO_DIRECTORY": Path(read_required(environ, "PHOTO_DIRECTORY")).resolve(),
+        "FONT_DIRECTORY": Path(environ.get("FONT_DIRECTORY") or "/usr/share/fonts"),
         "WEB_DIRECTORY": Path(web_directory).resolve() if web_directory else None,
         "MAPBOX_TOKEN": read_mapbox_token(environ),
         "PROXY_COUNT": int(environ.get("PROXY_COUNT") or 0),

@@ -28,7 +28,7 @@ VALUE_WIDTH = 52
 COLUMN_GAP = 6
 IMAGE_GAP = 1.5
 # Enough for the heading and a first row with photos.
-MIN_SECTION_HEIGHT = 85
+MIN_SECTION_HEIGHT = 70
 
 
 def describe_expectation(item: ChecklistItem) -> str:

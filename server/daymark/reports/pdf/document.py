@@ -57,7 +57,14 @@ DANGER = Tone("#B42318", "#FEF3F2")
 
 def is_invisible(character: str) -> bool:
     """Whether `character` only affects shaping or direction, as a joiner does."""
-    return unicodedata.category(character) == "Cf" or "\ufe00" <= character <= "\ufe0f"
+    return unicodedata.category(character) == "Cf"
+
+
+def needs_shaping(text: str) -> bool:
+    return any(
+        unicodedata.combining(character) or not fonts.has_glyph(fonts.REGULAR_FONT_PATH, character)
+        for character in set(text) - {"\n"}
+    )
 
 
 def get_natural_alignment(text: str) -> Align:
@@ -78,7 +85,6 @@ class Document(FPDF):
         self.alias_nb_pages(PAGE_COUNT_ALIAS)
         self.add_font("Inter", "", fonts.REGULAR_FONT_PATH)
         self.add_font("Inter", "B", fonts.BOLD_FONT_PATH)
-        self.set_text_shaping(True)
 
     def get_fallback_font(self, char: str, style: str = "") -> str | None:
         """Load a fallback font on its first use. fpdf2 calls this for characters outside Inter."""
@@ -95,12 +101,12 @@ class Document(FPDF):
         return family
 
     def prepare_text(self, text: str) -> str:
-        """Remove control characters, and mark the characters that no font has."""
+        """Remove control characters and variation selectors, and mark missing glyphs."""
         lines = unicodedata.normalize("NFC", text).replace("\t", " ").splitlines()
         return "\n".join("".join(map(self._prepare_character, line)) for line in lines)
 
     def _prepare_character(self, character: str) -> str:
-        if unicodedata.category(character) == "Cc":
+        if unicodedata.category(character) == "Cc" or "\ufe00" <= character <= "\ufe0f":
             return ""
         is_in_inter = fonts.has_glyph(fonts.REGULAR_FONT_PATH, character)
         if is_in_inter or is_invisible(character) or self._find_font(character):
@@ -108,12 +114,14 @@ class Document(FPDF):
         self.missing_scripts.add(fonts.get_script_name(character))
         return MISSING_GLYPH
 
-    def apply_style(self, style: TextStyle) -> None:
+    def apply_style(self, style: TextStyle, text: str) -> None:
+        # Shaping slows line breaking about tenfold, and gives Inter only kerning.
+        self.set_text_shaping(style.is_bold or needs_shaping(text))
         self.set_font("Inter", "B" if style.is_bold else "", style.size)
         self.set_text_color(style.color)
 
     def split_lines(self, text: str, style: TextStyle, width: float) -> list[str]:
-        self.apply_style(style)
+        self.apply_style(style, text)
         lines: list[str] = self.multi_cell(  # type: ignore[assignment]
             width,
             style.line_height,
@@ -136,7 +144,7 @@ class Document(FPDF):
         align: Align = Align.L,
     ) -> None:
         """Wrap `text` from the current y, across pages. A `width` of 0 extends to the margin."""
-        self.apply_style(style)
+        self.apply_style(style, text)
         self.set_x(x)
         self.multi_cell(
             width,

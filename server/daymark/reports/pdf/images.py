@@ -14,9 +14,10 @@ from daymark.reports.pdf.document import CAPTION, PAGE_MARGIN, SURFACE_COLOR, TE
 
 logger = logging.getLogger(__name__)
 
-PHOTO_HEIGHT = 54
+# A row holds three landscape or five portrait photos.
+PHOTO_HEIGHT = 41.5
 PHOTO_GAP = 3
-# About 280 dpi in print, at a quarter of the stored photo's size.
+# Over 300 dpi in print, at a quarter of the stored photo's size.
 PHOTO_LONG_EDGE_PX = 800
 SIGNATURE_HEIGHT = 28
 SIGNATURE_BOX = (600, 240)

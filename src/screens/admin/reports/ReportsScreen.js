@@ -1,0 +1,109 @@
+import { startOfToday } from 'date-fns';
+import { StyleSheet } from 'react-native';
+
+import { OfflineBanner } from '../../../components/sync/OfflineBanner.js';
+import {
+  DateRangePicker,
+  Inline,
+  SearchField,
+  SegmentedControl,
+  Stack,
+  TabPage,
+  useIsWide,
+  useSearchParam,
+} from '../../../components/ui/index.js';
+import {
+  listReportPresets,
+  MAX_REPORT_DAY_COUNT,
+  parseReportRange,
+  toRangeKeys,
+} from '../../../domain/reports.js';
+import { formatShortDate } from '../../../utils/format.js';
+import { DistancesTable } from './DistancesTable.js';
+import { ExportMenu } from './ExportMenu.js';
+import { RatesTable } from './RatesTable.js';
+import { ReportSummary } from './ReportSummary.js';
+
+const VIEWS = [
+  { value: 'summary', label: 'Summary', Content: ReportSummary },
+  { value: 'people', label: 'People', Content: RatesTable, searchLabel: 'Search people' },
+  { value: 'sites', label: 'Sites', Content: RatesTable, searchLabel: 'Search sites' },
+  { value: 'distances', label: 'Distance', Content: DistancesTable, searchLabel: 'Search people' },
+];
+
+export function ReportsScreen({ navigation, route: { params = {} } }) {
+  const isWide = useIsWide();
+  const { search, fieldProps } = useSearchParam();
+  const today = startOfToday();
+  const dates = parseReportRange(params, today);
+  const range = toRangeKeys(dates);
+  const view = VIEWS.find(({ value }) => value === params.view) ?? VIEWS[0];
+  const Toolbar = isWide ? Inline : Stack;
+
+  function openView(name, sort) {
+    navigation.setParams({ view: name, sort, search: undefined });
+  }
+
+  const rangePicker = (
+    <DateRangePicker
+      label="Dates"
+      value={dates}
+      presets={listReportPresets(today)}
+      maxDayCount={MAX_REPORT_DAY_COUNT}
+      onChange={(nextDates) => navigation.setParams(toRangeKeys(nextDates))}
+      style={!isWide && styles.growing}
+    />
+  );
+  const exportMenu = <ExportMenu range={range} />;
+
+  return (
+    <TabPage
+      title="Reports"
+      subtitle={[...new Set([dates.from, dates.to].map(formatShortDate))].join(' – ')}
+      width="full"
+      isScrollable={false}
+      actions={
+        isWide && (
+          <>
+            {rangePicker}
+            {exportMenu}
+          </>
+        )
+      }
+    >
+      <OfflineBanner />
+      <Toolbar gap="sm" style={isWide && styles.wideToolbar}>
+        {!isWide && (
+          <Inline>
+            {rangePicker}
+            {exportMenu}
+          </Inline>
+        )}
+        <SegmentedControl
+          label="Report"
+          options={VIEWS}
+          value={view.value}
+          onChange={(name) => openView(name)}
+          style={isWide && styles.views}
+        />
+        {view.searchLabel && (
+          <SearchField label={view.searchLabel} style={isWide && styles.search} {...fieldProps} />
+        )}
+      </Toolbar>
+      <view.Content
+        key={view.value}
+        name={view.value}
+        range={range}
+        search={search}
+        onOpenView={openView}
+      />
+    </TabPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  growing: { flex: 1 },
+  wideToolbar: { justifyContent: 'space-between' },
+  views: { minWidth: 380 },
+  search: { flexShrink: 1, width: 280 },
+});

@@ -20,10 +20,21 @@ function describeRange({ from, to }) {
   return from ? `From ${formatShortDate(from)}` : `Until ${formatShortDate(to)}`;
 }
 
-function DateRangeSheet({ label, value, presets, selectedPreset, onApply, onClose }) {
+function validateRange({ from, to }, maxDayCount) {
+  if (!from || !to) {
+    return maxDayCount ? 'Choose both days' : undefined;
+  }
+  const dayCount = differenceInCalendarDays(to, from) + 1;
+  if (dayCount < 1) {
+    return 'The last day can’t be before the first';
+  }
+  return dayCount > maxDayCount ? `Choose at most ${maxDayCount} days` : undefined;
+}
+
+function DateRangeSheet({ label, value, presets, selectedPreset, maxDayCount, onApply, onClose }) {
   const isWide = useIsWide();
   const [range, setRange] = useState(value);
-  const isReversed = range.from && range.to && differenceInCalendarDays(range.to, range.from) < 0;
+  const error = validateRange(range, maxDayCount);
   return (
     <Sheet
       title={label}
@@ -32,7 +43,7 @@ function DateRangeSheet({ label, value, presets, selectedPreset, onApply, onClos
         <Button
           label="Apply"
           shouldGrow={!isWide}
-          isDisabled={Boolean(isReversed)}
+          isDisabled={Boolean(error)}
           onPress={() => onApply(range)}
         />
       }
@@ -45,15 +56,15 @@ function DateRangeSheet({ label, value, presets, selectedPreset, onApply, onClos
       />
       <DateField
         label="First day"
-        isClearable
+        isClearable={!maxDayCount}
         value={range.from}
         onChange={(from) => setRange({ ...range, from })}
       />
       <DateField
         label="Last day"
-        isClearable
+        isClearable={!maxDayCount}
         value={range.to}
-        error={isReversed && 'The last day can’t be before the first'}
+        error={error}
         onChange={(to) => setRange({ ...range, to })}
       />
     </Sheet>
@@ -64,9 +75,11 @@ function DateRangeSheet({ label, value, presets, selectedPreset, onApply, onClos
  * A toolbar filter for an inclusive range of days; a null bound is open.
  * @param {object} props
  * @param {{from: Date|null, to: Date|null}} props.value
- * @param {{label: string, from: Date|null, to: Date|null}[]} props.presets Includes the unbounded range.
+ * @param {{label: string, from: Date|null, to: Date|null}[]} props.presets Includes the unbounded
+ *   range, if one is allowed.
+ * @param {number} [props.maxDayCount] Requires both bounds, and limits the length of the range.
  */
-export function DateRangePicker({ label, value, presets, onChange, style }) {
+export function DateRangePicker({ label, value, presets, maxDayCount, onChange, style }) {
   const [isOpen, setIsOpen] = useState(false);
   const selectedPreset = presets.find((preset) => getRangeKey(preset) === getRangeKey(value));
 
@@ -85,7 +98,7 @@ export function DateRangePicker({ label, value, presets, onChange, style }) {
       />
       {isOpen && (
         <DateRangeSheet
-          {...{ label, value, presets, selectedPreset }}
+          {...{ label, value, presets, selectedPreset, maxDayCount }}
           onApply={applyRange}
           onClose={() => setIsOpen(false)}
         />

@@ -1,10 +1,4 @@
-import {
-  Avatar,
-  GroupedList,
-  ListRow,
-  QueryView,
-  Section,
-} from '../../../components/ui/index.js';
+import { Avatar, GroupedList, ListRow, QueryView, Section } from '../../../components/ui/index.js';
 import { useReportTable } from '../../../hooks/reports.js';
 import { RateBar } from './RateBar.js';
 import { RATES } from './rates.js';

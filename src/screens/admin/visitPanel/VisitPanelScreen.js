@@ -10,6 +10,7 @@ import {
   SkeletonList,
 } from '../../../components/ui/index.js';
 import { IncompleteReportSheet } from '../../../components/visits/IncompleteReportSheet.js';
+import { SavePdfButton } from '../../../components/visits/SavePdfButton.js';
 import { ROUTES } from '../../../config/routes.js';
 import { isOpenVisit } from '../../../domain/visitStatus.js';
 import { useVisitDetail } from '../../../hooks/visits/adminVisits.js';
@@ -86,7 +87,13 @@ export function VisitPanelScreen({ navigation, route }) {
     <DetailPage
       title={visit.site.name}
       subtitle={joinDetails(visit.assigneeName, formatDateTime(visit.scheduledStart))}
-      actions={isOpenVisit(visit) && <ActionMenu actions={[...listMenuItems(visit), reportItem]} />}
+      actions={
+        isOpenVisit(visit) ? (
+          <ActionMenu actions={[...listMenuItems(visit), reportItem]} />
+        ) : (
+          <SavePdfButton visit={visit} />
+        )
+      }
       footer={<PanelButtons visit={visit} />}
       onRefresh={query.refetch}
     >

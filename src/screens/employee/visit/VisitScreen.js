@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DetailPage, Inline, Stack, useIsWide } from '../../../components/ui/index.js';
+import { SavePdfButton } from '../../../components/visits/SavePdfButton.js';
 import { getNextStep, isOpenVisit } from '../../../domain/visitStatus.js';
 import { AboutVisit } from './AboutVisit.js';
 import { CannotCompleteMenu } from './CannotCompleteMenu.js';
@@ -48,7 +49,9 @@ function VisitPage({ visit, navigation, shouldVerify }) {
     <DetailPage
       title="Visit"
       width="wide"
-      actions={isOpenVisit(visit) && <CannotCompleteMenu visit={visit} />}
+      actions={
+        isOpenVisit(visit) ? <CannotCompleteMenu visit={visit} /> : <SavePdfButton visit={visit} />
+      }
       footer={step && footer}
     >
       <Inline gap="xl" style={styles.columns}>

@@ -5,7 +5,7 @@ import { UNKNOWN_VALUE } from '../utils/format.js';
 
 export const MAX_REPORT_DAY_COUNT = 366;
 
-const DEFAULT_DAY_COUNT = 30;
+const DEFAULT_DAY_COUNT = 14;
 const DAYS_PER_WEEK = 7;
 
 const getLastDays = (dayCount, today) => ({ from: subDays(today, dayCount - 1), to: today });
@@ -14,7 +14,8 @@ export function listReportPresets(today) {
   const lastMonth = subMonths(today, 1);
   return [
     { label: 'Last 7 days', ...getLastDays(7, today) },
-    { label: 'Last 30 days', ...getLastDays(DEFAULT_DAY_COUNT, today) },
+    { label: 'Last 14 days', ...getLastDays(DEFAULT_DAY_COUNT, today) },
+    { label: 'Last 30 days', ...getLastDays(30, today) },
     { label: 'This month', from: startOfMonth(today), to: today },
     { label: 'Last month', from: startOfMonth(lastMonth), to: endOfMonth(lastMonth) },
     { label: 'Last 90 days', ...getLastDays(90, today) },

@@ -1,4 +1,5 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
 
 import { useAdapters } from '../context/AdaptersContext.js';
 import { useApi } from '../context/ApiContext.js';
@@ -43,7 +44,10 @@ export function useReportTable(name, range, { search, sort, limit = PAGE_SIZE })
 
 export function useRefetchReports() {
   const queryClient = useQueryClient();
-  return () => queryClient.invalidateQueries({ queryKey: ['reports'] });
+  return useCallback(
+    () => queryClient.invalidateQueries({ queryKey: ['reports'] }, { cancelRefetch: false }),
+    [queryClient],
+  );
 }
 
 function useDownload() {

@@ -4,7 +4,7 @@ from collections import defaultdict
 from collections.abc import Sequence
 from typing import Any
 
-from sqlalchemy import BigInteger, Select, String, exists, func, select
+from sqlalchemy import BigInteger, ColumnElement, Select, String, exists, func, select
 
 from daymark.locations.history import list_daily_distances, measure_outdated_days
 from daymark.locations.models import DailyDistance
@@ -23,7 +23,7 @@ def select_people(date_range: DateRange) -> Select[User]:
     )
 
 
-def match_days(date_range: DateRange) -> Any:
+def match_days(date_range: DateRange) -> ColumnElement[bool]:
     return DailyDistance.date.between(date_range.first_day, date_range.last_day)
 
 

@@ -7,7 +7,7 @@ from flask import Response, send_file
 
 from daymark.api import ApiBlueprint
 from daymark.pagination import Page
-from daymark.permissions import get_current_user, require_admin, require_user
+from daymark.permissions import check_owner_or_admin, require_admin, require_user
 from daymark.reports import distances, rates, schemas
 from daymark.reports.date_range import DateRange
 from daymark.reports.exports.answers import generate_answer_rows
@@ -100,10 +100,9 @@ def export_distances(query: dict[str, Any]) -> Response:
 @blueprint.response(200, {"type": "string", "format": "binary"}, content_type="application/pdf")
 def download_visit_report(query: dict[str, Any], visit_id: UUID) -> Response:
     """Download the PDF report of a visit that is completed or closed as not completed."""
-    user = get_current_user()
     visit = access.get_visit(visit_id)
-    access.check_participant_or_admin(visit, user)
-    content = render_visit_report(load_visit_report(visit, user, query["clock_hours"]))
+    check_owner_or_admin(visit.assignee_id)
+    content = render_visit_report(load_visit_report(visit, query["clock_hours"]))
     return send_file(
         BytesIO(content), "application/pdf", as_attachment=True, download_name="visit-report.pdf"
     )

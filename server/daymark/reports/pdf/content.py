@@ -9,7 +9,6 @@ from daymark.errors import ConflictError
 from daymark.organization.service import get_organization
 from daymark.reports.pdf.document import DANGER, SUCCESS, WARNING, Tone
 from daymark.reports.wording import INCOMPLETE_REASON_LABELS
-from daymark.users.models import User
 from daymark.visits.models import Visit
 from daymark.visits.reading import describe_visit
 from daymark.visits.steps.models import Answer, IncompleteReport, Submission, Verification
@@ -105,10 +104,8 @@ def pair_answers(
     return [(item, answers_by_item_id.get(item["id"])) for item in items]
 
 
-def load_visit_report(visit: Visit, reader: User, clock_hours: int) -> VisitReport:
-    """Report the assignee's work. A former assignee gets no report of a colleague's work."""
-    if not reader.is_admin and reader.id != visit.assignee_id:
-        raise ConflictError("visit_reassigned", "This visit is now assigned to someone else.")
+def load_visit_report(visit: Visit, clock_hours: int) -> VisitReport:
+    """Describe the work of the visit's current assignee."""
     work = describe_visit(visit, visit.assignee)
     verification = work["verification"]
     submission = work["submission"] if visit.status == "completed" else None

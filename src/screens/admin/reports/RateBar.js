@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Inline, ProgressBar, Text, useIsWide } from '../../../components/ui/index.js';
 import { formatRate } from '../../../domain/reports.js';
 
-const BAR_MIN_WINDOW_WIDTH = 1100;
+const BAR_MIN_WINDOW_WIDTH = 1200;
 
 /** One of RATES for `row`, as a percentage with a bar where there is room. */
 export function RateBar({ rate, row }) {

@@ -1,4 +1,6 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { startOfToday } from 'date-fns';
+import { useCallback } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { OfflineBanner } from '../../../components/sync/OfflineBanner.js';
@@ -18,11 +20,13 @@ import {
   parseReportRange,
   toRangeKeys,
 } from '../../../domain/reports.js';
+import { useRefetchReports } from '../../../hooks/reports.js';
 import { formatShortDate } from '../../../utils/format.js';
 import { DistancesTable } from './DistancesTable.js';
 import { ExportMenu } from './ExportMenu.js';
 import { RatesTable } from './RatesTable.js';
 import { ReportSummary } from './ReportSummary.js';
+import { SortMenu } from './SortMenu.js';
 
 const VIEWS = [
   { value: 'summary', label: 'Summary', Content: ReportSummary },
@@ -34,11 +38,19 @@ const VIEWS = [
 export function ReportsScreen({ navigation, route: { params = {} } }) {
   const isWide = useIsWide();
   const { search, fieldProps } = useSearchParam();
+  const refetchReports = useRefetchReports();
   const today = startOfToday();
   const dates = parseReportRange(params, today);
   const range = toRangeKeys(dates);
   const view = VIEWS.find(({ value }) => value === params.view) ?? VIEWS[0];
   const Toolbar = isWide ? Inline : Stack;
+
+  // The tab stays mounted, so its numbers would otherwise be those of the first visit to it.
+  useFocusEffect(
+    useCallback(() => {
+      refetchReports();
+    }, [refetchReports]),
+  );
 
   function openView(name, sort) {
     navigation.setParams({ view: name, sort, search: undefined });
@@ -87,7 +99,16 @@ export function ReportsScreen({ navigation, route: { params = {} } }) {
           style={isWide && styles.views}
         />
         {view.searchLabel && (
-          <SearchField label={view.searchLabel} style={isWide && styles.search} {...fieldProps} />
+          <Inline style={isWide && styles.search}>
+            <SearchField label={view.searchLabel} style={styles.growing} {...fieldProps} />
+            {!isWide && (
+              <SortMenu
+                name={view.value}
+                value={params.sort}
+                onChange={(sort) => navigation.setParams({ sort })}
+              />
+            )}
+          </Inline>
         )}
       </Toolbar>
       <view.Content

@@ -1,4 +1,5 @@
 import { format } from 'date-fns';
+import { StyleSheet } from 'react-native';
 
 import {
   BarChart,
@@ -32,7 +33,7 @@ export function VisitsChart({ days }) {
       title={periodDayCount === 1 ? 'Visits by day' : 'Visits by week'}
       trailing={isWide && legend}
     >
-      <Card>
+      <Card style={styles.card}>
         <Stack>
           <BarChart series={SERIES} bars={bars} />
           {!isWide && legend}
@@ -41,3 +42,6 @@ export function VisitsChart({ days }) {
     </Section>
   );
 }
+
+// The first and last labels are wider than their bars.
+const styles = StyleSheet.create({ card: { paddingHorizontal: 24 } });

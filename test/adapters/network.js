@@ -43,10 +43,10 @@ export function throwNetworkError() {
 
 /** Returns a transport that hands axios request configs to a memory server. */
 export function createMemoryTransport(server) {
-  return ({ method, url, params, data, headers }) => {
+  return async ({ method, url, params, data, headers, responseType }) => {
     const isJson = typeof data === 'string';
     const formFields = data instanceof FormData ? Object.fromEntries(data) : undefined;
-    return server.handleRequest({
+    const response = await server.handleRequest({
       method: method.toUpperCase(),
       path: url,
       query: JSON.parse(JSON.stringify(params ?? {})),
@@ -54,5 +54,8 @@ export function createMemoryTransport(server) {
       isJson,
       token: headers.Authorization?.replace('Bearer ', ''),
     });
+    // As over HTTP, a download receives even a JSON error as a Blob.
+    const shouldWrap = responseType === 'blob' && !(response.data instanceof Blob);
+    return shouldWrap ? { ...response, data: new Blob([JSON.stringify(response.data)]) } : response;
   };
 }

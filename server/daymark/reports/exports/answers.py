@@ -4,7 +4,7 @@ from collections.abc import Iterator, Sequence
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import Text, cast, select, tuple_
+from sqlalchemy import select, tuple_
 
 from daymark.checklists.models import ChecklistItem, ChecklistTemplateVersion
 from daymark.database import db
@@ -96,11 +96,12 @@ def generate_answer_rows(date_range: DateRange) -> Iterator[Sequence[Any]]:
     }
     source_columns = (Visit.template_id, Visit.template_version, Submission.answers)
     statement = (
-        select_visits(date_range, [*visit_columns.values(), *source_columns, cast(Visit.id, Text)])
+        select_visits(date_range, [*visit_columns.values(), *source_columns, Visit.id])
         .join(Submission, Submission.visit_id == Visit.id)
         .join(User, User.id == Submission.user_id)
     )
     yield [*visit_columns, *(column.heading for column in columns.values()), "Notes", "Visit ID"]
-    for *visit_cells, template_id, version, answers, visit_id in db.session.execute(statement):
+    for row in db.session.execute(statement):
+        *visit_cells, template_id, version, answers, visit_id = tuple(row)
         answer_cells = list_answer_cells(versions_by_key[template_id, version], answers, columns)
         yield [*visit_cells, *answer_cells, visit_id]

@@ -15,15 +15,20 @@ from daymark.reports.wording import format_boolean, format_number
 CHUNK_LENGTH = 64 * 1024
 # Excel reads a CSV file as UTF-8 only if it starts with a byte order mark.
 BYTE_ORDER_MARK = "\ufeff"
+FORMULA_CHARACTERS = "=+-@\uff1d\uff0b\uff0d\uff20"
+FORMULA_CHARACTER = re.compile(f"[{re.escape(FORMULA_CHARACTERS)}]")
 # Where the list separator is ";", Excel also starts a cell after a ";" or a line break in a field.
-FORMULA_START = re.compile(r"(^|[;\r\n])(?=[ \"]*[=+\-@\uff1d\uff0b\uff0d\uff20])")
+FORMULA_START = re.compile(rf"(^|[;\r\n])(?=[ \"]*[{re.escape(FORMULA_CHARACTERS)}])")
 # Text such as "007" or "1/2", which Excel would convert to a number or a date.
 NUMERIC_TEXT = re.compile(r"\d[\d.,:/%Ee+-]*")
 
 
 def escape_text(text: str) -> str:
     """Make Excel treat `text` as text. Unlike a leading apostrophe, the tab is not displayed."""
-    return f"\t{text}" if NUMERIC_TEXT.fullmatch(text) else FORMULA_START.sub("\\1\t", text)
+    if NUMERIC_TEXT.fullmatch(text):
+        return f"\t{text}"
+    # The search is much faster than the substitution, which few cells need.
+    return FORMULA_START.sub("\\1\t", text) if FORMULA_CHARACTER.search(text) else text
 
 
 def format_cell(value: Any, zone: tzinfo) -> Any:
@@ -43,7 +48,7 @@ def generate_chunks(rows: Iterable[Sequence[Any]], zone: tzinfo) -> Iterator[str
     buffer.write(BYTE_ORDER_MARK)
     writer = csv.writer(buffer, quoting=csv.QUOTE_ALL)
     for row in rows:
-        writer.writerow([format_cell(value, zone) for value in row])
+        writer.writerow(["" if value is None else format_cell(value, zone) for value in row])
         if buffer.tell() >= CHUNK_LENGTH:
             yield buffer.getvalue()
             buffer.seek(0)

@@ -1,7 +1,7 @@
 from collections.abc import Iterator, Sequence
 from typing import Any
 
-from sqlalchemy import Select, Text, case, cast, null, select
+from sqlalchemy import Select, case, select
 
 from daymark.checklists.models import ChecklistTemplateVersion
 from daymark.database import db
@@ -56,7 +56,7 @@ def generate_visit_rows(date_range: DateRange) -> Iterator[Sequence[Any]]:
         "Started": Visit.started_at,
         "Completed": Visit.completed_at,
         "On time": Visit.verified_at <= Visit.scheduled_start + LATE_THRESHOLD,
-        "Mismatch": case((is_verified, Visit.mismatch), else_=null()),
+        "Mismatch": case((is_verified, Visit.mismatch)),
         "Distance from site (m)": Verification.distance_m,
         "Accuracy (m)": Verification.accuracy_m,
         "Mismatch remark": Verification.mismatch_remark,
@@ -65,7 +65,7 @@ def generate_visit_rows(date_range: DateRange) -> Iterator[Sequence[Any]]:
         "Reason not completed": case(INCOMPLETE_REASON_LABELS, value=Visit.incomplete_reason),
         "Note on the reason": IncompleteReport.note,
         "Notes": Visit.notes,
-        "Visit ID": cast(Visit.id, Text),
+        "Visit ID": Visit.id,
     }
     statement = (
         select_visits(date_range, list(columns.values()))

@@ -110,11 +110,14 @@ def load_visit_report(visit: Visit, clock_hours: int) -> VisitReport:
     verification = work["verification"]
     submission = work["submission"] if visit.status == "completed" else None
     incomplete_report = work["incomplete_report"] if visit.incomplete_reason else None
-    if not (submission or incomplete_report):
+    if submission:
+        ended_at = submission.submitted_at
+    elif incomplete_report:
+        ended_at = incomplete_report.reported_at
+    else:
         raise ConflictError("visit_unfinished", "The report is ready once the visit is finished.")
 
     organization = get_organization()
-    ended_at = submission.submitted_at if submission else incomplete_report.reported_at
     formatter = TimeFormatter(organization.zone, clock_hours, visit.verified_at or ended_at)
     details = {
         "Visited by" if verification else "Assigned to": visit.assignee.name,

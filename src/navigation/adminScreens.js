@@ -156,6 +156,17 @@ export const ADMIN_SCREENS = [
     ),
   },
   {
+    name: ROUTES.Reports,
+    title: 'Reports',
+    icon: 'bar-chart-2',
+    section: 'Manage',
+    isUnderMore: true,
+    component: createLazyScreen(
+      () => import('../screens/admin/reports/ReportsScreen.js'),
+      'ReportsScreen',
+    ),
+  },
+  {
     name: ROUTES.Settings,
     title: 'Settings',
     icon: 'settings',

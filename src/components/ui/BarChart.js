@@ -8,6 +8,7 @@ import { Text } from './Text.js';
 
 const MIN_LABEL_WIDTH = 48;
 const MIN_TOTAL_WIDTH = 22;
+const DIGIT_WIDTH = 8;
 
 function useSeriesColors(series) {
   const { colors, tones } = useTheme();
@@ -43,6 +44,8 @@ export function BarChart({ series, bars, height = 144, formatValue = formatNumbe
   const scale = height / Math.max(...totals, 1);
   const slotWidth = chartWidth > 0 ? chartWidth / bars.length : MIN_LABEL_WIDTH;
   const labelInterval = Math.ceil(MIN_LABEL_WIDTH / slotWidth);
+  const totalWidth = formatValue(Math.max(...totals, 0)).length * DIGIT_WIDTH;
+  const hasTotals = slotWidth >= Math.max(totalWidth, MIN_TOTAL_WIDTH);
   const describeBar = ({ label, values }) =>
     `${label}: ${values.map((value, index) => `${formatValue(value)} ${series[index].label}`).join(', ')}`;
 
@@ -57,7 +60,7 @@ export function BarChart({ series, bars, height = 144, formatValue = formatNumbe
           style={styles.slot}
         >
           <View style={[styles.plot, { minHeight: height + 20 }]}>
-            {slotWidth >= MIN_TOTAL_WIDTH && totals[barIndex] > 0 && (
+            {hasTotals && totals[barIndex] > 0 && (
               <Text variant="caption" maxFontSizeMultiplier={1.2}>
                 {formatValue(totals[barIndex])}
               </Text>

@@ -41,6 +41,8 @@ export function SegmentedControl({ label, options, value, onChange, style }) {
 const useStyles = createStyles(({ colors, radius, shadows, sizes, spacing }) => ({
   track: {
     flexDirection: 'row',
+    // With large text, segments move to a second row instead of breaking their words.
+    flexWrap: 'wrap',
     minHeight: sizes.touch,
     padding: 3,
     borderRadius: radius.control,
@@ -50,7 +52,8 @@ const useStyles = createStyles(({ colors, radius, shadows, sizes, spacing }) => 
     flexGrow: 1,
     flexShrink: 1,
     justifyContent: 'center',
-    paddingHorizontal: spacing.md,
+    minHeight: sizes.touch - 6,
+    paddingHorizontal: spacing.sm,
     borderRadius: spacing.sm,
   },
   selected: { backgroundColor: colors.card, boxShadow: shadows.low },

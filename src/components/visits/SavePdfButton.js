@@ -15,7 +15,7 @@ export function SavePdfButton({ visit }) {
       label={isWide ? 'Save as PDF' : 'PDF'}
       aria-label="Save as PDF"
       icon="download"
-      variant={isWide ? 'secondary' : 'plain'}
+      variant="plain"
       size="small"
       isLoading={isPending}
       onPress={() => saveReport(undefined, { onError: showDownloadError })}

@@ -40,7 +40,9 @@ def read_core_config(environ: Mapping[str, str]) -> dict[str, Any]:
         "FONT_DIRECTORY": Path(environ.get("FONT_DIRECTORY") or "/usr/share/fonts"),
         "WEB_DIRECTORY": Path(web_directory).resolve() if web_directory else None,
         "MAPBOX_TOKEN": read_mapbox_token(environ),
-        "PROXY_COUNT": int(environ.get("PROXY_COUNT") or 0),
+        "VALHALLA_URL": environ.get("VALHALLA_URL", "").rstrip("/") or None,
+        "AVERAGE_SPEED_KMH": read_integer(environ, "AVERAGE_SPEED_KMH", default=35, minimum=1),
+        "PROXY_COUNT": read_integer(environ, "PROXY_COUNT", default=0, minimum=0),
         "MAX_CONTENT_LENGTH": MEGABYTE,
         "JWT_ACCESS_TOKEN_EXPIRES": timedelta(minutes=15),
         # The session row decides when a refresh token expires.
@@ -85,7 +87,7 @@ def read_mail_config(environ: Mapping[str, str]) -> dict[str, Any]:
         raise ConfigurationError(f"SMTP_SECURITY must be starttls, tls or none, not {security!r}")
     return {
         "MAIL_SERVER": read_required(environ, "SMTP_HOST"),
-        "MAIL_PORT": int(environ.get("SMTP_PORT") or 587),
+        "MAIL_PORT": read_integer(environ, "SMTP_PORT", default=587, minimum=1),
         "MAIL_USE_TLS": security == "starttls",
         "MAIL_USE_SSL": security == "tls",
         "MAIL_USERNAME": environ.get("SMTP_USERNAME") or None,
@@ -99,6 +101,13 @@ def read_required(environ: Mapping[str, str], name: str) -> str:
     if not value:
         raise ConfigurationError(f"The environment variable {name} is required")
     return value
+
+
+def read_integer(environ: Mapping[str, str], name: str, *, default: int, minimum: int) -> int:
+    value = environ.get(name, "").strip() or str(default)
+    if not value.isdecimal() or int(value) < minimum:
+        raise ConfigurationError(f"{name} must be an integer of at least {minimum}, not {value!r}")
+    return int(value)
 
 
 def read_secret_key(environ: Mapping[str, str]) -> str:

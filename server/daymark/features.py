@@ -18,6 +18,7 @@ from daymark.personal_tasks import routes as task_routes
 from daymark.photos import jobs as photo_jobs
 from daymark.photos import routes as photo_routes
 from daymark.reports import routes as report_routes
+from daymark.routing import routes as routing_routes
 from daymark.site_imports import routes as site_import_routes
 from daymark.sites import routes as site_routes
 from daymark.users import routes as user_routes
@@ -39,6 +40,7 @@ BLUEPRINTS = [
     organization_routes.blueprint,
     photo_routes.blueprint,
     report_routes.blueprint,
+    routing_routes.blueprint,
     series_routes.blueprint,
     site_import_routes.blueprint,
     site_routes.blueprint,

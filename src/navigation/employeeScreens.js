@@ -3,6 +3,7 @@ import { ActivityScreen } from '../screens/employee/ActivityScreen.js';
 import { ChecklistScreen } from '../screens/employee/checklist/ChecklistScreen.js';
 import { VisitCompletedScreen } from '../screens/employee/checklist/VisitCompletedScreen.js';
 import { OfficeLogScreen } from '../screens/employee/officeLog/OfficeLogScreen.js';
+import { PlannerScreen } from '../screens/employee/planner/PlannerScreen.js';
 import { TasksScreen } from '../screens/employee/tasks/TasksScreen.js';
 import { TeamMapScreen } from '../screens/employee/TeamMapScreen.js';
 import { TodayScreen } from '../screens/employee/today/TodayScreen.js';
@@ -21,5 +22,6 @@ export const EMPLOYEE_SCREENS = [
   { name: ROUTES.Checklist, title: 'Checklist', component: ChecklistScreen },
   { name: ROUTES.VisitCompleted, title: 'Visit completed', component: VisitCompletedScreen },
   { name: ROUTES.PlanVisit, title: 'Plan a visit', component: PlanVisitScreen, isPanel: true },
+  { name: ROUTES.Planner, title: 'Visit planner', component: PlannerScreen },
   { name: ROUTES.OfficeLog, title: 'Office log', component: OfficeLogScreen },
 ];

@@ -5,7 +5,9 @@ import { Button, Card, Inline, Text, Touchable } from '../../../components/ui/in
 import { useDeviceLinks } from '../../../components/visits/useDeviceLinks.js';
 import { VisitStatusChip } from '../../../components/visits/VisitStatusChip.js';
 import { ROUTES } from '../../../config/routes.js';
-import { formatTime } from '../../../utils/format.js';
+import { useTravelRoute } from '../../../hooks/route.js';
+import { formatTime, joinDetails } from '../../../utils/format.js';
+import { formatLeg } from '../planner/formatLeg.js';
 import { NextStepButton } from '../visit/NextStepButton.js';
 
 export function NextVisitCard({ visit, now }) {
@@ -13,6 +15,8 @@ export function NextVisitCard({ visit, now }) {
   const { openDirections } = useDeviceLinks();
   const openVisit = (params) => navigation.navigate(ROUTES.Visit, { visitId: visit.id, ...params });
   const isPlanned = visit.status === 'planned';
+  const { route } = useTravelRoute(isPlanned ? [visit] : []);
+  const leg = route?.legs[0];
 
   return (
     <Card style={styles.card}>
@@ -27,7 +31,7 @@ export function NextVisitCard({ visit, now }) {
           {visit.site.name}
         </Text>
         <Text variant="secondary" numberOfLines={2}>
-          {visit.site.address}
+          {joinDetails(visit.site.address, leg && formatLeg(leg, route.isEstimate))}
         </Text>
       </Touchable>
       <Inline shouldWrap>

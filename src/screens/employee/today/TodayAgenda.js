@@ -4,6 +4,7 @@ import { OfficeLogRow } from '../../../components/officeLogs/OfficeLogRow.js';
 import { Card, EmptyState, GroupedList, Section } from '../../../components/ui/index.js';
 import { VisitRow } from '../../../components/visits/VisitRow.js';
 import { ROUTES } from '../../../config/routes.js';
+import { isOpenVisit } from '../../../domain/visitStatus.js';
 
 /** The day's entries in time order. */
 export function TodayAgenda({ visits, logs, now, onVisitPress }) {
@@ -35,7 +36,11 @@ export function TodayAgenda({ visits, logs, now, onVisitPress }) {
         </Card>
       )}
       {entries.length > 0 && (
-        <Section title="Agenda">
+        <Section
+          title="Agenda"
+          actionLabel={visits.some(isOpenVisit) ? 'Visit planner' : undefined}
+          onAction={() => navigation.navigate(ROUTES.Planner)}
+        >
           <GroupedList>{entries.map(renderEntry)}</GroupedList>
         </Section>
       )}

@@ -1,0 +1,74 @@
+import { Fragment, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MapSheet } from '../../../components/map/MapSheet.js';
+import { Divider, useIsWide } from '../../../components/ui/index.js';
+import { useIsOnline } from '../../../context/SyncContext.js';
+import { listStops } from '../../../domain/route.js';
+import { useTravelRoute } from '../../../hooks/route.js';
+import { createStyles } from '../../../theme/index.js';
+import { RouteMap } from './RouteMap.js';
+import { RouteSummary } from './RouteSummary.js';
+import { StopRow } from './StopRow.js';
+
+const SHEET_RATIOS = { collapsed: 0.44, expanded: 0.9 };
+
+/** The stops beside the map, in a sheet over it on phones, or alone while offline. */
+export function RoutePlan({ visits, now, onVisitPress }) {
+  const styles = useStyles();
+  const isWide = useIsWide();
+  const isOnline = useIsOnline();
+  const insets = useSafeAreaInsets();
+  const [height, setHeight] = useState(0);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const { route, position, query } = useTravelRoute(visits);
+  const stops = listStops(visits, route?.legs, now);
+  const mapProps = { visits, route, position, onVisitPress, style: styles.fill };
+
+  const summary = <RouteSummary route={route} stops={stops} query={query} style={styles.summary} />;
+  const list = (
+    <ScrollView contentContainerStyle={{ paddingBottom: insets.bottom }}>
+      {stops.map((stop, index) => (
+        <Fragment key={stop.visit.id}>
+          {index > 0 && <Divider />}
+          <StopRow stop={stop} number={index + 1} onPress={() => onVisitPress(stop.visit.id)} />
+        </Fragment>
+      ))}
+    </ScrollView>
+  );
+
+  if (isWide || !isOnline) {
+    return (
+      <View style={styles.row}>
+        <View style={[styles.panel, isWide ? styles.sidePanel : styles.fill]}>
+          {summary}
+          {list}
+        </View>
+        {isWide && <RouteMap {...mapProps} />}
+      </View>
+    );
+  }
+  const collapsedHeight = Math.round(height * SHEET_RATIOS.collapsed);
+  return (
+    <View style={styles.fill} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+      <RouteMap {...mapProps} padding={{ bottom: collapsedHeight }} />
+      <MapSheet
+        height={isExpanded ? height * SHEET_RATIOS.expanded : collapsedHeight}
+        isExpanded={isExpanded}
+        onExpandedChange={setIsExpanded}
+        header={summary}
+      >
+        {list}
+      </MapSheet>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing }) => ({
+  fill: { flex: 1 },
+  row: { flex: 1, flexDirection: 'row' },
+  panel: { paddingTop: spacing.md, backgroundColor: colors.card },
+  sidePanel: { width: 420, borderRightWidth: 1, borderRightColor: colors.border },
+  summary: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+}));

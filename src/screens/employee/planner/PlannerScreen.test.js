@@ -19,9 +19,12 @@ function buildStop(name, hour, minute = 0) {
 
 const STOPS = [buildStop('Pharmacy', 11), buildStop('Clinic', 13), buildStop('Depot', 15)];
 
-function openPlanner({ visits = STOPS, position = POSITION, url = '/planner' } = {}) {
-  const arrange = ({ adapters }) => position && adapters.location.emitFix(position);
-  return renderApp({ user, url, records: { visits }, arrange });
+async function openPlanner({ visits = STOPS, position = POSITION, url = '/planner' } = {}) {
+  const app = await renderApp({ user, url, records: { visits } });
+  if (position) {
+    await act(async () => app.adapters.location.emitFix(position));
+  }
+  return app;
 }
 
 test('acceptance check 11: each leg shows kilometres and minutes', async () => {

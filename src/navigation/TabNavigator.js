@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { memo, useEffect, useRef } from 'react';
 
 import { useIsWide } from '../components/ui/index.js';
 import { ROUTES } from '../config/routes.js';
@@ -49,7 +49,8 @@ function useTabRequest() {
   }, [navigation, tabRequest]);
 }
 
-export function TabNavigator({ screens }) {
+// Memoized, because the stack renders it again whenever a screen is pushed or popped.
+export const TabNavigator = memo(function TabNavigator({ screens }) {
   useTabRequest();
   const isWide = useIsWide();
   const renderTabBar = (props) =>
@@ -81,4 +82,4 @@ export function TabNavigator({ screens }) {
       ))}
     </Tab.Navigator>
   );
-}
+});

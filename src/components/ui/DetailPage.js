@@ -89,7 +89,7 @@ const useStyles = createStyles(({ colors, sizes, spacing }) => ({
   top: { borderBottomWidth: 1, borderBottomColor: colors.border, backgroundColor: colors.card },
   bar: { minHeight: sizes.primaryAction, paddingHorizontal: 6 },
   wideBar: { minHeight: 64, paddingLeft: spacing.lg, paddingRight: spacing.xl },
-  side: { flexGrow: 1, minWidth: sizes.touch },
+  side: { flexGrow: 1, flexBasis: 0, minWidth: sizes.touch },
   // Balances the back button, so that the title is centred.
   spacer: { width: sizes.touch },
   actions: { justifyContent: 'flex-end' },

@@ -1,7 +1,7 @@
 import { useCallback, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { Button, DetailPage, Text, useIsWide } from '../../../components/ui/index.js';
+import { DetailPage, Text, useIsWide } from '../../../components/ui/index.js';
 import {
   buildSubmissionAnswers,
   isAnswered,
@@ -9,9 +9,15 @@ import {
 } from '../../../domain/checklistAnswers.js';
 import { useChecklistDraft } from '../../../hooks/visits/checklistDraft.js';
 import { ignoreError } from '../../../utils/async.js';
-import { formatCount } from '../../../utils/format.js';
+import { formatCount, joinDetails } from '../../../utils/format.js';
+import { ChecklistFooter } from './ChecklistFooter.js';
 import { ChecklistItems } from './ChecklistItems.js';
 import { ChecklistProgress } from './ChecklistProgress.js';
+
+// Pages keep a long checklist fast. A virtualized list cannot scroll exactly to an unmeasured card.
+const PAGE_SIZE = 20;
+
+const getPageIndex = (itemIndex) => Math.floor(Math.max(itemIndex, 0) / PAGE_SIZE);
 
 /** `onSubmit` receives the API's answers and resolves to whether they were stored. */
 export function ChecklistForm({ visit, items, isSubmitting, onSubmit }) {
@@ -19,16 +25,28 @@ export function ChecklistForm({ visit, items, isSubmitting, onSubmit }) {
   const scrollRef = useRef(null);
   const { answers, hasSaveFailed, changeAnswer, removeDraft } = useChecklistDraft(visit.id);
   const [errorTarget, setErrorTarget] = useState(null);
+  const [pageIndex, setPageIndex] = useState(() =>
+    getPageIndex(items.findLastIndex((item) => isAnswered(answers[item.id]))),
+  );
+  const pageCount = Math.ceil(items.length / PAGE_SIZE);
   const scrollToOffset = useCallback((y) => scrollRef.current?.scrollTo({ y }), []);
 
   const isInvalid = (item) => Boolean(validateAnswer(item, answers[item.id]));
   const invalidCount = errorTarget ? items.filter(isInvalid).length : 0;
 
+  function changePage(nextPageIndex) {
+    setPageIndex(nextPageIndex);
+    // Errors stay visible, but a page that the user chose opens at its top.
+    setErrorTarget(errorTarget && { itemId: null });
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }
+
   async function submitAnswers() {
     Keyboard.dismiss();
     const index = items.findIndex(isInvalid);
     if (index !== -1) {
-      setErrorTarget({ index });
+      setPageIndex(getPageIndex(index));
+      setErrorTarget({ itemId: items[index].id });
     } else if (await onSubmit(buildSubmissionAnswers(items, answers))) {
       // The queue now owns the answers, so a draft that remains is only unused.
       removeDraft().catch(ignoreError);
@@ -38,7 +56,10 @@ export function ChecklistForm({ visit, items, isSubmitting, onSubmit }) {
   return (
     <DetailPage
       title={visit.templateName}
-      subtitle={visit.site.name}
+      subtitle={joinDetails(
+        pageCount > 1 && `Page ${pageIndex + 1} of ${pageCount}`,
+        visit.site.name,
+      )}
       scrollRef={scrollRef}
       header={
         <ChecklistProgress
@@ -55,16 +76,18 @@ export function ChecklistForm({ visit, items, isSubmitting, onSubmit }) {
         )
       }
       footer={
-        <Button
-          label="Submit"
-          shouldGrow={!isWide}
-          isLoading={isSubmitting}
-          onPress={submitAnswers}
+        <ChecklistFooter
+          {...{ pageIndex, pageCount, isSubmitting }}
+          onPageChange={changePage}
+          onSubmit={submitAnswers}
         />
       }
     >
       <ChecklistItems
-        {...{ items, answers, errorTarget }}
+        key={pageIndex}
+        items={items.slice(pageIndex * PAGE_SIZE, (pageIndex + 1) * PAGE_SIZE)}
+        answers={answers}
+        errorTarget={errorTarget}
         onChange={changeAnswer}
         onScrollRequest={scrollToOffset}
       />

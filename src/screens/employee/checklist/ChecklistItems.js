@@ -1,31 +1,24 @@
-import { startTransition, useEffect, useRef, useState } from 'react';
+import { useDeferredValue, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
 import { ChecklistItemCard } from '../../../components/checklists/ChecklistItemCard.js';
 import { Stack } from '../../../components/ui/index.js';
 
-const FIRST_BATCH_SIZE = 6;
-const BATCH_SIZE = 12;
+// About one phone screen. The other cards mount right after it is painted.
+const FIRST_PAINT_COUNT = 4;
 
 /**
- * The item cards. They mount in interruptible batches instead of a virtualized list, which cannot
- * scroll exactly to an unmeasured card and unmounts a focused input.
+ * The item cards of one page.
  *
  * @param {object} props
- * @param {{index: number} | null} props.errorTarget The first invalid item of the last Submit.
+ * @param {{itemId: string | null} | null} props.errorTarget Set by a Submit that was blocked.
  * @param {(offset: number) => void} props.onScrollRequest Receives that item's offset in the list.
  */
 export function ChecklistItems({ items, answers, errorTarget, onChange, onScrollRequest }) {
   const listRef = useRef(null);
   const targetRef = useRef(null);
-  const [batchedCount, setBatchedCount] = useState(FIRST_BATCH_SIZE);
-  const mountedCount = Math.max(batchedCount, (errorTarget?.index ?? 0) + FIRST_BATCH_SIZE);
-
-  useEffect(() => {
-    if (mountedCount < items.length) {
-      startTransition(() => setBatchedCount(mountedCount + BATCH_SIZE));
-    }
-  }, [mountedCount, items.length]);
+  const deferredCount = useDeferredValue(items.length, FIRST_PAINT_COUNT);
+  const mountedItems = errorTarget?.itemId ? items : items.slice(0, deferredCount);
 
   useEffect(() => {
     targetRef.current?.measureLayout(listRef.current, (_left, top) => onScrollRequest(top));
@@ -33,10 +26,10 @@ export function ChecklistItems({ items, answers, errorTarget, onChange, onScroll
 
   return (
     <Stack ref={listRef} collapsable={false}>
-      {items.slice(0, mountedCount).map((item, index) => (
+      {mountedItems.map((item) => (
         <View
           key={item.id}
-          ref={index === errorTarget?.index ? targetRef : undefined}
+          ref={item.id === errorTarget?.itemId ? targetRef : undefined}
           collapsable={false}
         >
           <ChecklistItemCard

@@ -152,3 +152,29 @@ test('does not open before the visit is started', async () => {
 
   expect(await screen.findByText('Start the visit first')).toBeOnTheScreen();
 });
+
+describe('a long checklist', () => {
+  const items = Array.from({ length: 45 }, (_, index) =>
+    buildItem({ label: `Item ${index + 1}`, type: 'text', required: index === 42 }),
+  );
+
+  test('reopens on the page of its last answer', async () => {
+    const { restart } = await renderChecklist(items);
+    await pressButton('Next page');
+    await enterText('Item 22', 'Fine');
+
+    await restart();
+
+    expect(await screen.findByLabelText('Item 22')).toHaveDisplayValue('Fine');
+    expect(screen.getByText(/^Page 2 of 3/)).toBeOnTheScreen();
+  });
+
+  test('turns to the page of a blank required item on Submit', async () => {
+    await renderChecklist(items);
+
+    await pressButton('Submit');
+
+    expect(screen.getByText(/^Page 3 of 3/)).toBeOnTheScreen();
+    expect(screen.getByText('Answer this to submit')).toBeOnTheScreen();
+  });
+});

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { ScrollView } from 'react-native';
 
 import { SharingCard } from '../../../components/sharing/SharingCard.js';
@@ -42,6 +42,11 @@ const SKELETON = (
   </>
 );
 
+/** Updates `children` after the next paint, so that Today never delays the screen above it. */
+function Deferred({ children }) {
+  return useDeferredValue(children);
+}
+
 export function TodayScreen({ navigation }) {
   const styles = useStyles();
   const isWide = useIsWide();
@@ -57,7 +62,7 @@ export function TodayScreen({ navigation }) {
   const openVisit = (visitId) => navigation.navigate(ROUTES.Visit, { visitId });
 
   const renderDay = () => (
-    <>
+    <Deferred>
       <DayProgress visits={todayVisits} />
       {nextVisit && <NextVisitCard visit={nextVisit} now={now} />}
       <TodayAgenda visits={todayVisits} logs={logs} now={now} onVisitPress={openVisit} />
@@ -66,7 +71,7 @@ export function TodayScreen({ navigation }) {
         now={now}
         onVisitPress={openVisit}
       />
-    </>
+    </Deferred>
   );
 
   return (

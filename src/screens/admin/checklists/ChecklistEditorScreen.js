@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { ScrollView, View } from 'react-native';
 
@@ -30,7 +30,10 @@ const VIEW_OPTIONS = [
 
 function LivePreview({ control, selectedId, hasFrame }) {
   const [name, itemValues] = useWatch({ control, name: ['name', 'items'] });
-  const preview = <ChecklistPreview items={itemValues.map(buildItem)} selectedId={selectedId} />;
+  // Deferred, so that typing never waits for the preview to render.
+  const deferredValues = useDeferredValue(itemValues);
+  const items = useMemo(() => deferredValues.map(buildItem), [deferredValues]);
+  const preview = <ChecklistPreview items={items} selectedId={selectedId} />;
   return hasFrame ? <PhoneFrame title={name.trim() || 'Checklist'}>{preview}</PhoneFrame> : preview;
 }
 

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { memo, useCallback, useEffect, useRef, useState } from 'react';
 import { FlatList, View } from 'react-native';
 
 import { ChecklistItemCard } from '../../../components/checklists/ChecklistItemCard.js';
@@ -20,24 +20,34 @@ export function PhoneFrame({ title, children }) {
         {children}
       </View>
       <Text variant="caption" align="center">
-        What your team sees. Try it: answers here aren’t saved.
+        Try it out. Answers here aren’t saved.
       </Text>
     </View>
   );
 }
 
 /** The employee's inputs for API `items`, scrolled to `selectedId`. Answers are discarded. */
-export function ChecklistPreview({ items, selectedId }) {
+export const ChecklistPreview = memo(function ChecklistPreview({ items, selectedId }) {
   const styles = useStyles();
   const listRef = useRef(null);
   const [answers, setAnswers] = useState({});
   const selectedIndex = items.findIndex((item) => item.id === selectedId);
 
-  useEffect(() => {
+  const isScrollPendingRef = useRef(false);
+
+  const scrollToSelected = useCallback(() => {
+    isScrollPendingRef.current = false;
     if (selectedIndex >= 0) {
       listRef.current.scrollToIndex({ index: selectedIndex, viewPosition: 0.5, animated: false });
     }
   }, [selectedIndex]);
+  useEffect(scrollToSelected, [scrollToSelected]);
+
+  // The list cannot reach an item that it has not measured, so it advances as its content grows.
+  function scrollTowardsSelected({ index, averageItemLength }) {
+    isScrollPendingRef.current = true;
+    listRef.current.scrollToOffset({ offset: index * averageItemLength, animated: false });
+  }
 
   // An answer of one type is meaningless for another, so the type is part of its key.
   const getKey = (item) => `${item.id}:${item.type}`;
@@ -52,9 +62,8 @@ export function ChecklistPreview({ items, selectedId }) {
       keyExtractor={getKey}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
-      onScrollToIndexFailed={({ index, averageItemLength }) =>
-        listRef.current.scrollToOffset({ offset: index * averageItemLength, animated: false })
-      }
+      onScrollToIndexFailed={scrollTowardsSelected}
+      onContentSizeChange={() => isScrollPendingRef.current && scrollToSelected()}
       renderItem={({ item }) => (
         <ChecklistItemCard
           isPreview
@@ -67,7 +76,7 @@ export function ChecklistPreview({ items, selectedId }) {
       style={styles.list}
     />
   );
-}
+});
 
 const useStyles = createStyles(({ colors, radius, spacing }) => ({
   column: {

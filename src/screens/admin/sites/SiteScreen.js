@@ -10,8 +10,11 @@ import {
   GroupedList,
   ListRow,
   QueryView,
+  Stack,
+  Text,
   useConfirm,
   useIsWide,
+  usePageContext,
 } from '../../../components/ui/index.js';
 import { useDeviceLinks } from '../../../components/visits/useDeviceLinks.js';
 import { ROUTES } from '../../../config/routes.js';
@@ -59,6 +62,8 @@ function SiteDetails({ site }) {
 export function SiteScreen({ navigation, route }) {
   const { siteId } = route.params;
   const shouldGrow = !useIsWide();
+  // A phone's back bar has room for only the start of a long name.
+  const { isPanel } = usePageContext();
   const confirm = useConfirm();
   const query = useSite(siteId);
   const saveSite = useSaveSite();
@@ -104,8 +109,8 @@ export function SiteScreen({ navigation, route }) {
 
   return (
     <DetailPage
-      title={site?.name ?? 'Site'}
-      subtitle={site?.address}
+      title={isPanel && site ? site.name : 'Site'}
+      subtitle={isPanel && site?.address}
       actions={
         site?.archivedAt === null && (
           <ActionMenu actions={[{ label: 'Archive', icon: 'archive', onPress: confirmArchive }]} />
@@ -116,6 +121,14 @@ export function SiteScreen({ navigation, route }) {
       <QueryView query={query}>
         {() => (
           <>
+            {!isPanel && (
+              <Stack gap="xs">
+                <Text variant="title" headingLevel={2}>
+                  {site.name}
+                </Text>
+                {Boolean(site.address) && <Text variant="secondary">{site.address}</Text>}
+              </Stack>
+            )}
             {site.archivedAt && (
               <Banner
                 tone="neutral"

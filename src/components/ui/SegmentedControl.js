@@ -52,6 +52,7 @@ const useStyles = createStyles(({ colors, radius, shadows, sizes, spacing }) => 
     flexGrow: 1,
     flexShrink: 1,
     justifyContent: 'center',
+    minWidth: 56,
     minHeight: sizes.touch - 6,
     paddingHorizontal: spacing.sm,
     borderRadius: spacing.sm,

@@ -69,7 +69,11 @@ def compare_values(
 
 def list_history(visit: Visit, reader: User) -> list[dict[str, Any]]:
     """Return the events in the order of arrival. An employee sees no colleague's steps."""
-    statement = select(VisitEvent).where(VisitEvent.visit_id == visit.id).order_by(VisitEvent.id)
+    statement = (
+        select(VisitEvent)
+        .where(VisitEvent.visit_id == visit.id)
+        .order_by(VisitEvent.received_at, VisitEvent.id)
+    )
     if not reader.is_admin:
         statement = statement.where(
             (VisitEvent.user_id == reader.id) | VisitEvent.kind.not_in(RESTRICTED_KINDS)

@@ -60,6 +60,23 @@ test('a reset link signs in once', async ({ page, server, employee }) => {
   await expect(page.getByText('No visits today')).toBeVisible();
 });
 
+test('a reset link opens in a browser whose session has expired', async ({
+  server,
+  employee,
+  openPage,
+}) => {
+  await employee.api.post('/auth/forgot', { email: employee.email });
+  const page = await openPage(employee);
+  await expect(page.getByText('No visits today')).toBeVisible();
+  await page.context().clearCookies();
+
+  await page.goto(await readMailLink(server, employee.email));
+  await page.getByLabel('New password').fill(NEW_PASSWORD);
+  await clickButton(page, 'Save and sign in');
+
+  await expect(page.getByText('No visits today')).toBeVisible();
+});
+
 test('an invitation mail leads to a completed first visit', async ({
   page,
   server,

@@ -54,7 +54,10 @@ class Teammate:
 
     def sign_in(self) -> None:
         credentials = {"email": self.shift.person.email, "password": read_password()}
-        access_token = self.send("POST", "/auth/login", credentials)["accessToken"]
+        device = {"platform": "android", "name": "Pixel 9", "osVersion": "16"}
+        access_token = self.send("POST", "/auth/login", credentials | {"device": device})[
+            "accessToken"
+        ]
         self.session.headers["Authorization"] = f"Bearer {access_token}"
         self.is_sharing = False
 

@@ -3,7 +3,7 @@ import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tansta
 import { useApi } from '../context/ApiContext.js';
 import { usePagedList } from './records.js';
 
-const OPEN_VISIT_PREVIEW_SIZE = 3;
+const OPEN_VISIT_PAGE_SIZE = 20;
 
 /** The admin's table of people who match `filter` (`search`, `role`, `state`), with `stateCounts`. */
 export function useUserSummaries(filter) {
@@ -30,7 +30,7 @@ export function useAccount(userId) {
 export function useOpenVisits(assigneeId) {
   return usePagedList(
     '/visits',
-    { assigneeId, status: 'open', sort: 'scheduledStart', limit: OPEN_VISIT_PREVIEW_SIZE },
+    { assigneeId, status: 'open', sort: 'scheduledStart', limit: OPEN_VISIT_PAGE_SIZE },
     { queryKey: ['visits', 'open', assigneeId], gcTime: 0 },
   );
 }

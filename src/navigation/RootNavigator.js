@@ -29,6 +29,12 @@ const DOCUMENT_TITLE = {
   formatter: (options) => (options?.title ? `${options.title} · Daymark` : 'Daymark'),
 };
 
+/** Returns the route of the e-mailed link that was open in `view`, if any. */
+function findLinkRoute(view) {
+  const route = view?.state.routes[view.state.index];
+  return LINK_SCREENS.some(({ name }) => name === route?.name) ? route : undefined;
+}
+
 /**
  * The navigation of one account. `launchRef` outlives it and holds `hasLaunched`, `hasSignedIn`,
  * the `deferredPath` that a signed-out user tried to open, and the `lastView` to which a user
@@ -46,13 +52,18 @@ function AccountNavigation({ role, launchRef }) {
     if (lastView && lastView.userId === user?.id && lastView.role === role) {
       return lastView.state;
     }
+    // Someone who opens a reset link often has an expired session, which ends only now.
+    const linkRoute = sessionEnd && findLinkRoute(lastView);
+    if (linkRoute) {
+      return { routes: [{ name: ROUTES.Login }, linkRoute] };
+    }
     const deferredState = deferredPath && parsePath(deferredPath, screens);
     return hasLaunched ? deferredState || createDefaultState(screens) : undefined;
   });
   useEffect(() => {
     if (role !== 'signedOut') {
       Object.assign(launchRef.current, { hasSignedIn: true, deferredPath: undefined });
-    } else if (!sessionEnd) {
+    } else if (!sessionEnd || findLinkRoute(launchRef.current.lastView)) {
       launchRef.current.lastView = undefined;
     }
     launchRef.current.hasLaunched = true;

@@ -81,7 +81,7 @@ export const routes = {
   },
   'GET /users/{id}/account': ({ db, params }) => ({
     ...summarizeUser(db.users.get(params.id)),
-    sessions: db.devices.list(({ userId }) => userId === params.id),
+    sessions: db.devices.list(),
     openVisitCount: db.visits.list(({ assigneeId }) => assigneeId === params.id).length,
     seriesCount: 0,
   }),

@@ -1,6 +1,7 @@
 import { DetailPage, GroupedList, ListRow, Section } from '../../components/ui/index.js';
 import { useOrganization } from '../../hooks/organization.js';
 import { formatCount } from '../../utils/format.js';
+import { DeletionRequestRow } from './DeletionRequestRow.js';
 
 function listSections(organization) {
   const retention = organization
@@ -34,9 +35,9 @@ function listSections(organization) {
     'Everyone on your team': [
       {
         icon: 'map-pin',
-        title: 'Your name, where you are now and your current visit',
+        title: 'Where you are now',
         subtitle:
-          'Only in working hours, while you’re signed in with sharing on. At other times no path is recorded.',
+          'With your name, your current site and whether you’re in office work. Only in working hours, while you’re signed in with sharing on.',
       },
     ],
     'If your account is deleted': [
@@ -68,6 +69,9 @@ export function PrivacyScreen() {
           </GroupedList>
         </Section>
       ))}
+      <GroupedList>
+        <DeletionRequestRow />
+      </GroupedList>
     </DetailPage>
   );
 }

@@ -76,7 +76,7 @@ export function InviteSheet({ onClose }) {
     <FormSheet
       form={form}
       title="Invite people"
-      subtitle="Each gets an e-mail with a link that works for 7 days."
+      subtitle="They get a link that works for 7 days."
       submitLabel={inviteeCount > 1 ? `Send ${inviteeCount} invitations` : 'Send invitation'}
       closeLabel={results ? 'Done' : 'Cancel'}
       onSubmit={submitForm}

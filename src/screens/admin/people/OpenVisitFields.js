@@ -1,4 +1,5 @@
 import { useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import { useAssigneeItems } from '../../../components/planning/pickerSources.js';
 import {
@@ -8,7 +9,7 @@ import {
   ListRow,
   QueryView,
   SearchPicker,
-  Section,
+  SectionHeader,
   SegmentedControl,
   SkeletonList,
   Text,
@@ -61,14 +62,13 @@ export function OpenVisitFields({ account, control, alternative }) {
 
   return (
     <>
-      <Section
+      <SectionHeader
         title={joinDetails(
           formatCount(openVisitCount, 'open visit'),
           seriesCount > 0 && formatCount(seriesCount, 'recurring visit'),
         )}
-      >
-        {openVisitCount > 0 && <OpenVisitList account={account} />}
-      </Section>
+        style={styles.header}
+      />
       <FormField
         component={SegmentedControl}
         control={control}
@@ -95,6 +95,9 @@ export function OpenVisitFields({ account, control, alternative }) {
       ) : (
         <Text variant="secondary">{alternative.explanation}</Text>
       )}
+      {openVisitCount > 0 && <OpenVisitList account={account} />}
     </>
   );
 }
+
+const styles = StyleSheet.create({ header: { paddingHorizontal: 0, paddingBottom: 0 } });

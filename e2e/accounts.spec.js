@@ -97,7 +97,7 @@ test('an invitation mail leads to a completed first visit', async ({
 
   await page.goto(await readMailLink(server, invitee.email));
   await expect(page.getByLabel('Your name')).toHaveValue('Maya Okafor');
-  await page.getByLabel('Password', { exact: true }).fill(NEW_PASSWORD);
+  await page.getByRole('textbox', { name: 'Password' }).fill(NEW_PASSWORD);
   await expectAccessible(page);
   await clickButton(page, 'Join');
   await clickButton(page, 'Verify location');
@@ -150,12 +150,13 @@ test('a deletion request leads to the deletion of the account', async ({
   openPage,
 }) => {
   const page = await openPage(employee, { url: '/profile' });
-  const adminPage = await openPage(admin, { url: '/admin/people' });
   await clickButton(page, 'Request deletion of my data');
   await clickButton(page, 'Send request');
+  await expect(page.getByText('Withdraw deletion request')).toBeVisible();
+  const adminPage = await openPage(admin, { url: '/admin/overview' });
 
-  await adminPage.getByText('Deletion requested').click();
-  await clickButton(adminPage, 'Review');
+  await adminPage.getByText('Asked for their data to be deleted').click();
+  await chooseAction(adminPage, 'Delete account');
   await clickButton(adminPage, 'Delete for good');
 
   await expect(adminPage.getByText('Account deleted')).toBeVisible();

@@ -4,14 +4,15 @@ import { useApi } from '../context/ApiContext.js';
 import { usePagedList } from './records.js';
 
 const OPEN_VISIT_PAGE_SIZE = 20;
+// Last seen and devices change without a `users` event, and an event can be lost.
+const POLLING_OPTIONS = { staleTime: 0, refetchInterval: 60_000 };
 
 /** The admin's table of people who match `filter` (`search`, `role`, `state`), with `stateCounts`. */
 export function useUserSummaries(filter) {
   return usePagedList('/user-summaries', filter, {
     queryKey: ['users', 'summaries', filter],
     placeholderData: keepPreviousData,
-    // Last seen changes without a `users` event.
-    staleTime: 0,
+    ...POLLING_OPTIONS,
   });
 }
 
@@ -21,7 +22,7 @@ export function useAccount(userId) {
   return useQuery({
     queryKey: ['users', 'account', userId],
     queryFn: ({ signal }) => api.get(`/users/${userId}/account`, { signal }),
-    staleTime: 0,
+    ...POLLING_OPTIONS,
     meta: { persist: false },
   });
 }

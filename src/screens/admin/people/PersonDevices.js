@@ -27,7 +27,7 @@ function DeviceRow({ account, session }) {
     const isConfirmed = await confirm({
       title: `Sign out ${deviceName}?`,
       message: `${account.name} will need their password to use it again. Unsent work stays on the device until then.`,
-      confirmLabel: 'Sign out',
+      confirmLabel: 'Sign out device',
       isDestructive: true,
     });
     if (isConfirmed) {

@@ -133,7 +133,7 @@ test('a device leaves the list when it is signed out', async () => {
   await openPeople(`/${jonas.id}`, { records: { devices: [device] } });
 
   await pressButton('Sign out Pixel 9');
-  await pressButton('Sign out');
+  await pressButton('Sign out device');
 
   expect(await screen.findByText('Not signed in anywhere')).toBeOnTheScreen();
 });

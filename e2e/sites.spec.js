@@ -66,6 +66,7 @@ test('the import preview names row 3 and the cause, and writes nothing until con
 }) => {
   const page = await openPage(admin, { url: '/admin/sites/import' });
   const lines = ['Laden;Breite;Länge', 'Bäckerei Müller;51,96;7,62', 'Kiosk Süd;91;7,63'];
+  await expect(getButton(page, 'Choose a file')).toBeVisible();
   await expectAccessible(page);
 
   await chooseFile(page, Buffer.from(lines.join('\r\n'), 'latin1'));

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList, Keyboard, View } from 'react-native';
 
 import { getLiveState } from '../../domain/liveLocations.js';
 import { createStyles } from '../../theme/index.js';
@@ -75,7 +75,8 @@ export function PeopleList({
       ListEmptyComponent={emptyState}
       initialNumToRender={16}
       windowSize={5}
-      keyboardDismissMode="on-drag"
+      // In browsers, keyboardDismissMode also blurs the search field when a search shortens the list.
+      onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps="handled"
     />
   );

@@ -121,3 +121,18 @@ test('both maps are accessible, also with a person selected', async ({
     await expectAccessible(page);
   }
 });
+
+test('the search field keeps the focus while a scrolled list shortens', async ({
+  admin,
+  factory,
+  openPage,
+}) => {
+  await Promise.all(Array.from({ length: 15 }, () => factory.createUser()));
+  const page = await openPage(admin, { url: '/admin/live-map' });
+  await page.getByRole('button', { name: /Employee 9/ }).scrollIntoViewIfNeeded();
+
+  await page.getByRole('searchbox').fill('nobody');
+
+  await expect(page.getByText('No results for “nobody”')).toBeVisible();
+  await expect(page.getByRole('searchbox')).toBeFocused();
+});

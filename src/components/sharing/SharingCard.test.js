@@ -5,7 +5,8 @@ import { pressButton } from '../../../test/actions.js';
 import { renderApp } from '../../../test/renderApp.js';
 
 async function setSwitch(isOn) {
-  const control = await screen.findByRole('switch', { name: 'Location sharing' });
+  // Testing Library gives Android's switch no role.
+  const control = await screen.findByLabelText('Location sharing');
   await act(async () => fireEvent(control, 'valueChange', isOn));
 }
 

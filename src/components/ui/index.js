@@ -30,7 +30,7 @@ export { Backdrop } from './Overlay.js';
 export { useConfirm, useOverlays } from './OverlayContext.js';
 export { OverlayProvider } from './OverlayProvider.js';
 export { PageContext, usePageContext } from './PageContext.js';
-export { FLOATING_ACTION_CLEARANCE, PageLayout, usePageColumn } from './PageLayout.js';
+export { FLOATING_ACTION_CLEARANCE, PageLayout } from './PageLayout.js';
 export { createPagingProps } from './paging.js';
 export { PickerSheet } from './PickerSheet.js';
 export { ProgressBar } from './ProgressBar.js';

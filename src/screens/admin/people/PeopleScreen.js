@@ -73,7 +73,7 @@ export function PeopleScreen({ navigation, route }) {
       <OfflineBanner />
       <Inline shouldWrap={isWide}>
         <SearchField
-          label="Search name or e-mail"
+          label="Search people"
           {...fieldProps}
           style={isWide ? styles.wideSearch : styles.search}
         />

@@ -16,11 +16,16 @@ export function getScheduleRange(now) {
 }
 
 export function sortVisitsByStart(visits) {
-  return [...visits].sort((first, second) => getStartTime(first) - getStartTime(second));
+  // Each timestamp is parsed once, not once per comparison.
+  return visits
+    .map((visit) => ({ visit, startTime: getStartTime(visit) }))
+    .sort((first, second) => first.startTime - second.startTime)
+    .map(({ visit }) => visit);
 }
 
 export function selectDayVisits(visits, day) {
-  return visits.filter((visit) => isSameDay(getStartTime(visit), day));
+  const range = { from: startOfDay(day), to: startOfDay(addDays(day, 1)) };
+  return visits.filter((visit) => startsInRange(visit, range));
 }
 
 export function selectUpcomingVisits(visits, now) {
@@ -30,7 +35,8 @@ export function selectUpcomingVisits(visits, now) {
 
 /** Returns the open visits that were scheduled before `day`. */
 export function selectEarlierOpenVisits(visits, day) {
-  return visits.filter((visit) => getStartTime(visit) < startOfDay(day) && isOpenVisit(visit));
+  const dayStart = startOfDay(day);
+  return visits.filter((visit) => getStartTime(visit) < dayStart && isOpenVisit(visit));
 }
 
 /** Returns the visit in hand, otherwise the first open one of the sorted `visits`. */

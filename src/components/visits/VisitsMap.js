@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { isOpenVisit } from '../../domain/visitStatus.js';
 import { MapView } from '../map/MapView.js';
-import { Card } from '../ui/index.js';
+import { Card, Icon, Text } from '../ui/index.js';
 
 function createMarker(visit, index, isNumbered) {
   const marker = { id: visit.id, lat: visit.site.lat, lng: visit.site.lng };
@@ -25,6 +25,14 @@ export function VisitsMap({ visits, isNumbered = false, selectedId, onVisitPress
     [visits, isNumbered],
   );
 
+  if (visits.length === 0) {
+    return (
+      <Card style={styles.empty}>
+        <Icon name="map" size={28} />
+        <Text variant="secondary">Your visits will show on a map here.</Text>
+      </Card>
+    );
+  }
   return (
     <Card isPadded={false} style={styles.fill}>
       <MapView
@@ -42,4 +50,5 @@ export function VisitsMap({ visits, isNumbered = false, selectedId, onVisitPress
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  empty: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 8 },
 });

@@ -24,7 +24,7 @@ async function submitAndReadAnswers({ server }) {
 
 async function takePhoto(buttonName = 'Add photo: Shelf') {
   await pressButton(buttonName);
-  await pressButton('Take picture');
+  await pressButton(/take picture/i);
 }
 
 test('acceptance check 6: a blank required item blocks Submit until it is answered', async () => {

@@ -26,7 +26,7 @@ test('acceptance check 7: a checklist submitted offline syncs once on reconnect'
   await pressButton('Start');
   await pressButton('Yes', 'radio');
   await pressButton('Add photo: Shelf');
-  await pressButton('Take picture');
+  await pressButton(/take picture/i);
   await screen.findByText('2 of 2 answered');
   await pressButton('Submit');
   expect(await screen.findByText(/when you’re back online/)).toBeOnTheScreen();

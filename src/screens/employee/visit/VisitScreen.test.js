@@ -43,7 +43,7 @@ test('reports a visit that cannot be completed, with a photo', async () => {
   await openIncompleteReport();
   await pressButton('Site closed', 'radio');
   await pressButton(/Add photo/);
-  await pressButton('Take picture');
+  await pressButton(/take picture/i);
   await screen.findByRole('button', { name: /View photo 1/ });
   await pressButton('Send report');
 

@@ -8,6 +8,7 @@ from flask import Flask
 from flask_smorest import Api, Blueprint
 from marshmallow import fields
 
+from daymark.request_body import ArgumentsParser
 from daymark.schemas import BaseSchema
 from daymark.transactions import commit_transaction
 
@@ -28,6 +29,8 @@ class DaymarkApi(Api):  # type: ignore[misc]
 
 class ApiBlueprint(Blueprint):  # type: ignore[misc]
     """A blueprint whose views each run in one transaction, committed before the response."""
+
+    ARGUMENTS_PARSER = ArgumentsParser()
 
     def add_url_rule(
         self, rule: str, endpoint: str | None, view_func: Callable[..., Any], **options: Any

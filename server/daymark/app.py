@@ -15,6 +15,7 @@ from daymark.features import BLUEPRINTS, PERIODIC_JOBS
 from daymark.jobs import register_jobs
 from daymark.locations.live_push import register_live_push
 from daymark.push.connections import register_push
+from daymark.request_body import ApiRequest
 from daymark.request_log import register_request_log
 from daymark.response_headers import add_response_headers
 from daymark.users.commands import user_commands
@@ -26,6 +27,7 @@ MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 def create_app(config: Mapping[str, Any] | None = None) -> Flask:
     """Create the app from `config`, or from the environment when it is omitted."""
     app = Flask("daymark", static_folder=None)
+    app.request_class = ApiRequest
     app.config.update(config or read_config(os.environ))
 
     register_request_log(app)

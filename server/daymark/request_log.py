@@ -5,13 +5,30 @@ The line has the route's pattern, not its URL: paths and queries can contain cod
 
 import logging
 import time
+import traceback
 import uuid
+from typing import Any
 
 from flask import Flask, Response, g, has_request_context, request
 
 LOG_FORMAT = "%(asctime)s %(levelname)s [%(request_id)s] %(name)s: %(message)s"
 
 logger = logging.getLogger(__name__)
+
+
+class RedactingFormatter(logging.Formatter):
+    """Omits exception messages, which quote values: PostgreSQL's contain the whole failing row."""
+
+    def format(self, record: logging.LogRecord) -> str:
+        # Another handler may have cached the complete text.
+        record.exc_text = None
+        return super().format(record)
+
+    def formatException(self, exc_info: Any) -> str:  # noqa: N802
+        _, error, error_traceback = exc_info
+        frames = "".join(traceback.format_tb(error_traceback))
+        cause = f" caused by {type(error.__cause__).__name__}" if error.__cause__ else ""
+        return f"Traceback (most recent call last):\n{frames}{type(error).__name__}{cause}"
 
 
 def register_request_log(app: Flask) -> None:
@@ -21,9 +38,14 @@ def register_request_log(app: Flask) -> None:
 
 def configure_logging(level: int = logging.INFO) -> None:
     """Write log records to stderr with their request ID. Process entry points call this."""
+    logging.basicConfig(level=level, handlers=[create_log_handler()])
+
+
+def create_log_handler() -> logging.Handler:
     handler = logging.StreamHandler()
     handler.addFilter(add_request_id)
-    logging.basicConfig(level=level, format=LOG_FORMAT, handlers=[handler])
+    handler.setFormatter(RedactingFormatter(LOG_FORMAT))
+    return handler
 
 
 def add_request_id(record: logging.LogRecord) -> bool:

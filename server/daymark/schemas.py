@@ -58,6 +58,29 @@ class EmailAddress(Text):
         return super()._deserialize(value, attr, data, **kwargs).lower()
 
 
+class BoundedList(fields.List[Any]):
+    """Checks the length before the items, so that an overlong list costs nothing to refuse."""
+
+    def __init__(
+        self,
+        item_field: fields.Field[Any],
+        max_length: int,
+        *,
+        min_length: int | None = None,
+        error: str | None = None,
+        **kwargs: Any,
+    ) -> None:
+        super().__init__(item_field, **kwargs)
+        self.check_length = validate.Length(min_length, max_length, error=error)
+        # OpenAPI's minItems and maxItems are derived from the validators.
+        self.validators.append(self.check_length)
+
+    def _deserialize(self, value: Any, attr: str | None, data: Any, **kwargs: Any) -> list[Any]:
+        if isinstance(value, list):
+            self.check_length(value)
+        return super()._deserialize(value, attr, data, **kwargs)
+
+
 class Timestamp(fields.AwareDateTime):
     """An ISO 8601 timestamp with an offset, loaded as UTC."""
 

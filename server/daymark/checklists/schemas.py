@@ -3,7 +3,7 @@ from typing import Any, get_args
 from marshmallow import ValidationError, fields, validate, validates_schema
 
 from daymark.checklists.models import ItemType
-from daymark.schemas import BaseSchema, Text, Timestamp, create_list_schema
+from daymark.schemas import BaseSchema, BoundedList, Text, Timestamp, create_list_schema
 
 MAX_NAME_LENGTH = 120
 MAX_ITEM_COUNT = 200
@@ -16,9 +16,7 @@ class ChecklistItemSchema(BaseSchema):
     type = fields.String(required=True, validate=validate.OneOf(get_args(ItemType)))
     required = fields.Boolean(load_default=False)
     help_text = Text(0, 500, load_default=None)
-    options = fields.List(
-        Text(1, 100), load_default=list, validate=validate.Length(max=MAX_OPTION_COUNT)
-    )
+    options = BoundedList(Text(1, 100), MAX_OPTION_COUNT, load_default=list)
     expected_answer = fields.Raw(
         load_default=None,
         metadata={"description": "A boolean for a bool item, or an option of a choice item."},
@@ -61,9 +59,13 @@ def check_item_ids(items: list[dict[str, Any]]) -> None:
 
 
 def create_items_field(**options: Any) -> fields.List[Any]:
-    has_valid_count = validate.Length(1, MAX_ITEM_COUNT, error="Add {min} to {max} items.")
-    return fields.List(
-        fields.Nested(ChecklistItemSchema), validate=[has_valid_count, check_item_ids], **options
+    return BoundedList(
+        fields.Nested(ChecklistItemSchema),
+        MAX_ITEM_COUNT,
+        min_length=1,
+        error="Add {min} to {max} items.",
+        validate=check_item_ids,
+        **options,
     )
 
 

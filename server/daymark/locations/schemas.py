@@ -6,7 +6,7 @@ from daymark.locations.live import LiveState, NotSharingReason
 from daymark.locations.models import EndReason
 from daymark.organization.schemas import PeriodSchema
 from daymark.pagination import PageQuerySchema
-from daymark.schemas import BaseSchema, CalendarDate, Timestamp, create_list_schema
+from daymark.schemas import BaseSchema, BoundedList, CalendarDate, Timestamp, create_list_schema
 
 MAX_BATCH_SIZE = 1000
 
@@ -33,11 +33,11 @@ class PingSchema(BaseSchema):
 
 
 class PingBatchSchema(BaseSchema):
-    pings = fields.Nested(
-        PingSchema,
-        many=True,
+    pings = BoundedList(
+        fields.Nested(PingSchema),
+        MAX_BATCH_SIZE,
         required=True,
-        validate=validate.Length(max=MAX_BATCH_SIZE, error="Send at most {max} pings a batch."),
+        error="Send at most {max} pings a batch.",
     )
     is_office_work = fields.Boolean(load_default=False)
     sent_at = Timestamp()

@@ -23,13 +23,12 @@ def raise_body_limit() -> None:
 
 @blueprint.post("/photos")
 @require_user
-@blueprint.arguments(schemas.PhotoFormSchema, location="form")
-@blueprint.arguments(schemas.PhotoFileSchema, location="files")
+@blueprint.arguments(schemas.PhotoUploadSchema, location="files")
 @blueprint.response(201, schemas.PhotoSchema)
-def upload_photo(form: dict[str, Any], files: dict[str, Any]) -> dict[str, UUID]:
+def upload_photo(form: dict[str, Any]) -> dict[str, UUID]:
     """Store a photo. Its key equals `id`, so that a queued answer can name it in advance."""
     photo_key = form.get("id") or uuid4()
-    service.store_photo(photo_key, files["file"].read(), get_current_user())
+    service.store_photo(photo_key, form["file"].read(), get_current_user())
     return {"id": photo_key, "photo_key": photo_key}
 
 

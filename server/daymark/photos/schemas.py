@@ -4,12 +4,9 @@ from marshmallow import fields, validate
 from daymark.schemas import BaseSchema, Timestamp
 
 
-class PhotoFormSchema(BaseSchema):
+class PhotoUploadSchema(BaseSchema):
     id = fields.UUID()
     sent_at = Timestamp()
-
-
-class PhotoFileSchema(BaseSchema):
     file = Upload(required=True)
 
 

@@ -1,6 +1,6 @@
-from marshmallow import fields, validate
+from marshmallow import fields
 
-from daymark.schemas import BaseSchema, Latitude, Longitude
+from daymark.schemas import BaseSchema, BoundedList, Latitude, Longitude
 
 MAX_STOP_COUNT = 50
 
@@ -12,10 +12,12 @@ class RoutePointSchema(BaseSchema):
 
 class RouteRequestSchema(BaseSchema):
     origin = fields.Nested(RoutePointSchema, load_default=None)
-    site_ids = fields.List(
+    site_ids = BoundedList(
         fields.UUID(),
+        MAX_STOP_COUNT,
+        min_length=1,
         required=True,
-        validate=validate.Length(1, MAX_STOP_COUNT, error="A route has {min} to {max} stops."),
+        error="A route has {min} to {max} stops.",
     )
 
 

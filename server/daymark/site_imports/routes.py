@@ -7,7 +7,7 @@ from daymark.api import ApiBlueprint
 from daymark.permissions import get_current_user, require_admin
 from daymark.site_imports import service
 from daymark.site_imports.example import create_example_file
-from daymark.site_imports.schemas import ImportFileSchema, ImportOptionsSchema, ImportSummarySchema
+from daymark.site_imports.schemas import ImportSummarySchema, ImportUploadSchema
 from daymark.site_imports.spreadsheet import MAX_FILE_BYTES, read_sheet
 
 MULTIPART_OVERHEAD_BYTES = 64 * 1024
@@ -22,23 +22,21 @@ def raise_body_limit() -> None:
 
 @blueprint.post("/site-imports/preview")
 @require_admin
-@blueprint.arguments(ImportFileSchema, location="files")
-@blueprint.arguments(ImportOptionsSchema, location="form")
+@blueprint.arguments(ImportUploadSchema, location="files")
 @blueprint.response(200, ImportSummarySchema)
-def preview_import(files: dict[str, Any], options: dict[str, Any]) -> dict[str, Any]:
+def preview_import(form: dict[str, Any]) -> dict[str, Any]:
     """Report what importing a CSV or .xlsx file would do, without writing anything."""
-    return service.summarize_plan(service.plan_import(read_sheet(files["file"].read()), options))
+    return service.summarize_plan(service.plan_import(read_sheet(form["file"].read()), form))
 
 
 @blueprint.post("/site-imports")
 @require_admin
-@blueprint.arguments(ImportFileSchema, location="files")
-@blueprint.arguments(ImportOptionsSchema, location="form")
+@blueprint.arguments(ImportUploadSchema, location="files")
 @blueprint.response(200, ImportSummarySchema)
-def import_sites(files: dict[str, Any], options: dict[str, Any]) -> dict[str, Any]:
+def import_sites(form: dict[str, Any]) -> dict[str, Any]:
     """Create or update the sites and recurring visits of a file, skipping rows with errors."""
-    sheet = read_sheet(files["file"].read())
-    return service.summarize_plan(service.import_sites(sheet, options, get_current_user()))
+    sheet = read_sheet(form["file"].read())
+    return service.summarize_plan(service.import_sites(sheet, form, get_current_user()))
 
 
 @blueprint.get("/site-imports/example")

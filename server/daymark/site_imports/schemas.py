@@ -13,11 +13,8 @@ def check_single_columns(column_fields: list[str | None]) -> None:
         raise ValidationError("Only the address can come from several columns.")
 
 
-class ImportFileSchema(BaseSchema):
+class ImportUploadSchema(BaseSchema):
     file = Upload(required=True)
-
-
-class ImportOptionsSchema(BaseSchema):
     column_fields = DelimitedList(
         fields.String(
             allow_none=True,

@@ -8,6 +8,7 @@ from collections.abc import Iterable, Iterator
 from dataclasses import dataclass
 from datetime import datetime, time, timedelta
 from itertools import islice
+from typing import Any
 from xml.etree.ElementTree import ParseError
 from zipfile import BadZipFile, ZipFile
 
@@ -20,7 +21,9 @@ from daymark.site_imports.columns import count_known_headers
 MAX_FILE_BYTES = 10 * 1024 * 1024
 MAX_ROW_COUNT = 50_000
 MAX_COLUMN_COUNT = 200
-MAX_UNPACKED_BYTES = 200 * 1024 * 1024
+MAX_UNPACKED_BYTES = 100 * 1024 * 1024
+# The last row of an Excel worksheet.
+MAX_ROW_NUMBER = 1_048_576
 # Titles and notes may precede the header, which is searched for in this many rows.
 HEADER_SEARCH_ROW_COUNT = 30
 
@@ -138,18 +141,28 @@ def read_workbook(content: bytes) -> list[SheetRow]:
     try:
         with ZipFile(io.BytesIO(content)) as archive:
             if sum(member.file_size for member in archive.infolist()) > MAX_UNPACKED_BYTES:
-                raise InvalidInputError("This workbook is too large. Save its sites as CSV.")
+                raise InvalidInputError(
+                    "This workbook holds more than 100 MB. Save its sites as CSV."
+                )
         workbook = load_workbook(io.BytesIO(content), read_only=True, data_only=True)
-        sheets = []
-        for worksheet in workbook.worksheets:
-            if worksheet.sheet_state == "visible":
-                # Some programs declare wrong dimensions, which would truncate the sheet.
-                worksheet.reset_dimensions()
-                records = worksheet.iter_rows(values_only=True)
-                sheets.append(collect_rows(map(format_cell, record) for record in records))
+        sheets = (
+            collect_rows(read_records(worksheet))
+            for worksheet in workbook.worksheets
+            if worksheet.sheet_state == "visible"
+        )
+        return max(sheets, key=score_header, default=[])
     except (BadZipFile, KeyError, OSError, ParseError, ValueError) as error:
         raise InvalidInputError(UNSUPPORTED_FILE_MESSAGE) from error
-    return max(sheets, key=score_header, default=[])
+
+
+def read_records(worksheet: Any) -> Iterator[Iterable[str]]:
+    # Some programs declare wrong dimensions, which would truncate the sheet.
+    worksheet.reset_dimensions()
+    # openpyxl yields an empty record for each row number that the file skips.
+    for row_number, record in enumerate(worksheet.iter_rows(values_only=True), start=1):
+        if row_number > MAX_ROW_NUMBER:
+            raise InvalidInputError(UNSUPPORTED_FILE_MESSAGE)
+        yield map(format_cell, record)
 
 
 def format_cell(value: object) -> str:

@@ -4,7 +4,7 @@ from typing import Any, get_args
 from marshmallow import ValidationError, fields, validate, validates_schema
 
 from daymark.pagination import PageQuerySchema
-from daymark.schemas import BaseSchema, Text, Timestamp
+from daymark.schemas import BaseSchema, BoundedList, Text, Timestamp
 from daymark.visits.models import (
     DEFAULT_DURATION_MINUTES,
     MAX_DURATION_MINUTES,
@@ -18,7 +18,11 @@ STATUS_FILTERS = (*get_args(VisitStatus), "open", "not_started", "late", "missed
 SORT_KEYS = ("scheduledStart", "siteName", "assigneeName", "status")
 
 is_valid_duration = validate.Range(1, MAX_DURATION_MINUTES)
-is_valid_bulk_size = validate.Length(1, MAX_BULK_SIZE, error="Choose {min} to {max} at a time.")
+
+
+def create_bulk_field(item_field: fields.Field[Any]) -> BoundedList:
+    error = "Choose {min} to {max} at a time."
+    return BoundedList(item_field, MAX_BULK_SIZE, min_length=1, error=error, required=True)
 
 
 class ReviewKindField(fields.String):
@@ -53,7 +57,7 @@ class VisitInputSchema(NewVisitPlanSchema, UploadSchema):
 
 
 class VisitBatchInputSchema(NewVisitPlanSchema):
-    site_ids = fields.List(fields.UUID(), required=True, validate=is_valid_bulk_size)
+    site_ids = create_bulk_field(fields.UUID())
     follow_up_of_id = fields.UUID(allow_none=True)
 
 
@@ -67,10 +71,11 @@ class CancellationSchema(BaseSchema):
 
 
 class ReviewSchema(BaseSchema):
-    kinds = fields.List(
+    kinds = BoundedList(
         ReviewKindField(),
+        len(get_args(ReviewKind)),
+        min_length=1,
         required=True,
-        validate=validate.Length(min=1),
         metadata={"description": "The problems that the admin saw. Any other is unaffected."},
     )
 
@@ -85,13 +90,11 @@ class BulkChangeItemSchema(BulkItemSchema):
 
 
 class BulkChangeSchema(BaseSchema):
-    visits = fields.List(
-        fields.Nested(BulkChangeItemSchema), required=True, validate=is_valid_bulk_size
-    )
+    visits = create_bulk_field(fields.Nested(BulkChangeItemSchema))
 
 
 class BulkCancellationSchema(BaseSchema):
-    visits = fields.List(fields.Nested(BulkItemSchema), required=True, validate=is_valid_bulk_size)
+    visits = create_bulk_field(fields.Nested(BulkItemSchema))
 
 
 class PeriodQuerySchema(BaseSchema):

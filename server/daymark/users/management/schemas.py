@@ -1,7 +1,7 @@
-from marshmallow import fields, validate
+from marshmallow import fields
 
 from daymark.auth.links.models import LinkStatus
-from daymark.schemas import BaseSchema, Text, Timestamp, create_list_schema
+from daymark.schemas import BaseSchema, BoundedList, Text, Timestamp, create_list_schema
 from daymark.users.management.invitations import InvitationOutcome
 from daymark.users.models import Role
 from daymark.users.schemas import MAX_NAME_LENGTH, UserSchema
@@ -16,10 +16,12 @@ class InviteeSchema(BaseSchema):
 
 
 class InvitationRequestSchema(BaseSchema):
-    invitees = fields.List(
+    invitees = BoundedList(
         fields.Nested(InviteeSchema),
+        MAX_INVITEE_COUNT,
+        min_length=1,
         required=True,
-        validate=validate.Length(1, MAX_INVITEE_COUNT, error="Invite {min} to {max} people."),
+        error="Invite {min} to {max} people.",
     )
     role = fields.Enum(Role, by_value=True, load_default=Role.EMPLOYEE)
 

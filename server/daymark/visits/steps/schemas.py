@@ -2,7 +2,7 @@ from typing import Any, get_args
 
 from marshmallow import ValidationError, fields, validate, validates_schema
 
-from daymark.schemas import BaseSchema, Latitude, Longitude, Text, Timestamp
+from daymark.schemas import BaseSchema, BoundedList, Latitude, Longitude, Text, Timestamp
 from daymark.visits.steps.models import ConflictKind, IncompleteReason
 
 MAX_NOTE_LENGTH = 500
@@ -50,18 +50,14 @@ class AnswerInputSchema(BaseSchema):
         allow_none=True,
         metadata={"description": "A boolean, a number, text, an option or a signature's SVG path."},
     )
-    photo_keys = fields.List(fields.UUID(), validate=validate.Length(max=MAX_PHOTOS_PER_ANSWER))
+    photo_keys = BoundedList(fields.UUID(), MAX_PHOTOS_PER_ANSWER)
     note = Text(max_length=MAX_NOTE_LENGTH, allow_none=True)
 
 
 class SubmissionInputSchema(UploadSchema):
     id = fields.UUID(load_default=None)
     visit_id = fields.UUID(required=True)
-    answers = fields.List(
-        fields.Nested(AnswerInputSchema),
-        required=True,
-        validate=validate.Length(max=MAX_ANSWER_COUNT),
-    )
+    answers = BoundedList(fields.Nested(AnswerInputSchema), MAX_ANSWER_COUNT, required=True)
     submitted_at = Timestamp(required=True)
 
 

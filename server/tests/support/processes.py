@@ -17,11 +17,11 @@ def find_free_port():
         return server.getsockname()[1]
 
 
-def wait_until(condition):
-    deadline = time.monotonic() + TIMEOUT_SECONDS
+def wait_until(condition, timeout_seconds=TIMEOUT_SECONDS):
+    deadline = time.monotonic() + timeout_seconds
     while not (result := condition()):
         if time.monotonic() > deadline:
-            raise TimeoutError(f"{condition} stayed false for {TIMEOUT_SECONDS} s")
+            raise TimeoutError(f"{condition} stayed false for {timeout_seconds} s")
         time.sleep(0.05)
     return result
 
@@ -31,13 +31,14 @@ def is_listening(port):
         return connection.connect_ex(("127.0.0.1", port)) == 0
 
 
-def start_python_module(environ, *arguments):
+def start_python_module(environ, *arguments, **options):
     """Start a process in its own process group, so that its workers can be killed with it."""
     return subprocess.Popen(
         [sys.executable, "-m", *arguments],
         cwd=SERVER_DIRECTORY,
         env=os.environ | environ,
         start_new_session=True,
+        **options,
     )
 
 

@@ -2,6 +2,7 @@ import { Button } from './Button.js';
 import { Sheet } from './Sheet.js';
 import { Text } from './Text.js';
 import { useIsWide } from './useIsWide.js';
+import { useOverlayDismissal } from './useOverlayDismissal.js';
 
 /** The dialog behind `useConfirm`. */
 export function ConfirmDialog({
@@ -13,24 +14,27 @@ export function ConfirmDialog({
   onAnswer,
 }) {
   const shouldGrow = !useIsWide();
+  const { dismissOverlay, onDismissed } = useOverlayDismissal();
+  const submitAnswer = (isConfirmed) => dismissOverlay(() => onAnswer(isConfirmed));
   return (
     <Sheet
       title={title}
       hostsConfirmations={false}
-      onClose={() => onAnswer(false)}
+      onClose={() => submitAnswer(false)}
+      onDismissed={onDismissed}
       footer={
         <>
           <Button
             label={cancelLabel}
             variant="secondary"
             shouldGrow={shouldGrow}
-            onPress={() => onAnswer(false)}
+            onPress={() => submitAnswer(false)}
           />
           <Button
             label={confirmLabel}
             variant={isDestructive ? 'danger' : 'primary'}
             shouldGrow={shouldGrow}
-            onPress={() => onAnswer(true)}
+            onPress={() => submitAnswer(true)}
           />
         </>
       }

@@ -8,6 +8,7 @@ import { Sheet } from './Sheet.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 import { useIsWide } from './useIsWide.js';
+import { useOverlayDismissal } from './useOverlayDismissal.js';
 
 const MIN_WIDTH = 260;
 const MARGIN = 8;
@@ -24,7 +25,7 @@ function getMenuPosition(anchor, window) {
     : { left, width, bottom: window.height - anchor.y + MARGIN / 2, maxHeight: anchor.y - MARGIN };
 }
 
-function Dropdown({ title, anchorRef, onClose, children }) {
+function Dropdown({ title, anchorRef, children, ...overlayProps }) {
   const styles = useStyles();
   const window = useWindowDimensions();
   const [anchor, setAnchor] = useState(null);
@@ -36,9 +37,9 @@ function Dropdown({ title, anchorRef, onClose, children }) {
   // Off screen until the anchor is measured.
   const position = anchor ? getMenuPosition(anchor, window) : { left: window.width };
   return (
-    <Overlay label={title} isDimmed={false} onClose={onClose}>
+    <Overlay label={title} isDimmed={false} {...overlayProps}>
       <View style={[styles.dropdown, position]}>
-        <ScrollView>{children}</ScrollView>
+        <ScrollView keyboardShouldPersistTaps="handled">{children}</ScrollView>
       </View>
     </Overlay>
   );
@@ -75,6 +76,7 @@ function MenuItem({ label, description, icon, isDestructive, isSelected, ...touc
 export function Menu({ title, subtitle, anchorRef, items, onClose }) {
   const styles = useStyles();
   const isDropdown = useIsWide() && Boolean(anchorRef);
+  const { dismissOverlay, onDismissed } = useOverlayDismissal();
   const visibleItems = items.filter(Boolean);
   const isChoice = visibleItems.some((item) => item.isSelected !== undefined);
   const list = (
@@ -87,20 +89,22 @@ export function Menu({ title, subtitle, anchorRef, items, onClose }) {
         <MenuItem
           key={index}
           {...item}
-          onPress={() => {
-            onClose();
-            onPress();
-          }}
+          onPress={() =>
+            dismissOverlay(() => {
+              onClose();
+              onPress();
+            })
+          }
         />
       ))}
     </View>
   );
   return isDropdown ? (
-    <Dropdown title={title} anchorRef={anchorRef} onClose={onClose}>
+    <Dropdown title={title} anchorRef={anchorRef} onClose={onClose} onDismissed={onDismissed}>
       {list}
     </Dropdown>
   ) : (
-    <Sheet title={title} subtitle={subtitle} onClose={onClose}>
+    <Sheet title={title} subtitle={subtitle} onClose={onClose} onDismissed={onDismissed}>
       {list}
     </Sheet>
   );

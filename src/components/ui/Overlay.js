@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 
 import { createStyles } from '../../theme/index.js';
 import { useOverlays } from './OverlayContext.js';
+import { OverlayToast } from './Toast.js';
 
 /** Fills its parent and calls `onPress` for a tap or click. It is not a keyboard focus stop. */
 export function Backdrop({ isDimmed, onPress }) {
@@ -17,18 +18,29 @@ export function Backdrop({ isDimmed, onPress }) {
   );
 }
 
-/** Registers an open overlay and renders a pending confirmation while it is the top one. */
-function ConfirmationSlot() {
+/** Registers an open overlay. The top one renders the error toast and a pending confirmation. */
+function TopOverlaySlot() {
   const overlayId = useId();
   const { registerOverlay, topOverlayId, confirmDialog } = useOverlays();
   useEffect(() => registerOverlay(overlayId), [registerOverlay, overlayId]);
-  return topOverlayId === overlayId ? confirmDialog : null;
+  return (
+    topOverlayId === overlayId && (
+      <>
+        <OverlayToast />
+        {confirmDialog}
+      </>
+    )
+  );
 }
 
-/** A modal layer. The backdrop, Escape and Android's back button call `onClose`. */
+/**
+ * A modal layer. The backdrop, Escape and Android's back button call `onClose`. `onDismissed`
+ * comes from `useOverlayDismissal`; the layer is hidden while it is set.
+ */
 export function Overlay({
   label,
   onClose,
+  onDismissed,
   isDimmed = true,
   hostsConfirmations = true,
   children,
@@ -38,11 +50,13 @@ export function Overlay({
   return (
     <Modal
       aria-label={label}
+      visible={!onDismissed}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={() => onClose()}
+      onDismiss={onDismissed}
     >
       <Backdrop isDimmed={isDimmed} onPress={onClose} />
       <KeyboardAvoidingView behavior="padding" style={styles.layer}>
@@ -50,7 +64,7 @@ export function Overlay({
           {children}
         </View>
       </KeyboardAvoidingView>
-      {hostsConfirmations && <ConfirmationSlot />}
+      {hostsConfirmations && <TopOverlaySlot />}
     </Modal>
   );
 }

@@ -23,6 +23,7 @@ import { useIsWide } from './useIsWide.js';
 export function Sheet({
   isOpen = true,
   onClose,
+  onDismissed,
   title,
   subtitle,
   icon,
@@ -49,6 +50,7 @@ export function Sheet({
     <Overlay
       label={title}
       onClose={onClose}
+      onDismissed={onDismissed}
       hostsConfirmations={hostsConfirmations}
       style={[styles[`${layout}Layer`], layout !== 'panel' && { paddingTop: insets.top + 24 }]}
     >
@@ -72,7 +74,12 @@ export function Sheet({
           <IconButton icon="x" label="Close" color="caption" onPress={() => onClose()} />
         </Inline>
         {isScrollable ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            // On iOS a bounce would cancel the vertical strokes of a signature.
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.content}
+          >
             {children}
           </ScrollView>
         ) : (

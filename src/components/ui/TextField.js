@@ -67,6 +67,8 @@ export function TextField({
             autoCapitalize: 'none',
             autoCorrect: false,
           })}
+          // iOS scrolls the page to the caret only if the input itself does not scroll. It grows.
+          {...(inputProps.multiline && { scrollEnabled: false })}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

@@ -1,14 +1,18 @@
+import { useEffect, useSyncExternalStore } from 'react';
 import { AccessibilityInfo, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
 import { createStyles, useTheme } from '../../theme/index.js';
+import { createStore } from '../../utils/store.js';
 import { Icon } from './Icon.js';
+import { useOverlays } from './OverlayContext.js';
 import { Text } from './Text.js';
 import { TextLink } from './TextLink.js';
 
 const SHORT_DURATION_MS = 4000;
 const LONG_DURATION_MS = 10000;
+const TOP_OFFSET = 12;
 // Clears the tab bar and a page's footer.
 const BOTTOM_OFFSET = 88;
 const ICONS = {
@@ -18,18 +22,25 @@ const ICONS = {
   danger: 'alert-circle',
 };
 
+// The props of the error toast that is showing, or null.
+const errorToastStore = createStore(null);
+const clearErrorToast = () => errorToastStore.setState(null);
+
 /**
  * Shows a short notice, optionally with one action such as Undo.
  * @param {{message: string, tone?: keyof typeof ICONS, actionLabel?: string, onAction?: Function}} toast
  */
 export function showToast({ message, tone = 'success', actionLabel, onAction }) {
   const isError = tone === 'danger';
+  const props = { message, tone, actionLabel, onAction };
+  errorToastStore.setState(isError ? props : null);
   Toast.show({
     type: 'notice',
     // At the top, an error stays visible above a bottom sheet or the keyboard.
     position: isError ? 'top' : 'bottom',
     visibilityTime: isError || actionLabel ? LONG_DURATION_MS : SHORT_DURATION_MS,
-    props: { message, tone, actionLabel, onAction },
+    props,
+    onHide: clearErrorToast,
   });
   // iOS has no live regions.
   if (Platform.OS === 'ios') {
@@ -59,17 +70,37 @@ function Notice({ message, tone, actionLabel, onAction }) {
   );
 }
 
+function PageNotice(props) {
+  const isShownInOverlay = Boolean(useOverlays().topOverlayId) && props.tone === 'danger';
+  return isShownInOverlay ? null : <Notice {...props} />;
+}
+
 const TOAST_RENDERERS = {
-  notice: ({ isVisible, props }) => (isVisible ? <Notice {...props} /> : null),
+  notice: ({ isVisible, props }) => (isVisible ? <PageNotice {...props} /> : null),
 };
+
+/** Shows the error toast inside a modal, which covers ToastHost. */
+export function OverlayToast() {
+  const styles = useStyles();
+  const top = useSafeAreaInsets().top + TOP_OFFSET;
+  const toast = useSyncExternalStore(errorToastStore.subscribe, errorToastStore.getState);
+  return (
+    toast && (
+      <View style={[styles.overlayLayer, { top }]}>
+        <Notice {...toast} />
+      </View>
+    )
+  );
+}
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  useEffect(() => clearErrorToast, []);
   return (
     <Toast
       type="notice"
       config={TOAST_RENDERERS}
-      topOffset={insets.top + 12}
+      topOffset={insets.top + TOP_OFFSET}
       bottomOffset={insets.bottom + BOTTOM_OFFSET}
     />
   );
@@ -87,6 +118,13 @@ const useStyles = createStyles(({ colors, radius, shadows, spacing }) => ({
     borderRadius: radius.card,
     backgroundColor: colors.inverse,
     boxShadow: shadows.overlay,
+  },
+  overlayLayer: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
   },
   message: { flexShrink: 1, fontSize: 14 },
 }));

@@ -18,7 +18,7 @@ export function NativeCamera({ title, onCapture, onClose }) {
   useEffect(() => requestPermissionIfPossible(), []);
 
   return (
-    <Modal animationType="fade" statusBarTranslucent onRequestClose={onClose}>
+    <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
       {/* A modal is a separate native window, with its own insets. */}
       <SafeAreaProvider>
         {hasPermission ? (

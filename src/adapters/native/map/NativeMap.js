@@ -61,6 +61,8 @@ export function NativeMap(props) {
       projection="mercator"
       // A SurfaceView ignores its parent's rounded corners and screen transitions.
       surfaceView={false}
+      // On Android, a scroll view around the map would otherwise take over vertical pans.
+      requestDisallowInterceptTouchEvent={isInteractive}
       scrollEnabled={isInteractive}
       zoomEnabled={isInteractive}
       rotateEnabled={false}

@@ -28,7 +28,7 @@ function printSummary() {
 
 ${logins.join('\n')}
 
-  The tab on the app's left edge sets the simulated position. Ctrl-C stops everything.
+  The tab on the app's left edge chooses the position and the camera. Ctrl-C stops everything.
 `);
 }
 

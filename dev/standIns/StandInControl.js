@@ -1,27 +1,43 @@
 import { useState, useSyncExternalStore } from 'react';
 import { View } from 'react-native';
 
-import { Card, Icon, ListRow, Touchable } from '../../src/components/ui/index.js';
+import { Card, Divider, Icon, ListRow, Touchable } from '../../src/components/ui/index.js';
 import { createStyles } from '../../src/theme/index.js';
-import { POSITION_MODES } from './simulatedLocation.js';
 
 const TAB_WIDTH = 12;
 
-/** A tab narrower than the page margin, so that it covers none of the app's controls. */
-export function PositionControl({ simulation }) {
-  const styles = useStyles();
-  const mode = useSyncExternalStore(simulation.subscribe, simulation.getMode);
-  const [isOpen, setIsOpen] = useState(false);
+function ChoiceList({ label, choice, onSelected }) {
+  const selectedValue = useSyncExternalStore(choice.subscribe, choice.getValue);
+  return (
+    <View role="radiogroup" aria-label={label}>
+      {Object.entries(choice.options).map(([value, option]) => (
+        <ListRow
+          key={value}
+          role="radio"
+          aria-checked={value === selectedValue}
+          title={option.label}
+          isSelected={value === selectedValue}
+          hasChevron={false}
+          onPress={() => {
+            choice.setValue(value);
+            onSelected();
+          }}
+        />
+      ))}
+    </View>
+  );
+}
 
-  function selectMode(nextMode) {
-    simulation.setMode(nextMode);
-    setIsOpen(false);
-  }
+/** A tab narrower than the page margin, so that it covers none of the app's controls. */
+export function StandInControl({ positionChoice, cameraChoice }) {
+  const styles = useStyles();
+  const [isOpen, setIsOpen] = useState(false);
+  const closeMenu = () => setIsOpen(false);
 
   return (
     <View role="region" aria-label="Development tools" style={styles.anchor}>
       <Touchable
-        aria-label={`Simulated position: ${POSITION_MODES[mode].label}`}
+        aria-label="Simulated position and camera"
         aria-expanded={isOpen}
         style={styles.tab}
         activeStyle={styles.activeTab}
@@ -30,23 +46,10 @@ export function PositionControl({ simulation }) {
         <Icon name="map-pin" size={10} color="onInverse" />
       </Touchable>
       {isOpen && (
-        <Card
-          isPadded={false}
-          role="radiogroup"
-          aria-label="Simulated position"
-          style={styles.menu}
-        >
-          {Object.entries(POSITION_MODES).map(([value, { label }]) => (
-            <ListRow
-              key={value}
-              role="radio"
-              aria-checked={value === mode}
-              title={label}
-              isSelected={value === mode}
-              hasChevron={false}
-              onPress={() => selectMode(value)}
-            />
-          ))}
+        <Card isPadded={false} style={styles.menu}>
+          <ChoiceList label="Position" choice={positionChoice} onSelected={closeMenu} />
+          <Divider />
+          <ChoiceList label="Camera" choice={cameraChoice} onSelected={closeMenu} />
         </Card>
       )}
     </View>
@@ -56,7 +59,7 @@ export function PositionControl({ simulation }) {
 const useStyles = createStyles(({ colors, radius, shadows, spacing }) => ({
   anchor: {
     position: 'absolute',
-    top: '40%',
+    top: '25%',
     left: 0,
     flexDirection: 'row',
     alignItems: 'flex-start',
@@ -73,5 +76,5 @@ const useStyles = createStyles(({ colors, radius, shadows, spacing }) => ({
     backgroundColor: colors.caption,
   },
   activeTab: { backgroundColor: colors.inverse },
-  menu: { width: 200, boxShadow: shadows.overlay },
+  menu: { width: 240, boxShadow: shadows.overlay },
 }));

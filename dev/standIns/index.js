@@ -1,26 +1,30 @@
 import { createTownMap } from './createTownMap.js';
-import { PositionControl } from './PositionControl.js';
 import { SampleCamera } from './SampleCamera.js';
-import { createSimulatedLocation } from './simulatedLocation.js';
-
-const doNothing = async () => {};
+import { StandInControl } from './StandInControl.js';
+import { createStoredChoice } from './storedChoice.js';
+import { createSwitchableLocation } from './switchableLocation.js';
 
 /** Replaces what a desk lacks, and returns the adapters with the control to render above the app. */
 export function applyStandIns(platformAdapters) {
-  const simulation = createSimulatedLocation(platformAdapters.storage);
+  const position = createSwitchableLocation(platformAdapters);
+  const cameraChoice = createStoredChoice(platformAdapters.storage, 'dev:cameraMode', {
+    sample: { label: 'Sample picture', Camera: SampleCamera },
+    device: { label: 'This device’s camera', Camera: platformAdapters.Camera },
+  });
+
+  function SwitchableCamera(props) {
+    const { Camera } = cameraChoice.options[cameraChoice.getValue()];
+    return <Camera {...props} />;
+  }
+
   return {
     adapters: {
       ...platformAdapters,
-      location: { ...platformAdapters.location, ...simulation.adapter },
-      // The real service needs the system's location permission, which the simulation never asks for.
-      backgroundTracking: {
-        ...platformAdapters.backgroundTracking,
-        start: doNothing,
-        stop: doNothing,
-      },
-      Camera: SampleCamera,
-      Map: createTownMap(platformAdapters, simulation.setSite),
+      location: position.location,
+      backgroundTracking: position.backgroundTracking,
+      Camera: SwitchableCamera,
+      Map: createTownMap(platformAdapters, position.setSite),
     },
-    overlay: <PositionControl simulation={simulation} />,
+    overlay: <StandInControl positionChoice={position.choice} cameraChoice={cameraChoice} />,
   };
 }

@@ -1,4 +1,3 @@
-const STORAGE_KEY = 'dev:positionMode';
 const METERS_PER_DEGREE = 111195;
 const ACCURACY_M = 12;
 // Like a real receiver, the first fix takes a moment. The visit's map is on screen by then.
@@ -7,7 +6,7 @@ const FIX_INTERVAL_MS = 5000;
 // A street corner in the generated town.
 const INITIAL_POSITION = { lat: 52.241716, lng: -0.913126 };
 
-export const POSITION_MODES = {
+export const SIMULATED_POSITIONS = {
   atSite: { label: 'At the site', distanceM: 8 },
   nearby: { label: '80 m away', distanceM: 80 },
   farAway: { label: '2 km away', distanceM: 2000 },
@@ -15,39 +14,23 @@ export const POSITION_MODES = {
   denied: { label: 'Permission denied' },
 };
 
-/** Simulates the location adapter, relative to the site last passed to `setSite`. */
-export function createSimulatedLocation(storage) {
-  let mode = 'atSite';
+/**
+ * Simulates the location adapter, relative to the site last passed to `setSite`.
+ *
+ * @param {() => keyof typeof SIMULATED_POSITIONS} getMode
+ */
+export function createSimulatedLocation(getMode) {
   let site = INITIAL_POSITION;
-  const listeners = new Set();
-
-  const restoration = storage.getItem(STORAGE_KEY).then((storedMode) => {
-    if (storedMode in POSITION_MODES) {
-      setMode(storedMode);
-    }
-  });
-
-  function setMode(nextMode) {
-    mode = nextMode;
-    listeners.forEach((listener) => listener());
-    return storage.setItem(STORAGE_KEY, mode);
-  }
-
-  function subscribe(listener) {
-    listeners.add(listener);
-    return () => listeners.delete(listener);
-  }
 
   async function getPermission() {
-    await restoration;
-    return mode === 'denied' ? 'denied' : 'granted';
+    return getMode() === 'denied' ? 'denied' : 'granted';
   }
 
   function watch(onFix, onError) {
     function reportPosition() {
-      const { distanceM } = POSITION_MODES[mode];
+      const { distanceM } = SIMULATED_POSITIONS[getMode()];
       if (distanceM === undefined) {
-        onError?.({ code: mode === 'denied' ? 'denied' : 'unavailable' });
+        onError?.({ code: getMode() === 'denied' ? 'denied' : 'unavailable' });
         return;
       }
       const lat = site.lat - distanceM / METERS_PER_DEGREE;
@@ -55,20 +38,17 @@ export function createSimulatedLocation(storage) {
     }
     const firstFixTimer = setTimeout(reportPosition, FIRST_FIX_DELAY_MS);
     const intervalTimer = setInterval(reportPosition, FIX_INTERVAL_MS);
-    const unsubscribe = subscribe(reportPosition);
     return () => {
       clearTimeout(firstFixTimer);
       clearInterval(intervalTimer);
-      unsubscribe();
     };
   }
 
   return {
-    adapter: { getPermission, requestPermission: getPermission, watch },
-    getMode: () => mode,
-    setMode,
-    subscribe,
-    setSite: (position) => {
+    getPermission,
+    requestPermission: getPermission,
+    watch,
+    setSite(position) {
       site = position;
     },
   };

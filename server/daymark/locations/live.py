@@ -1,6 +1,6 @@
 """Who is sharing a position now, and why the others are not."""
 
-from collections.abc import Collection, Sequence
+from collections.abc import Collection
 from dataclasses import dataclass, replace
 from datetime import date, datetime, timedelta
 from typing import Any, Literal, cast
@@ -11,7 +11,8 @@ from sqlalchemy.dialects.postgresql import distinct_on
 
 from daymark.auth.models import AuthSession
 from daymark.clock import get_current_time
-from daymark.database import db
+from daymark.database import db, match_any
+from daymark.json_rows import fetch_json_rows
 from daymark.locations.models import LiveLocation, SharingPeriod
 from daymark.organization.service import get_organization
 from daymark.organization.working_hours import get_local_date, list_working_periods
@@ -42,7 +43,7 @@ class LiveSnapshot:
     server_time: datetime
     local_date: date
     is_working_time: bool
-    items: Sequence[AnyRow]
+    items: list[dict[str, Any]]
     not_sharing: list[NotSharingUser]
 
 
@@ -60,7 +61,7 @@ def read_live_snapshot(*, is_admin: bool, user_ids: Collection[UUID] | None = No
     return replace(snapshot, not_sharing=_list_not_sharing(snapshot, user_ids))
 
 
-def _list_positions(since: datetime, user_ids: Collection[UUID] | None) -> Sequence[AnyRow]:
+def _list_positions(since: datetime, user_ids: Collection[UUID] | None) -> list[dict[str, Any]]:
     visit = _select_current_visits(user_ids)
     state = case(
         (visit.c.id.is_not(None), "on_site"),
@@ -89,7 +90,7 @@ def _list_positions(since: datetime, user_ids: Collection[UUID] | None) -> Seque
     )
     if user_ids is not None:
         statement = statement.where(User.id.in_(user_ids))
-    return db.session.execute(statement).all()
+    return fetch_json_rows(statement)
 
 
 def _select_current_visits(user_ids: Collection[UUID] | None) -> Subquery:
@@ -109,6 +110,7 @@ def _select_current_visits(user_ids: Collection[UUID] | None) -> Subquery:
 def _list_not_sharing(
     snapshot: LiveSnapshot, user_ids: Collection[UUID] | None
 ) -> list[NotSharingUser]:
+    sharing_ids = (UUID(item["userId"]) for item in snapshot.items)
     latest_period = (
         select(SharingPeriod.session_id, SharingPeriod.ended_at, SharingPeriod.end_reason)
         .where(SharingPeriod.user_id == User.id)
@@ -126,7 +128,7 @@ def _list_not_sharing(
         .outerjoin(
             AuthSession, and_(AuthSession.id == latest_period.c.session_id, AuthSession.is_open)
         )
-        .where(User.active, User.id.not_in([item.user_id for item in snapshot.items]))
+        .where(User.active, ~match_any(User.id, sharing_ids))
         .where(or_(User.role == Role.EMPLOYEE, latest_period.c.session_id.is_not(None)))
         .order_by(func.lower(User.name), User.id)
     )

@@ -6,7 +6,7 @@ from daymark.locations import history
 from daymark.locations.ingest import PingReceipt, store_pings
 from daymark.locations.live import LiveSnapshot, read_live_snapshot
 from daymark.locations.models import SharingPeriod
-from daymark.locations.path import Path, Ping
+from daymark.locations.path import Path
 from daymark.locations.schemas import (
     DayQuerySchema,
     LiveSnapshotSchema,
@@ -47,8 +47,9 @@ def put_sharing_period(body: dict[str, Any], period_id: UUID) -> SharingPeriod:
 def upload_pings(body: dict[str, Any]) -> PingReceipt:
     """Store a batch of the caller's pings and update their live position."""
     session = get_current_session()
-    pings = [Ping(**values) for values in body["pings"]]
-    return store_pings(session.user_id, session.id, pings, is_office_work=body["is_office_work"])
+    return store_pings(
+        session.user_id, session.id, body["pings"], is_office_work=body["is_office_work"]
+    )
 
 
 @blueprint.get("/live")

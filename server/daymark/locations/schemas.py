@@ -1,9 +1,13 @@
+from contextlib import suppress
+from datetime import datetime
 from typing import Any, get_args
 
 from marshmallow import ValidationError, fields, validate, validates_schema
 
+from daymark.json_rows import JsonRows
 from daymark.locations.live import LiveState, NotSharingReason
 from daymark.locations.models import EndReason
+from daymark.locations.path import Ping
 from daymark.organization.schemas import PeriodSchema
 from daymark.pagination import PageQuerySchema
 from daymark.schemas import BaseSchema, BoundedList, CalendarDate, Timestamp, create_list_schema
@@ -32,9 +36,36 @@ class PingSchema(BaseSchema):
     recorded_at = fields.AwareDateTime(required=True)
 
 
+class PingField(fields.Nested):
+    """Converts a `Ping` directly. With hundreds a request, `PingSchema` takes half of the time."""
+
+    def __init__(self) -> None:
+        super().__init__(PingSchema)
+
+    def _serialize(self, ping: Any, /, *_args: Any, **_kwargs: Any) -> Any:
+        lat, lng, accuracy_m, recorded_at = ping
+        return {
+            "lat": lat,
+            "lng": lng,
+            "accuracyM": accuracy_m,
+            "recordedAt": recorded_at.isoformat(),
+        }
+
+    def _deserialize(self, value: Any, *args: Any, **kwargs: Any) -> Ping:
+        """Leave anything unusual to `PingSchema`, which converts it or names the error."""
+        with suppress(KeyError, TypeError, ValueError, OverflowError):
+            numbers = (value["lat"], value["lng"], value["accuracyM"])
+            recorded_at = datetime.fromisoformat(value["recordedAt"])
+            has_numbers = {int, float}.issuperset(map(type, numbers))
+            if has_numbers and recorded_at.tzinfo and len(value) == len(Ping._fields):
+                lat, lng, accuracy_m = map(float, numbers)
+                return Ping(lat, lng, accuracy_m, recorded_at)
+        return Ping(**super()._deserialize(value, *args, **kwargs))
+
+
 class PingBatchSchema(BaseSchema):
     pings = BoundedList(
-        fields.Nested(PingSchema),
+        PingField(),
         MAX_BATCH_SIZE,
         required=True,
         error="Send at most {max} pings a batch.",
@@ -83,7 +114,7 @@ class LiveSnapshotSchema(BaseSchema):
         required=True, metadata={"description": "Today in the organization's time zone."}
     )
     is_working_time = fields.Boolean(required=True)
-    items = fields.Nested(LiveLocationSchema, many=True, required=True)
+    items = JsonRows(LiveLocationSchema, required=True)
     not_sharing = fields.Nested(
         NotSharingUserSchema,
         many=True,
@@ -111,7 +142,7 @@ class StopSchema(BaseSchema):
 
 class PathSchema(BaseSchema):
     distance_m = fields.Integer(required=True)
-    segments = fields.List(fields.Nested(PingSchema, many=True), required=True)
+    segments = fields.List(fields.List(PingField()), required=True)
     stops = fields.Nested(StopSchema, many=True, required=True)
     gaps = fields.Nested(PeriodSchema, many=True, required=True)
     is_purged = fields.Boolean(

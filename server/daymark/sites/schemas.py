@@ -2,6 +2,7 @@ from typing import Any
 
 from marshmallow import fields, validate
 
+from daymark.json_rows import JsonRows
 from daymark.pagination import PageQuerySchema
 from daymark.schemas import BaseSchema, Latitude, Longitude, Text, Timestamp, create_list_schema
 from daymark.sites.models import MAX_RADIUS_M, MAX_TEXT_LENGTHS, MIN_RADIUS_M
@@ -59,7 +60,9 @@ class SitePinSchema(BaseSchema):
     lng = Longitude(required=True)
 
 
-SitePinListSchema = create_list_schema(SitePinSchema)
+class SitePinListSchema(BaseSchema):
+    items = JsonRows(SitePinSchema, required=True)
+    next_cursor = fields.String(required=True, allow_none=True)
 
 
 class SiteFilterSchema(BaseSchema):

@@ -8,6 +8,7 @@ from sqlalchemy import func, select
 
 from daymark.clock import get_current_time
 from daymark.database import db
+from daymark.json_rows import fetch_json_rows
 from daymark.sites.models import Site
 from daymark.sites.service import list_sites, match_sites
 from daymark.visits.models import Visit
@@ -45,5 +46,5 @@ def load_visit_dates(site_ids: list[UUID]) -> dict[UUID, dict[str, datetime | No
     return {row[0]: {"last_visit_at": row[1], "next_visit_at": row[2]} for row in rows}
 
 
-def list_site_pins(query: dict[str, Any]) -> list[Any]:
-    return list(db.session.execute(select(Site.id, Site.lat, Site.lng).where(match_sites(query))))
+def list_site_pins(query: dict[str, Any]) -> list[dict[str, Any]]:
+    return fetch_json_rows(select(Site.id, Site.lat, Site.lng).where(match_sites(query)))

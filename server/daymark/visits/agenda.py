@@ -2,9 +2,10 @@
 
 from typing import Any
 
-from sqlalchemy import ColumnElement, Subquery, Text, and_, cast, func, literal, select
+from sqlalchemy import ColumnElement, Text, and_, cast, func, literal, select
 
 from daymark.database import db, match_any
+from daymark.json_rows import aggregate_rows
 from daymark.pagination import Page, fetch_page
 from daymark.search import match_search
 from daymark.sites.models import Site
@@ -81,8 +82,3 @@ def render_page(page: Page, person_count: int, is_shown: ColumnElement[bool]) ->
     ).subquery()
     statement = select(cast(func.to_json(agenda.table_valued()), Text))
     return db.session.scalars(statement).one()
-
-
-def aggregate_rows(rows: Subquery) -> ColumnElement[Any]:
-    """Return `rows` as a JSON array of objects, in their order."""
-    return func.coalesce(func.json_agg(rows.table_valued()), func.json_build_array())

@@ -66,5 +66,6 @@ def match_ids(column: Mapped[UUID], ids: Select[UUID]) -> ColumnElement[bool]:
     """Inline a small result of `ids`: the planner uses no index for a subquery under OR."""
     found_ids = db.session.scalars(ids.limit(MAX_INLINED_ID_COUNT + 1)).all()
     if len(found_ids) > MAX_INLINED_ID_COUNT:
-        return column.in_(ids.correlate(None))
+        # Unlike IN, EXISTS lets the planner choose between hashing `ids` and looking each one up.
+        return ids.where(ids.selected_columns[0] == column).correlate(Visit).exists()
     return match_any(column, found_ids)

@@ -46,15 +46,25 @@ def list_visits(query: dict[str, Any], reader: User) -> Page:
 
 def create_conditions(query: dict[str, Any]) -> list[ColumnElement[bool]]:
     conditions = [match_statuses(query["status"]), match_site_or_assignee(query["search"])]
-    is_by_completion = query["date_field"] == "completedAt"
-    date_column = Visit.completed_at if is_by_completion else Visit.scheduled_start
-    if "start" in query:
-        conditions.append(date_column >= query["start"])
-    if "end" in query:
-        conditions.append(date_column < query["end"])
     for name in ("assignee_id", "site_id", "mismatch"):
         if name in query:
             conditions.append(getattr(Visit, name) == query[name])
+    if query["date_field"] == "scheduledStart":
+        return conditions + match_period(Visit.scheduled_start, query)
+    conditions += match_period(Visit.completed_at, query)
+    if "start" not in query:
+        return conditions
+    # Otherwise the planner reads all earlier visits, in the sort order, to find the first match.
+    completed = select(Visit.id).where(*conditions).cte().prefix_with("MATERIALIZED")
+    return [Visit.id.in_(select(completed.c.id))]
+
+
+def match_period(column: Any, query: dict[str, Any]) -> list[ColumnElement[bool]]:
+    conditions = []
+    if "start" in query:
+        conditions.append(column >= query["start"])
+    if "end" in query:
+        conditions.append(column < query["end"])
     return conditions
 
 

@@ -111,6 +111,17 @@ def test_an_end_without_a_reason_is_refused(device):
     assert device.client.put(device.period_path, json=body).status_code == 422
 
 
+@pytest.mark.parametrize(
+    "overrides",
+    [{"lat": True}, {"lat": 10**400}, {"recordedAt": f"{MONDAY}T10:00"}, {"altitude": 3}],
+    ids=["boolean", "huge integer", "no offset", "unknown key"],
+)
+def test_a_malformed_ping_is_refused_with_its_field(device, overrides):
+    response = device.upload(create_ping("10:00") | overrides)
+
+    assert list(response.json["fields"]) == [f"pings.0.{name}" for name in overrides]
+
+
 def test_a_batch_over_the_limit_is_refused_with_the_limit(device):
     response = device.upload(*[create_ping("10:00")] * 1001)
 

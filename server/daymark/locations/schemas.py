@@ -42,8 +42,8 @@ class PingField(fields.Nested):
     def __init__(self) -> None:
         super().__init__(PingSchema)
 
-    def _serialize(self, ping: Any, /, *_args: Any, **_kwargs: Any) -> Any:
-        lat, lng, accuracy_m, recorded_at = ping
+    def _serialize(self, *args: Any, **kwargs: Any) -> Any:
+        lat, lng, accuracy_m, recorded_at = args[0]
         return {
             "lat": lat,
             "lng": lng,

@@ -23,11 +23,11 @@ def get_server_url():
 
 
 @contextmanager
-def create_temporary_database(template="template0"):
+def create_temporary_database(options="TEMPLATE template0 ENCODING 'UTF8'"):
     name = f"daymark_test_{uuid.uuid4().hex[:12]}"
     engine = create_engine(get_server_url(), isolation_level="AUTOCOMMIT")
     with engine.connect() as connection:
-        connection.execute(text(f"CREATE DATABASE {name} TEMPLATE {template} ENCODING 'UTF8'"))
+        connection.execute(text(f"CREATE DATABASE {name} {options}"))
     try:
         yield engine.url.set(database=name).render_as_string(hide_password=False)
     finally:

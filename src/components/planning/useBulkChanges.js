@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useFetchPlanWarnings } from '../../hooks/visits/planWarnings.js';
 import { useVisitCommands } from '../../hooks/visits/visitCommands.js';
 import { formatCount } from '../../utils/format.js';
-import { showToast, useConfirm } from '../ui/index.js';
+import { showErrorToast, showToast, useConfirm } from '../ui/index.js';
 import { BulkFailuresSheet } from './BulkFailuresSheet.js';
 
 /** Returns the site's name for one visit, otherwise "3 visits". */
@@ -38,7 +38,7 @@ export function useBulkChanges() {
       }
       return hasChanges;
     } catch (error) {
-      showToast({ message: error.message, tone: 'danger' });
+      showErrorToast(error);
       return false;
     }
   }

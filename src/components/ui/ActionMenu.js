@@ -3,10 +3,12 @@ import { useRef, useState } from 'react';
 import { IconButton } from './IconButton.js';
 import { Menu } from './Menu.js';
 
-/** A "more" button that opens `actions` (see Menu's `items`). `label` is its accessible name. */
+/** A button that opens `actions` (see Menu's `items`). By default it is a "more" IconButton. */
 export function ActionMenu({
+  component: Trigger = IconButton,
   label = 'More actions',
   title = label,
+  subtitle,
   icon = 'more-horizontal',
   actions,
   ...buttonProps
@@ -15,7 +17,7 @@ export function ActionMenu({
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <IconButton
+      <Trigger
         ref={anchorRef}
         icon={icon}
         label={label}
@@ -26,6 +28,7 @@ export function ActionMenu({
       {isOpen && (
         <Menu
           title={title}
+          subtitle={subtitle}
           anchorRef={anchorRef}
           items={actions}
           onClose={() => setIsOpen(false)}

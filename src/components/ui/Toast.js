@@ -48,7 +48,12 @@ export function showToast({ message, tone = 'success', actionLabel, onAction }) 
   }
 }
 
-function Notice({ message, tone, actionLabel, onAction }) {
+/** Reports an error whose `message` is written for users, such as an ApiError or a StorageError. */
+export function showErrorToast(error) {
+  showToast({ message: error.message, tone: 'danger' });
+}
+
+function ToastContent({ message, tone, actionLabel, onAction }) {
   const styles = useStyles();
   const { tones } = useTheme();
 
@@ -72,7 +77,7 @@ function Notice({ message, tone, actionLabel, onAction }) {
 
 function PageNotice(props) {
   const isShownInOverlay = Boolean(useOverlays().topOverlayId) && props.tone === 'danger';
-  return isShownInOverlay ? null : <Notice {...props} />;
+  return isShownInOverlay ? null : <ToastContent {...props} />;
 }
 
 const TOAST_RENDERERS = {
@@ -87,7 +92,7 @@ export function OverlayToast() {
   return (
     toast && (
       <View style={[styles.overlayLayer, { top }]}>
-        <Notice {...toast} />
+        <ToastContent {...toast} />
       </View>
     )
   );

@@ -4,7 +4,7 @@ import { useCallback, useRef } from 'react';
 import { useConfirm } from './OverlayContext.js';
 
 /** Returns a function that resolves to whether the user agrees to discard their edits. */
-export function useConfirmDiscard() {
+function useConfirmDiscard() {
   const confirm = useConfirm();
   return () =>
     confirm({
@@ -34,4 +34,14 @@ export function useLeaveGuard(isDirty) {
   return useCallback(() => {
     isLeaveAllowed.current = true;
   }, []);
+}
+
+/** Returns a function that calls `onClose`, after asking while `isDirty`. */
+export function useCloseGuard(isDirty, onClose) {
+  const confirmDiscard = useConfirmDiscard();
+  return async function requestClose() {
+    if (!isDirty || (await confirmDiscard())) {
+      onClose();
+    }
+  };
 }

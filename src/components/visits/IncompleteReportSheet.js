@@ -10,6 +10,7 @@ import {
   Banner,
   Button,
   ChoiceChips,
+  createSubmitHandler,
   Field,
   FormField,
   FormTextField,
@@ -47,19 +48,14 @@ function PhotoField({ value, onChange }) {
 export function IncompleteReportSheet({ visit, subtitle, isOpen, onClose }) {
   const { reportIncompleteVisit } = useVisitSteps();
   const { answers, discardDraft } = useChecklistDraft(visit.id);
-  const { control, handleSubmit, setError, formState } = useForm({
-    defaultValues: { reason: null, note: '', photoKeys: [] },
-  });
+  const form = useForm({ defaultValues: { reason: null, note: '', photoKeys: [] } });
+  const { control, formState } = form;
 
-  async function sendReport({ reason, note, photoKeys }) {
-    try {
-      await reportIncompleteVisit(visit, { reason, note, photoKey: photoKeys[0] ?? null });
-      await discardDraft();
-      onClose();
-    } catch (error) {
-      setError('root', { message: error.message });
-    }
-  }
+  const sendReport = createSubmitHandler(form, async ({ reason, note, photoKeys }) => {
+    await reportIncompleteVisit(visit, { reason, note, photoKey: photoKeys[0] ?? null });
+    await discardDraft();
+    onClose();
+  });
 
   return (
     <Sheet
@@ -74,7 +70,7 @@ export function IncompleteReportSheet({ visit, subtitle, isOpen, onClose }) {
             shouldGrow
             label="Send report"
             isLoading={formState.isSubmitting}
-            onPress={handleSubmit(sendReport)}
+            onPress={sendReport}
           />
         </>
       }

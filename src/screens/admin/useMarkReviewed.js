@@ -1,9 +1,7 @@
 import { useState } from 'react';
 
-import { showToast } from '../../components/ui/index.js';
+import { showErrorToast, showToast } from '../../components/ui/index.js';
 import { useVisitCommands } from '../../hooks/visits/visitCommands.js';
-
-const showError = (error) => showToast({ message: error.message, tone: 'danger' });
 
 /** Marks problems of a visit as reviewed, and reports the outcome in a toast with Undo. */
 export function useMarkReviewed() {
@@ -17,10 +15,10 @@ export function useMarkReviewed() {
       showToast({
         message: `${visit.siteName} marked as reviewed`,
         actionLabel: 'Undo',
-        onAction: () => undoReview(visit, kinds).catch(showError),
+        onAction: () => undoReview(visit, kinds).catch(showErrorToast),
       });
     } catch (error) {
-      showError(error);
+      showErrorToast(error);
     } finally {
       setIsSaving(false);
     }

@@ -1,4 +1,4 @@
-import { showToast } from '../../components/ui/index.js';
+import { showErrorToast, showToast } from '../../components/ui/index.js';
 
 /** Saves one change to a record through `mutation`, and reports the outcome in a toast. */
 export function useQuickEdit(mutation) {
@@ -8,7 +8,7 @@ export function useQuickEdit(mutation) {
       const undo = () => saveChanges(savedRecord, undoChanges, { message: 'Undone' });
       showToast({ message, ...(undoChanges && { actionLabel: 'Undo', onAction: undo }) });
     } catch (error) {
-      showToast({ message: error.message, tone: 'danger' });
+      showErrorToast(error);
     }
   }
 

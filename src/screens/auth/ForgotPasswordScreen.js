@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { createSubmitHandler } from '../../components/accounts/createSubmitHandler.js';
 import { EmailField } from '../../components/accounts/CredentialFields.js';
-import { AuthPage, Banner, Button } from '../../components/ui/index.js';
+import { AuthPage, Banner, Button, createSubmitHandler } from '../../components/ui/index.js';
 import { ROUTES } from '../../config/routes.js';
 import { useRequestPasswordReset } from '../../hooks/account.js';
 

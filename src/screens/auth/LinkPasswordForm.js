@@ -1,11 +1,16 @@
 import { useRoute } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 
-import { createSubmitHandler } from '../../components/accounts/createSubmitHandler.js';
 import { NewPasswordField } from '../../components/accounts/CredentialFields.js';
 import { NameField } from '../../components/accounts/NameField.js';
-import { showSaveError } from '../../components/sync/showSaveError.js';
-import { AuthPage, Banner, Button, TextField } from '../../components/ui/index.js';
+import {
+  AuthPage,
+  Banner,
+  Button,
+  createSubmitHandler,
+  showErrorToast,
+  TextField,
+} from '../../components/ui/index.js';
 import { ROUTE_PATHS } from '../../config/routes.js';
 import { useAdapters } from '../../context/AdaptersContext.js';
 import { useAuth } from '../../context/AuthContext.js';
@@ -25,7 +30,7 @@ export function LinkPasswordForm({ link, hasName, passwordLabel, submitLabel, ..
     } catch (error) {
       if (user) {
         // The sign-out has already unmounted this form.
-        showSaveError(error);
+        showErrorToast(error);
       } else if (error.status === 410) {
         await link.query.refetch();
       }

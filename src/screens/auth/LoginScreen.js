@@ -1,8 +1,13 @@
 import { useForm } from 'react-hook-form';
 
-import { createSubmitHandler } from '../../components/accounts/createSubmitHandler.js';
 import { EmailField } from '../../components/accounts/CredentialFields.js';
-import { AuthPage, Banner, Button, FormTextField } from '../../components/ui/index.js';
+import {
+  AuthPage,
+  Banner,
+  Button,
+  createSubmitHandler,
+  FormTextField,
+} from '../../components/ui/index.js';
 import { ROUTES } from '../../config/routes.js';
 import { useAuth } from '../../context/AuthContext.js';
 import { formatCount } from '../../utils/format.js';

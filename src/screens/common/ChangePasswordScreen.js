@@ -1,11 +1,11 @@
 import { useForm } from 'react-hook-form';
 
-import { createSubmitHandler } from '../../components/accounts/createSubmitHandler.js';
 import { NewPasswordField } from '../../components/accounts/CredentialFields.js';
 import {
   Banner,
   Button,
   Card,
+  createSubmitHandler,
   DetailPage,
   FormTextField,
   showToast,

@@ -1,5 +1,10 @@
-import { showSaveError } from '../../components/sync/showSaveError.js';
-import { ListRow, showToast, Spinner, useConfirm } from '../../components/ui/index.js';
+import {
+  ListRow,
+  showErrorToast,
+  showToast,
+  Spinner,
+  useConfirm,
+} from '../../components/ui/index.js';
 import { useAuth } from '../../context/AuthContext.js';
 import { useDeletionRequest } from '../../hooks/account.js';
 import { formatDate } from '../../utils/format.js';
@@ -26,7 +31,7 @@ export function DeletionRequestRow() {
   async function toggleRequest() {
     if (await confirm(isRequested ? WITHDRAWAL_CONFIRMATION : REQUEST_CONFIRMATION)) {
       const message = isRequested ? 'Request withdrawn' : 'Request sent to your admins';
-      mutate(!isRequested, { onSuccess: () => showToast({ message }), onError: showSaveError });
+      mutate(!isRequested, { onSuccess: () => showToast({ message }), onError: showErrorToast });
     }
   }
 

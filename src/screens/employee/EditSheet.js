@@ -1,6 +1,6 @@
 import { useFormState } from 'react-hook-form';
 
-import { Banner, Button, Sheet, useConfirmDiscard, useIsWide } from '../../components/ui/index.js';
+import { Banner, Button, Sheet, useCloseGuard, useIsWide } from '../../components/ui/index.js';
 
 /**
  * A sheet around the fields of a react-hook-form `form`, with Save and Delete. It closes after
@@ -8,8 +8,8 @@ import { Banner, Button, Sheet, useConfirmDiscard, useIsWide } from '../../compo
  */
 export function EditSheet({ title, form, onSave, onDelete, onClose, children }) {
   const isWide = useIsWide();
-  const confirmDiscard = useConfirmDiscard();
   const { isDirty, isSubmitting, errors } = useFormState({ control: form.control });
+  const requestClose = useCloseGuard(isDirty, onClose);
 
   async function runThenClose(action) {
     try {
@@ -17,12 +17,6 @@ export function EditSheet({ title, form, onSave, onDelete, onClose, children }) 
       onClose();
     } catch (error) {
       form.setError('root', { message: error.message });
-    }
-  }
-
-  async function requestClose() {
-    if (!isDirty || (await confirmDiscard())) {
-      onClose();
     }
   }
 

@@ -2,14 +2,13 @@ import { StyleSheet } from 'react-native';
 
 import { STATUS_FILTER_OPTIONS } from '../../../components/planning/statusFilters.js';
 import {
-  Button,
   DateStepper,
   FilterSelect,
-  IconButton,
   Inline,
   SearchField,
   SegmentedControl,
   StatusChip,
+  ToolbarButton,
   useIsWide,
 } from '../../../components/ui/index.js';
 import { DISPLAY_STATUSES } from '../../../domain/visitStatus.js';
@@ -67,14 +66,11 @@ export function FilterControls({ searchFieldProps, status, onChange, onStartSele
         onChange={(value) => onChange({ status: value })}
         style={styles.status}
       />
-      {isWide && onStartSelecting && (
-        <Button label="Select" icon="check-square" variant="secondary" onPress={onStartSelecting} />
-      )}
-      {!isWide && onStartSelecting && (
-        <IconButton
+      {onStartSelecting && (
+        <ToolbarButton
           label="Select"
           icon="check-square"
-          variant="outlined"
+          variant="secondary"
           onPress={onStartSelecting}
         />
       )}

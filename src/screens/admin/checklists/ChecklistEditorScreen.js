@@ -18,6 +18,7 @@ import { useSaveTemplate, useTemplate } from '../../../hooks/templates.js';
 import { createStyles } from '../../../theme/index.js';
 import { joinDetails } from '../../../utils/format.js';
 import { createId } from '../../../utils/ids.js';
+import { isStaleRecordError, SaveErrorBanner } from '../SaveErrorBanner.js';
 import { ChecklistPreview, PhoneFrame } from './ChecklistPreview.js';
 import { TemplateFields } from './TemplateFields.js';
 import { useTemplateForm } from './useTemplateForm.js';
@@ -49,7 +50,7 @@ function ChecklistEditor({ template, initialContent, onDone }) {
   const [originalUpdatedAt] = useState(template?.updatedAt);
   const [isPreviewShown, setIsPreviewShown] = useState(false);
   const [isHistoryOpen, setIsHistoryOpen] = useState(false);
-  const isStale = saveTemplate.error?.code === 'stale_record';
+  const isStale = isStaleRecordError(saveTemplate.error);
 
   function saveContent(content) {
     const updatedAt = isStale ? template.updatedAt : originalUpdatedAt;
@@ -81,9 +82,6 @@ function ChecklistEditor({ template, initialContent, onDone }) {
     icon: 'clock',
     onPress: () => setIsHistoryOpen(true),
   };
-  const errorMessage = isStale
-    ? 'Someone else has just changed this checklist. Save again to make yours the newest version; theirs stays in the history.'
-    : saveTemplate.error?.message;
 
   return (
     <DetailPage
@@ -113,7 +111,12 @@ function ChecklistEditor({ template, initialContent, onDone }) {
         )
       }
       footerNote={
-        errorMessage && <Banner tone={isStale ? 'warning' : 'danger'} message={errorMessage} />
+        saveTemplate.error && (
+          <SaveErrorBanner
+            error={saveTemplate.error}
+            staleMessage="Someone else has just changed this checklist. Save again to make yours the newest version; theirs stays in the history."
+          />
+        )
       }
       footer={
         <>

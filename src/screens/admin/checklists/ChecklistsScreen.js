@@ -3,16 +3,15 @@ import { StyleSheet } from 'react-native';
 import { OfflineBanner } from '../../../components/sync/OfflineBanner.js';
 import {
   ActionMenu,
-  Button,
   Card,
   EmptyState,
   GroupedList,
   IconBadge,
-  IconButton,
   ListRow,
   QueryView,
   StatusChip,
   TabPage,
+  ToolbarButton,
   useIsWide,
 } from '../../../components/ui/index.js';
 import { ROUTES } from '../../../config/routes.js';
@@ -69,7 +68,6 @@ export function ChecklistsScreen({ navigation, route }) {
   const isArchived = route.params?.show === 'archived';
   const query = useTemplates({ isArchived });
   const openEditor = (params) => navigation.navigate(ROUTES.ChecklistEditor, params);
-  const addProps = { label: 'New checklist', icon: 'plus', onPress: () => openEditor() };
 
   const emptyState = isArchived ? (
     <EmptyState
@@ -84,7 +82,7 @@ export function ChecklistsScreen({ navigation, route }) {
       title="No checklists yet"
       message="A checklist holds the questions that your team answers at a visit."
       actionLabel="Create a checklist"
-      onAction={addProps.onPress}
+      onAction={() => openEditor()}
     />
   );
 
@@ -94,7 +92,7 @@ export function ChecklistsScreen({ navigation, route }) {
       subtitle={isWide && 'The questions that your team answers at a visit'}
       width="full"
       onRefresh={query.refetch}
-      actions={isWide ? <Button {...addProps} /> : <IconButton variant="primary" {...addProps} />}
+      actions={<ToolbarButton label="New checklist" icon="plus" onPress={() => openEditor()} />}
     >
       <OfflineBanner />
       <ArchiveFilter

@@ -1,11 +1,9 @@
-import { useRef, useState } from 'react';
-
 import {
+  ActionMenu,
   Button,
   Card,
   FormTextField,
   GroupedList,
-  Menu,
   Section,
 } from '../../../components/ui/index.js';
 import { MAX_TEMPLATE_ITEMS } from '../../../domain/limits.js';
@@ -14,32 +12,20 @@ import { formatNumber } from '../../../utils/format.js';
 import { ItemEditor } from './ItemEditor.js';
 
 function AddItemButton({ isFull, onAdd }) {
-  const anchorRef = useRef(null);
-  const [isOpen, setIsOpen] = useState(false);
   const menuItems = Object.entries(ITEM_TYPES).map(([type, labelAndIcon]) => ({
     ...labelAndIcon,
     onPress: () => onAdd(type),
   }));
   return (
-    <>
-      <Button
-        ref={anchorRef}
-        label={isFull ? `A checklist holds up to ${MAX_TEMPLATE_ITEMS} questions` : 'Add question'}
-        icon="plus"
-        variant="secondary"
-        isDisabled={isFull}
-        aria-expanded={isOpen}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <Menu
-          title="Type of answer"
-          anchorRef={anchorRef}
-          items={menuItems}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </>
+    <ActionMenu
+      component={Button}
+      label={isFull ? `A checklist holds up to ${MAX_TEMPLATE_ITEMS} questions` : 'Add question'}
+      icon="plus"
+      variant="secondary"
+      isDisabled={isFull}
+      title="Type of answer"
+      actions={menuItems}
+    />
   );
 }
 

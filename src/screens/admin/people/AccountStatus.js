@@ -1,12 +1,12 @@
 import { StyleSheet } from 'react-native';
 
 import { ROLES } from '../../../components/accounts/roles.js';
-import { showSaveError } from '../../../components/sync/showSaveError.js';
 import {
   Avatar,
   Banner,
   Card,
   Inline,
+  showErrorToast,
   showToast,
   Stack,
   StatusChip,
@@ -46,7 +46,7 @@ function InvitationBanner({ account }) {
 
   function resendInvitation() {
     const message = 'A new invitation is on its way. The earlier link no longer works.';
-    mutate(undefined, { onSuccess: () => showToast({ message }), onError: showSaveError });
+    mutate(undefined, { onSuccess: () => showToast({ message }), onError: showErrorToast });
   }
 
   return (

@@ -1,9 +1,8 @@
 import { useForm, useWatch } from 'react-hook-form';
 
-import { createSubmitHandler } from '../../../components/accounts/createSubmitHandler.js';
 import { NameField } from '../../../components/accounts/NameField.js';
 import { RoleField } from '../../../components/accounts/RoleField.js';
-import { Banner, FormField, showToast } from '../../../components/ui/index.js';
+import { Banner, createSubmitHandler, FormField, showToast } from '../../../components/ui/index.js';
 import { useAuth } from '../../../context/AuthContext.js';
 import { useSaveRecord } from '../../../hooks/records.js';
 import { FormSheet } from './FormSheet.js';

@@ -1,12 +1,6 @@
 import { useFormState } from 'react-hook-form';
 
-import {
-  Banner,
-  Button,
-  Sheet,
-  useConfirmDiscard,
-  useIsWide,
-} from '../../../components/ui/index.js';
+import { Banner, Button, Sheet, useCloseGuard, useIsWide } from '../../../components/ui/index.js';
 
 /** A sheet around the fields of a react-hook-form `form`. It asks before it discards edits. */
 export function FormSheet({
@@ -19,14 +13,8 @@ export function FormSheet({
   ...sheetProps
 }) {
   const shouldGrow = !useIsWide();
-  const confirmDiscard = useConfirmDiscard();
   const { errors, isDirty, isSubmitting } = useFormState({ control: form.control });
-
-  async function requestClose() {
-    if (!isDirty || (await confirmDiscard())) {
-      onClose();
-    }
-  }
+  const requestClose = useCloseGuard(isDirty, onClose);
 
   return (
     <Sheet

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { createSubmitHandler } from '../../../components/accounts/createSubmitHandler.js';
 import { RoleField } from '../../../components/accounts/RoleField.js';
 import {
   Banner,
+  createSubmitHandler,
   FormField,
   FormTextField,
   GroupedList,

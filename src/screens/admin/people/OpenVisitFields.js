@@ -3,10 +3,10 @@ import { StyleSheet } from 'react-native';
 
 import { useAssigneeItems } from '../../../components/planning/pickerSources.js';
 import {
-  Button,
   FormField,
   GroupedList,
   ListRow,
+  LoadMoreButton,
   QueryView,
   SearchPicker,
   SectionHeader,
@@ -32,15 +32,7 @@ function OpenVisitList({ account }) {
               trailing={<VisitStatusChip visit={visit} />}
             />
           ))}
-          {query.hasNextPage && (
-            <Button
-              label="Show more"
-              variant="plain"
-              size="small"
-              isLoading={query.isFetchingNextPage}
-              onPress={() => query.fetchNextPage()}
-            />
-          )}
+          {query.hasNextPage && <LoadMoreButton label="Show more" query={query} />}
         </GroupedList>
       )}
     </QueryView>

@@ -4,14 +4,13 @@ import { StyleSheet } from 'react-native';
 import { ROLE_OPTIONS } from '../../../components/accounts/roles.js';
 import { OfflineBanner } from '../../../components/sync/OfflineBanner.js';
 import {
-  Button,
   ChoiceChips,
   FilterSelect,
-  IconButton,
   Inline,
   NoResults,
   SearchField,
   TabPage,
+  ToolbarButton,
   useIsWide,
   useSearchParam,
 } from '../../../components/ui/index.js';
@@ -62,13 +61,7 @@ export function PeopleScreen({ navigation, route }) {
       subtitle={counts ? formatCount(totalCount, 'person', 'people') : ' '}
       width="full"
       isScrollable={false}
-      actions={
-        isWide ? (
-          <Button label="Invite" icon="user-plus" onPress={startInviting} />
-        ) : (
-          <IconButton label="Invite" icon="user-plus" variant="primary" onPress={startInviting} />
-        )
-      }
+      actions={<ToolbarButton label="Invite" icon="user-plus" onPress={startInviting} />}
     >
       <OfflineBanner />
       <Inline shouldWrap={isWide}>

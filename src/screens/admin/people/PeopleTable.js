@@ -1,7 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
 import { ROLES } from '../../../components/accounts/roles.js';
-import { Avatar, DataTable, Inline, StatusChip, Text } from '../../../components/ui/index.js';
+import {
+  Avatar,
+  DataTable,
+  Inline,
+  StatusChip,
+  Text,
+  TitleCell,
+} from '../../../components/ui/index.js';
 import { formatAge, joinDetails } from '../../../utils/format.js';
 import { formatLastSeen, getStateChip } from './accountLabels.js';
 
@@ -15,12 +22,7 @@ const COLUMNS = [
       <Inline gap="md">
         {renderAvatar(user)}
         <View style={styles.identity}>
-          <Text variant="bodyStrong" numberOfLines={1}>
-            {user.name}
-          </Text>
-          <Text variant="secondary" numberOfLines={1}>
-            {user.email}
-          </Text>
+          <TitleCell title={user.name} subtitle={user.email} />
         </View>
       </Inline>
     ),

@@ -1,9 +1,9 @@
-import { showSaveError } from '../../../components/sync/showSaveError.js';
 import {
   Button,
   GroupedList,
   ListRow,
   Section,
+  showErrorToast,
   showToast,
   useConfirm,
 } from '../../../components/ui/index.js';
@@ -33,7 +33,7 @@ function DeviceRow({ account, session }) {
     if (isConfirmed) {
       await signOutDevice
         .mutateAsync(session.id)
-        .then(() => showToast({ message: `${deviceName} signed out` }), showSaveError);
+        .then(() => showToast({ message: `${deviceName} signed out` }), showErrorToast);
     }
   }
 

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 
 import { BulkFailuresSheet } from '../../../components/planning/BulkFailuresSheet.js';
-import { showSaveError } from '../../../components/sync/showSaveError.js';
 import {
   ActionMenu,
   Button,
   DetailPage,
   EmptyState,
   QueryView,
+  showErrorToast,
   showToast,
   useIsWide,
 } from '../../../components/ui/index.js';
@@ -31,7 +31,7 @@ function FooterButtons({ account, onEdit, onPlanVisit }) {
 
   function reactivateAccount() {
     const message = `${account.name} can sign in again`;
-    reactivation.mutate({}, { onSuccess: () => showToast({ message }), onError: showSaveError });
+    reactivation.mutate({}, { onSuccess: () => showToast({ message }), onError: showErrorToast });
   }
 
   return (

@@ -1,7 +1,13 @@
 import { useForm } from 'react-hook-form';
 
-import { createSubmitHandler } from '../../../components/accounts/createSubmitHandler.js';
-import { Banner, Button, Sheet, Text, useIsWide } from '../../../components/ui/index.js';
+import {
+  Banner,
+  Button,
+  createSubmitHandler,
+  Sheet,
+  Text,
+  useIsWide,
+} from '../../../components/ui/index.js';
 import { useAccountChange } from '../../../hooks/userManagement.js';
 import { formatCount } from '../../../utils/format.js';
 import { OpenVisitFields } from './OpenVisitFields.js';

@@ -1,7 +1,5 @@
-import { useRef, useState } from 'react';
-
 import { showDownloadError } from '../../../components/sync/showDownloadError.js';
-import { Button, Menu } from '../../../components/ui/index.js';
+import { ActionMenu, Button } from '../../../components/ui/index.js';
 import { useSaveExport } from '../../../hooks/reports.js';
 
 const EXPORTS = {
@@ -11,8 +9,6 @@ const EXPORTS = {
 };
 
 export function ExportMenu({ range }) {
-  const anchorRef = useRef(null);
-  const [isOpen, setIsOpen] = useState(false);
   const { mutate: saveExport, isPending } = useSaveExport(range);
   const items = Object.entries(EXPORTS).map(([name, item]) => ({
     ...item,
@@ -20,25 +16,14 @@ export function ExportMenu({ range }) {
   }));
 
   return (
-    <>
-      <Button
-        ref={anchorRef}
-        label="Export CSV"
-        icon="download"
-        size="small"
-        aria-expanded={isOpen}
-        isLoading={isPending}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <Menu
-          title="Export CSV"
-          subtitle="For the chosen dates. Opens in Excel."
-          anchorRef={anchorRef}
-          items={items}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </>
+    <ActionMenu
+      component={Button}
+      label="Export CSV"
+      icon="download"
+      size="small"
+      isLoading={isPending}
+      subtitle="For the chosen dates. Opens in Excel."
+      actions={items}
+    />
   );
 }

@@ -1,6 +1,7 @@
 import { OfflineBanner } from '../../../components/sync/OfflineBanner.js';
-import { Banner, Button, QueryView, TabPage, useIsWide } from '../../../components/ui/index.js';
+import { Button, QueryView, TabPage, useIsWide } from '../../../components/ui/index.js';
 import { useOrganization } from '../../../hooks/organization.js';
+import { SaveErrorBanner } from '../SaveErrorBanner.js';
 import { SettingsFields } from './SettingsFields.js';
 import { useSettingsForm } from './useSettingsForm.js';
 
@@ -9,21 +10,14 @@ const STALE_MESSAGE =
 
 function SettingsForm({ organization }) {
   const shouldGrow = !useIsWide();
-  const { form, submit, discard, isStale, isSaving, error } = useSettingsForm(organization);
+  const { form, submit, discard, isSaving, error } = useSettingsForm(organization);
   const { isDirty } = form.formState;
 
   return (
     <TabPage
       title="Settings"
       subtitle={isDirty ? 'You have unsaved changes' : 'They apply to everyone'}
-      footerNote={
-        error && (
-          <Banner
-            tone={isStale ? 'warning' : 'danger'}
-            message={isStale ? STALE_MESSAGE : error.message}
-          />
-        )
-      }
+      footerNote={error && <SaveErrorBanner error={error} staleMessage={STALE_MESSAGE} />}
       footer={
         isDirty && (
           <>

@@ -8,6 +8,7 @@ import {
 } from '../../../domain/organizationForm.js';
 import { useSaveOrganization } from '../../../hooks/organization.js';
 import { formatCount } from '../../../utils/format.js';
+import { isStaleRecordError } from '../SaveErrorBanner.js';
 
 /** The settings form. It follows `organization`, which other admins may change, until edited. */
 export function useSettingsForm(organization) {
@@ -16,7 +17,7 @@ export function useSettingsForm(organization) {
   const [original, setOriginal] = useState(organization);
   const form = useForm({ defaultValues: createOrganizationValues(organization) });
   const { isDirty } = form.formState;
-  const isStale = saveOrganization.error?.code === 'stale_record';
+  const isStale = isStaleRecordError(saveOrganization.error);
 
   useEffect(() => {
     if (!isDirty && organization.updatedAt !== original.updatedAt) {
@@ -60,7 +61,6 @@ export function useSettingsForm(organization) {
     form,
     submit,
     discard,
-    isStale,
     isSaving: saveOrganization.isPending,
     error: saveOrganization.error,
   };

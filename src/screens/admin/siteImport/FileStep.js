@@ -9,7 +9,7 @@ import {
   GroupedList,
   ListRow,
   Section,
-  showToast,
+  showErrorToast,
 } from '../../../components/ui/index.js';
 import { useAdapters } from '../../../context/AdaptersContext.js';
 import { MAX_IMPORT_BYTES } from '../../../domain/limits.js';
@@ -55,9 +55,7 @@ export function FileStep({ file, preview, onFileChange }) {
   }
 
   function downloadExample() {
-    saveExample.mutate(undefined, {
-      onError: ({ message }) => showToast({ message, tone: 'danger' }),
-    });
+    saveExample.mutate(undefined, { onError: showErrorToast });
   }
 
   return (

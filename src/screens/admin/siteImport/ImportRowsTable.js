@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { DataTable, Stack, StatusChip, Text } from '../../../components/ui/index.js';
+import { DataTable, Stack, StatusChip, Text, TitleCell } from '../../../components/ui/index.js';
 import { isSkippedRow, ROW_STATUSES } from '../../../domain/siteImport.js';
 import { joinDetails } from '../../../utils/format.js';
 
@@ -24,18 +24,7 @@ const COLUMNS = [
   { title: 'Row', width: 64, render: (row) => row.number },
   {
     title: 'Site',
-    render: (row) => (
-      <>
-        <Text variant="bodyStrong" numberOfLines={1}>
-          {getName(row)}
-        </Text>
-        {Boolean(row.address) && (
-          <Text variant="secondary" numberOfLines={1}>
-            {row.address}
-          </Text>
-        )}
-      </>
-    ),
+    render: (row) => <TitleCell title={getName(row)} subtitle={row.address} />,
   },
   { title: 'Status', width: 120, render: (row) => <StatusChip {...ROW_STATUSES[row.status]} /> },
   { title: 'Details', render: (row) => <RowNotes row={row} /> },

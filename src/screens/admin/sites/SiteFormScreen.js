@@ -3,7 +3,6 @@ import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import {
-  Banner,
   Button,
   Card,
   DetailPage,
@@ -20,6 +19,7 @@ import { TEXT_LIMITS, validateLength } from '../../../domain/limits.js';
 import { buildSiteFields, createSiteValues } from '../../../domain/siteForm.js';
 import { useSaveSite, useSite } from '../../../hooks/sites.js';
 import { createId } from '../../../utils/ids.js';
+import { isStaleRecordError, SaveErrorBanner } from '../SaveErrorBanner.js';
 import { SiteLocationFields } from './SiteLocationFields.js';
 
 function LimitedField({ limit, requiredMessage, ...fieldProps }) {
@@ -36,7 +36,7 @@ function SiteForm({ site, onDone }) {
   const form = useForm({ defaultValues: createSiteValues(site) });
   const { control, formState } = form;
   const allowLeave = useLeaveGuard(formState.isDirty);
-  const isStale = saveSite.error?.code === 'stale_record';
+  const isStale = isStaleRecordError(saveSite.error);
 
   const submit = form.handleSubmit(async (values) => {
     try {
@@ -114,13 +114,9 @@ function SiteForm({ site, onDone }) {
       width="wide"
       footerNote={
         saveSite.error && (
-          <Banner
-            tone={isStale ? 'warning' : 'danger'}
-            message={
-              isStale
-                ? 'Someone else has just changed this site. Save again to apply your changes on top of theirs.'
-                : saveSite.error.message
-            }
+          <SaveErrorBanner
+            error={saveSite.error}
+            staleMessage="Someone else has just changed this site. Save again to apply your changes on top of theirs."
           />
         )
       }

@@ -1,7 +1,7 @@
 import {
-  Button,
   GroupedList,
   ListRow,
+  LoadMoreButton,
   QueryView,
   Section,
   SkeletonList,
@@ -26,15 +26,7 @@ function VisitSection({ title, query, emptyMessage, moreLabel, onVisitPress }) {
                 onPress={() => onVisitPress(visit.id)}
               />
             ))}
-            {query.hasNextPage && (
-              <Button
-                label={moreLabel}
-                variant="plain"
-                size="small"
-                isLoading={query.isFetchingNextPage}
-                onPress={() => query.fetchNextPage()}
-              />
-            )}
+            {query.hasNextPage && <LoadMoreButton label={moreLabel} query={query} />}
           </GroupedList>
         )}
       </QueryView>

@@ -4,13 +4,12 @@ import { ListWithMap, MapToggle } from '../../../components/map/ListWithMap.js';
 import { MapView } from '../../../components/map/MapView.js';
 import { OfflineBanner } from '../../../components/sync/OfflineBanner.js';
 import {
-  Button,
   EmptyState,
-  IconButton,
   Inline,
   NoResults,
   SearchField,
   TabPage,
+  ToolbarButton,
   useIsWide,
   useSearchParam,
 } from '../../../components/ui/index.js';
@@ -77,17 +76,10 @@ export function SitesScreen({ navigation, route }) {
       width="full"
       isScrollable={false}
       actions={
-        isWide ? (
-          <>
-            <Button label="Import" icon="upload" variant="secondary" onPress={importSites} />
-            <Button label="Add site" icon="plus" onPress={addSite} />
-          </>
-        ) : (
-          <>
-            <IconButton label="Import" icon="upload" variant="outlined" onPress={importSites} />
-            <IconButton label="Add site" icon="plus" variant="primary" onPress={addSite} />
-          </>
-        )
+        <>
+          <ToolbarButton label="Import" icon="upload" variant="secondary" onPress={importSites} />
+          <ToolbarButton label="Add site" icon="plus" onPress={addSite} />
+        </>
       }
     >
       <OfflineBanner />

@@ -1,4 +1,4 @@
-import { DataTable, Text } from '../../../components/ui/index.js';
+import { DataTable, Text, TitleCell } from '../../../components/ui/index.js';
 import {
   formatDateTime,
   formatShortDate,
@@ -9,18 +9,7 @@ import {
 const COLUMNS = [
   {
     title: 'Site',
-    render: (site) => (
-      <>
-        <Text variant="bodyStrong" numberOfLines={1}>
-          {site.name}
-        </Text>
-        {Boolean(site.address) && (
-          <Text variant="secondary" numberOfLines={1}>
-            {site.address}
-          </Text>
-        )}
-      </>
-    ),
+    render: (site) => <TitleCell title={site.name} subtitle={site.address} />,
   },
   {
     title: 'Last visit',

@@ -1,7 +1,6 @@
 import { useForm } from 'react-hook-form';
 
-import { showSaveError } from '../../../components/sync/showSaveError.js';
-import { showToast } from '../../../components/ui/index.js';
+import { showErrorToast, showToast } from '../../../components/ui/index.js';
 import { useOfficeLogActions } from '../../../hooks/officeLogs.js';
 import { pickChanges } from '../../../utils/objects.js';
 import { EditSheet } from '../EditSheet.js';
@@ -31,7 +30,7 @@ export function OfficeLogSheet({ log, onClose }) {
 
   async function deleteWithUndo() {
     await deleteLog(log);
-    const onAction = () => createLog(originalFields).catch(showSaveError);
+    const onAction = () => createLog(originalFields).catch(showErrorToast);
     showToast({ message: 'Log deleted', actionLabel: 'Undo', onAction });
   }
 

@@ -2,7 +2,7 @@ import { max, startOfMinute, startOfToday, subMinutes } from 'date-fns';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { showToast } from '../../../components/ui/index.js';
+import { createSubmitHandler, showToast } from '../../../components/ui/index.js';
 import { useOfficeLogActions, useOfficeLogDraft } from '../../../hooks/officeLogs.js';
 import { ignoreError } from '../../../utils/async.js';
 import { readLogFields } from './OfficeLogFields.js';
@@ -24,7 +24,7 @@ export function useNewLogForm() {
   const { draft, saveDraft, removeDraft } = useOfficeLogDraft();
   const { createLog } = useOfficeLogActions();
   const form = useForm({ defaultValues: createFormValues(draft) });
-  const { subscribe, reset, setError, handleSubmit } = form;
+  const { subscribe, reset, setError } = form;
 
   useEffect(
     () =>
@@ -49,13 +49,8 @@ export function useNewLogForm() {
     await removeDraft().catch(ignoreError);
   }
 
-  const saveLog = handleSubmit(async (values) => {
-    try {
-      await createLog(readLogFields(values));
-    } catch (error) {
-      setError('root', { message: error.message });
-      return;
-    }
+  const saveLog = createSubmitHandler(form, async (values) => {
+    await createLog(readLogFields(values));
     await clearForm();
     showToast({ message: 'Log saved' });
   });

@@ -1,12 +1,12 @@
 import { addDays } from 'date-fns';
 import { useForm } from 'react-hook-form';
 
-import { showSaveError } from '../../../components/sync/showSaveError.js';
 import {
   ChoiceChips,
   DateField,
   FormField,
   FormTextField,
+  showErrorToast,
   showToast,
   Stack,
 } from '../../../components/ui/index.js';
@@ -56,7 +56,7 @@ export function TaskSheet({ task, onClose }) {
 
   async function deleteWithUndo() {
     await deleteTask(task);
-    const onAction = () => createTask(task).catch(showSaveError);
+    const onAction = () => createTask(task).catch(showErrorToast);
     showToast({ message: 'Task deleted', actionLabel: 'Undo', onAction });
   }
 

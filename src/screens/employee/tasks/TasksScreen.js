@@ -2,11 +2,11 @@ import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 
 import { OfflineBanner } from '../../../components/sync/OfflineBanner.js';
-import { showSaveError } from '../../../components/sync/showSaveError.js';
 import {
   Card,
   EmptyState,
   QueryView,
+  showErrorToast,
   TabPage,
   Text,
   useIsWide,
@@ -71,7 +71,7 @@ export function TasksScreen() {
     isOnline: useIsOnline(),
     onOpen: setOpenTask,
     onDoneChange: useCallback(
-      (task, isDone) => setTaskDone(task, isDone).catch(showSaveError),
+      (task, isDone) => setTaskDone(task, isDone).catch(showErrorToast),
       [setTaskDone],
     ),
     onRefresh: () => Promise.all([pendingQuery.refetch(), completedQuery.refetch()]),

@@ -1,7 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { showSaveError } from '../../../components/sync/showSaveError.js';
-import { Button, GroupedList, IconBadge, ListRow, Text } from '../../../components/ui/index.js';
+import {
+  Button,
+  GroupedList,
+  IconBadge,
+  ListRow,
+  showErrorToast,
+  Text,
+} from '../../../components/ui/index.js';
 import { ROUTES } from '../../../config/routes.js';
 import { getLogMinutes } from '../../../domain/officeLogs.js';
 import { useOfficeLogDraft } from '../../../hooks/officeLogs.js';
@@ -12,7 +18,7 @@ export function StartOfficeWorkButton({ variant }) {
   const { draft, saveDraft } = useOfficeLogDraft();
 
   function startWork() {
-    saveDraft({ ...draft, start: new Date().toISOString() }).catch(showSaveError);
+    saveDraft({ ...draft, start: new Date().toISOString() }).catch(showErrorToast);
     navigation.navigate(ROUTES.OfficeLog);
   }
 

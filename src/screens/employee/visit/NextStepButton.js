@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { Button, showToast } from '../../../components/ui/index.js';
+import { Button, showErrorToast } from '../../../components/ui/index.js';
 import { ROUTES } from '../../../config/routes.js';
 import { getNextStep } from '../../../domain/visitStatus.js';
 import { useVisitSteps } from '../../../hooks/visits/visitSteps.js';
@@ -19,7 +19,7 @@ export function NextStepButton({ visit, isLocating = false, shouldGrow = true, o
       await startVisit(visit);
       openChecklist();
     } catch (error) {
-      showToast({ message: error.message, tone: 'danger' });
+      showErrorToast(error);
     }
     setIsStarting(false);
   }

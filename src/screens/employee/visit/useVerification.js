@@ -1,4 +1,4 @@
-import { showToast } from '../../../components/ui/index.js';
+import { showErrorToast } from '../../../components/ui/index.js';
 import { useLocationCheck } from '../../../hooks/visits/locationCheck.js';
 import { useVisitSteps } from '../../../hooks/visits/visitSteps.js';
 
@@ -16,7 +16,7 @@ export function useVerification(visit) {
       }
     } catch (error) {
       clearCheck();
-      showToast({ message: error.message, tone: 'danger' });
+      showErrorToast(error);
     }
   }
 

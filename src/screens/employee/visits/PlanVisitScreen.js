@@ -5,6 +5,7 @@ import {
   Banner,
   Button,
   Card,
+  createSubmitHandler,
   DateField,
   DetailPage,
   EmptyState,
@@ -44,27 +45,21 @@ function createDefaultValues() {
 function PlanVisitForm({ template, navigation }) {
   const isWide = useIsWide();
   const { planVisit } = useVisitSteps();
-  const { control, handleSubmit, setError, formState } = useForm({
-    defaultValues: createDefaultValues(),
-  });
+  const form = useForm({ defaultValues: createDefaultValues() });
+  const { control, formState } = form;
   const allowLeave = useLeaveGuard(formState.isDirty);
   const range = getScheduleRange(new Date());
   const validateDate = (date) =>
     (date >= range.from && date < range.to) ||
     `Choose today or one of the next ${UPCOMING_DAY_COUNT} days`;
 
-  async function saveVisit({ siteOption: { site }, date, time }) {
+  const saveVisit = createSubmitHandler(form, async ({ siteOption: { site }, date, time }) => {
     const scheduledStart = combineDateAndTime(date, time);
-    try {
-      await planVisit({ site, scheduledStart, template });
-    } catch (error) {
-      setError('root', { message: error.message });
-      return;
-    }
-    showToast({ message: `Visit planned: ${formatDateTime(scheduledStart)}`, tone: 'success' });
+    await planVisit({ site, scheduledStart, template });
+    showToast({ message: `Visit planned: ${formatDateTime(scheduledStart)}` });
     allowLeave();
     navigation.goBack();
-  }
+  });
 
   return (
     <DetailPage
@@ -74,7 +69,7 @@ function PlanVisitForm({ template, navigation }) {
           label="Add visit"
           shouldGrow={!isWide}
           isLoading={formState.isSubmitting}
-          onPress={handleSubmit(saveVisit)}
+          onPress={saveVisit}
         />
       }
     >

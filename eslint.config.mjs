@@ -127,7 +127,14 @@ export default [
     },
   },
   {
-    files: ['web/**', 'src/adapters/web/**', 'dev/**', 'e2e/**', 'benchmarks/**'],
+    files: [
+      'web/**',
+      'src/adapters/web/**',
+      'dev/**',
+      'e2e/**',
+      'benchmarks/**',
+      'scripts/screenshots/**',
+    ],
     languageOptions: { globals: globals.browser },
   },
   {

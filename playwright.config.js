@@ -1,12 +1,6 @@
 const { defineConfig } = require('@playwright/test');
 
-const { getLaunchOptions, VIEWPORTS } = require('./e2e/support/browser.js');
-
-/** Returns a zone in which it is about noon, so that no test runs across midnight. */
-function findNoonTimeZone() {
-  const hoursBehindUtc = new Date().getUTCHours() - 12;
-  return hoursBehindUtc < 0 ? `Etc/GMT${hoursBehindUtc}` : `Etc/GMT+${hoursBehindUtc}`;
-}
+const { findNoonTimeZone, getLaunchOptions, VIEWPORTS } = require('./e2e/support/browser.js');
 
 // Workers inherit these variables, so the tests, the server and the browser share one zone.
 process.env.E2E_TIME_ZONE ??= findNoonTimeZone();

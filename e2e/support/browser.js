@@ -1,6 +1,8 @@
 const { existsSync } = require('node:fs');
 const path = require('node:path');
 
+const { AxeBuilder } = require('@axe-core/playwright');
+
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
 const TILE_PATH = path.join(__dirname, 'tile.png');
 // The browser itself logs these when a test goes offline or the API refuses a request.
@@ -18,6 +20,12 @@ function findChromium() {
     throw new Error('Chromium is not on PATH. Install it or set CHROMIUM_PATH.');
   }
   return executablePath;
+}
+
+/** Returns a zone in which it is about noon, so that no test runs across midnight. */
+function findNoonTimeZone() {
+  const hoursBehindUtc = new Date().getUTCHours() - 12;
+  return hoursBehindUtc < 0 ? `Etc/GMT${hoursBehindUtc}` : `Etc/GMT+${hoursBehindUtc}`;
 }
 
 function getLaunchOptions() {
@@ -51,6 +59,12 @@ async function isolateContext(context, errors) {
   );
 }
 
+/** Resolves to a description of each accessibility violation that axe finds on `page`. */
+async function listViolations(page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  return violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`));
+}
+
 /** Fills in and submits the Login screen, which `page` must be showing. */
 async function submitLogin(page, { email, password }) {
   await page.getByLabel('Company e-mail').fill(email);
@@ -68,4 +82,12 @@ async function signIn(page, user, url = '/') {
   }
 }
 
-module.exports = { getLaunchOptions, isolateContext, signIn, submitLogin, VIEWPORTS };
+module.exports = {
+  findNoonTimeZone,
+  getLaunchOptions,
+  isolateContext,
+  listViolations,
+  signIn,
+  submitLogin,
+  VIEWPORTS,
+};

@@ -1,7 +1,6 @@
-const { AxeBuilder } = require('@axe-core/playwright');
 const { test: baseTest, expect } = require('@playwright/test');
 
-const { isolateContext, signIn, submitLogin, VIEWPORTS } = require('./browser.js');
+const { isolateContext, listViolations, signIn, submitLogin, VIEWPORTS } = require('./browser.js');
 const { createFactory, offsetPosition, PHOTO_PATH, SITE_POSITION } = require('./factory.js');
 const { startServer } = require('./server.js');
 
@@ -74,11 +73,7 @@ const test = baseTest.extend({
 
 /** Fails when axe finds a violation in what `page` currently shows. */
 async function expectAccessible(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  const descriptions = violations.flatMap(({ id, nodes }) =>
-    nodes.map((node) => `${id}: ${node.html}`),
-  );
-  expect(descriptions, 'accessibility violations').toEqual([]);
+  expect(await listViolations(page), 'accessibility violations').toEqual([]);
 }
 
 module.exports = {

@@ -47,6 +47,8 @@ async function startServer({ port = 0, settings } = {}) {
     reset,
     /** Takes `{name, email, password, role, active?}` records and resolves to their IDs. */
     insertUsers: (users) => control.post('/users', users),
+    /** Adds the development seed and starts its simulated teammates. */
+    seedTown: () => control.post('/town'),
     runPeriodicJobs: () => control.post('/periodic-jobs'),
     /** Resolves to the `{to, subject, text, html}` messages that arrived by SMTP. */
     listMail: () => control.get('/mail'),

@@ -27,8 +27,10 @@ from daymark.features import PERIODIC_JOBS
 from daymark.organization.service import get_organization
 from daymark.request_log import configure_logging
 from daymark.users.models import Role, User
-from dev.server.app import create_http_server, create_in_process_app
+from dev.server.app import create_http_server, create_in_process_app, create_stand_in_blueprint
 from dev.server.mailbox import Mailbox
+from dev.server.seed.seeding import seed_database
+from dev.server.teammates import start_teammates
 from tests.support.config import create_environ, create_temporary_database
 
 mailbox = Mailbox()
@@ -83,6 +85,12 @@ def create_users() -> list[str]:
     return user_ids
 
 
+@blueprint.post("/town")
+def seed_town() -> dict[str, Any]:
+    start_teammates(f"{request.host_url}api", seed_database())
+    return {}
+
+
 @blueprint.post("/periodic-jobs")
 def run_periodic_jobs() -> dict[str, Any]:
     for job in PERIODIC_JOBS:
@@ -105,6 +113,7 @@ def run_server() -> None:
             create_environ(database_url, photo_directory) | settings, mailbox
         )
         app.register_blueprint(blueprint)
+        app.register_blueprint(create_stand_in_blueprint(mailbox))
         with app.app_context():
             upgrade()
         server = create_http_server(app, port)

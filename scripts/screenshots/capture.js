@@ -1,0 +1,80 @@
+const path = require('node:path');
+
+const { listViolations } = require('../../e2e/support/browser.js');
+const { STATES } = require('./states.js');
+
+const HEIGHTS = { 320: 640, 390: 844, 820: 1180, 1440: 900 };
+const WIDE_LAYOUT_WIDTH = 900;
+const LOAD_TIMEOUT_MS = 10_000;
+const TRANSITION_MS = 400;
+const MAP_RENDER_MS = 1500;
+
+/**
+ * @typedef {object} Scene
+ * @property {string} name
+ * @property {'admin'|'employee'|null} role Null captures a signed-out page.
+ * @property {string|function({admin: object, employee: object}): Promise<string>} url A function
+ *   receives an API client for each role.
+ * @property {string[]} [states] Keys of `STATES`; `default` when omitted.
+ * @property {Array<function(import('@playwright/test').Page): Promise>} [steps]
+ * @property {number[]} [widths] Limits the scene to these widths.
+ * @property {string} [position] A key of `POSITION_MODES` in `dev/standIns/simulatedLocation.js`.
+ */
+
+const setWidth = (page, width) => page.setViewportSize({ width, height: HEIGHTS[width] });
+
+async function waitForRender(page, state) {
+  await page.waitForTimeout(TRANSITION_MS);
+  if (!state.isPending) {
+    const placeholders = page.getByRole('progressbar', { name: /^Loading/ });
+    await placeholders.first().waitFor({ state: 'hidden', timeout: LOAD_TIMEOUT_MS });
+  }
+  if (await page.locator('canvas').count()) {
+    await page.waitForTimeout(MAP_RENDER_MS);
+  }
+}
+
+async function openScene(page, url, scene, state) {
+  await page.context().setOffline(false);
+  await page.goto(url, { waitUntil: state.isPending ? 'load' : 'networkidle' });
+  await page.getByRole('heading').first().waitFor();
+  for (const step of [...(scene.steps ?? []), state.finish].filter(Boolean)) {
+    await step(page);
+  }
+}
+
+/** Saves one picture for each width, and resolves to the accessibility violations. */
+async function captureScene({ context, url, scene, stateName, widths, outputDirectory }) {
+  const state = STATES[stateName];
+  const violations = new Set();
+  const page = await context.newPage();
+  try {
+    await page.addInitScript((sceneSettings) => Object.assign(window, { sceneSettings }), {
+      fontScale: state.fontScale,
+      position: scene.position,
+    });
+    await state.prepare?.(page);
+    let wasWide = null;
+    for (const width of widths) {
+      const isWide = width >= WIDE_LAYOUT_WIDTH;
+      await setWidth(page, width);
+      // The other layout mounts other components, which lack the effects of the steps.
+      if (wasWide === null || (scene.steps && isWide !== wasWide)) {
+        await openScene(page, url, scene, state);
+      }
+      await waitForRender(page, state);
+      const fileName = `${scene.name}.${stateName}.${width}.png`;
+      await page.screenshot({ path: path.join(outputDirectory, fileName) });
+      if (isWide !== wasWide) {
+        (await listViolations(page)).forEach((violation) => violations.add(violation));
+      }
+      wasWide = isWide;
+    }
+  } finally {
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
+    await page.close();
+  }
+  return [...violations];
+}
+
+module.exports = { captureScene, WIDTHS: Object.keys(HEIGHTS).map(Number) };

@@ -1,0 +1,38 @@
+const SESSION_PATH = /^\/api\/(auth\/|users\/me|dev\/|socket\.io)/;
+const NAME_PROPERTY = /"(name|address|title|(?:site|assignee|user|template)Name)": ?"([^"\\]+)"/g;
+const LONG_SUFFIX = 'Featherstonehaugh-Wolfeschlegelstein of Upper Northamptonshire';
+
+const isDataUrl = ({ pathname }) => pathname.startsWith('/api/') && !SESSION_PATH.test(pathname);
+
+async function lengthenNames(route) {
+  const response = await route.fetch();
+  if (!response.headers()['content-type']?.includes('json')) {
+    return route.fulfill({ response });
+  }
+  const body = (await response.text()).replace(NAME_PROPERTY, `"$1":"$2 ${LONG_SUFFIX}"`);
+  return route.fulfill({ response, body });
+}
+
+/**
+ * The conditions under which a scene is captured. `prepare(page)` runs before the page loads and
+ * `finish(page)` after the scene's steps.
+ */
+const STATES = {
+  default: {},
+  dark: { prepare: (page) => page.emulateMedia({ colorScheme: 'dark' }) },
+  'large-text': { fontScale: 2 },
+  'long-names': { prepare: (page) => page.route(isDataUrl, lengthenNames) },
+  empty: { isEmptyOrganization: true },
+  loading: { isPending: true, prepare: (page) => page.route(isDataUrl, () => {}) },
+  error: {
+    prepare: (page) => page.route(isDataUrl, (route) => route.fulfill({ status: 500 })),
+    expectedError: /status of 500/,
+  },
+  offline: { finish: (page) => page.context().setOffline(true) },
+};
+
+const APPEARANCE_STATES = ['default', 'dark', 'large-text', 'long-names'];
+const RECORD_STATES = [...APPEARANCE_STATES, 'loading', 'error', 'offline'];
+const LIST_STATES = [...RECORD_STATES, 'empty'];
+
+module.exports = { APPEARANCE_STATES, LIST_STATES, RECORD_STATES, STATES };

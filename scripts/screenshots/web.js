@@ -1,0 +1,23 @@
+import { createWebAdapters } from '../../src/adapters/web/index.js';
+import { startWebApp } from '../../web/startWebApp.js';
+import { applyStandIns } from '../../dev/standIns/index.js';
+import { emulateFontScale } from './emulateFontScale.js';
+
+/** Deletes cached queries, drafts and queued operations, so that no scene inherits another's. */
+async function clearUserStorage(storage) {
+  const keys = await storage.getAllKeys();
+  await storage.removeMany(keys.filter((key) => key.startsWith('user/')));
+}
+
+// capture.js defines `sceneSettings` before the page loads.
+async function startScene({ fontScale = 1, position = 'atSite' } = {}) {
+  const { adapters, simulation } = applyStandIns(createWebAdapters());
+  await clearUserStorage(adapters.storage);
+  await simulation.setMode(position);
+  if (fontScale !== 1) {
+    emulateFontScale(fontScale);
+  }
+  startWebApp(adapters);
+}
+
+startScene(window.sceneSettings);

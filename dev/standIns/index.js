@@ -25,6 +25,7 @@ export function applyStandIns(platformAdapters) {
       Camera: SwitchableCamera,
       Map: createTownMap(platformAdapters, position.setSite),
     },
+    positionChoice: position.choice,
     overlay: <StandInControl positionChoice={position.choice} cameraChoice={cameraChoice} />,
   };
 }

@@ -35,17 +35,22 @@ function getLaunchOptions() {
   };
 }
 
-/**
- * Answers Mapbox tile requests with a local picture and blocks every other request that leaves the
- * loopback interface. Blocked requests and the pages' errors are appended to `errors`.
- */
-async function isolateContext(context, errors) {
+/** Appends the uncaught exceptions and console errors of the context's pages to `errors`. */
+function collectErrors(context, errors) {
   context.on('weberror', (webError) => errors.push(webError.error().stack));
   context.on('console', (message) => {
     if (message.type() === 'error' && !NETWORK_LOG.test(message.text())) {
       errors.push(message.text());
     }
   });
+}
+
+/**
+ * Answers Mapbox tile requests with a local picture and blocks every other request that leaves the
+ * loopback interface. Blocked requests and the pages' errors are appended to `errors`.
+ */
+async function isolateContext(context, errors) {
+  collectErrors(context, errors);
   await context.route(
     (url) => url.protocol.startsWith('http') && url.hostname !== '127.0.0.1',
     (route) => {
@@ -83,6 +88,7 @@ async function signIn(page, user, url = '/') {
 }
 
 module.exports = {
+  collectErrors,
   findNoonTimeZone,
   getLaunchOptions,
   isolateContext,

@@ -5,7 +5,7 @@ const { STATES } = require('./states.js');
 
 const HEIGHTS = { 320: 640, 390: 844, 820: 1180, 1440: 900 };
 const WIDE_LAYOUT_WIDTH = 900;
-const LOAD_TIMEOUT_MS = 10_000;
+const PLACEHOLDER_SELECTOR = '[role=progressbar][aria-label^=Loading]:visible';
 const TRANSITION_MS = 400;
 const MAP_RENDER_MS = 1500;
 
@@ -18,17 +18,20 @@ const MAP_RENDER_MS = 1500;
  * @property {string[]} [states] Keys of `STATES`; `default` when omitted.
  * @property {Array<function(import('@playwright/test').Page): Promise>} [steps]
  * @property {number[]} [widths] Limits the scene to these widths.
- * @property {string} [position] A key of `POSITION_MODES` in `dev/standIns/simulatedLocation.js`.
+ * @property {string} [position] A key of `SIMULATED_POSITIONS` in `dev/standIns/simulatedLocation.js`.
  */
 
 const setWidth = (page, width) => page.setViewportSize({ width, height: HEIGHTS[width] });
 
-async function waitForRender(page, state) {
+async function waitForData(page, state) {
   await page.waitForTimeout(TRANSITION_MS);
   if (!state.isPending) {
-    const placeholders = page.getByRole('progressbar', { name: /^Loading/ });
-    await placeholders.first().waitFor({ state: 'hidden', timeout: LOAD_TIMEOUT_MS });
+    await page.locator(PLACEHOLDER_SELECTOR).first().waitFor({ state: 'hidden' });
   }
+}
+
+async function waitForRender(page, state) {
+  await waitForData(page, state);
   if (await page.locator('canvas').count()) {
     await page.waitForTimeout(MAP_RENDER_MS);
   }
@@ -36,9 +39,10 @@ async function waitForRender(page, state) {
 
 async function openScene(page, url, scene, state) {
   await page.context().setOffline(false);
-  await page.goto(url, { waitUntil: state.isPending ? 'load' : 'networkidle' });
+  await page.goto(url);
   await page.getByRole('heading').first().waitFor();
   for (const step of [...(scene.steps ?? []), state.finish].filter(Boolean)) {
+    await waitForData(page, state);
     await step(page);
   }
 }
@@ -65,7 +69,7 @@ async function captureScene({ context, url, scene, stateName, widths, outputDire
       await waitForRender(page, state);
       const fileName = `${scene.name}.${stateName}.${width}.png`;
       await page.screenshot({ path: path.join(outputDirectory, fileName) });
-      if (isWide !== wasWide) {
+      if (isWide !== wasWide && !state.skipsAudit) {
         (await listViolations(page)).forEach((violation) => violations.add(violation));
       }
       wasWide = isWide;

@@ -1,6 +1,6 @@
 const ACCOUNTS = require('../../dev/accounts.json');
 const { createApiClient } = require('../../e2e/support/apiClient.js');
-const { findNoonTimeZone, isolateContext, signIn } = require('../../e2e/support/browser.js');
+const { collectErrors, findNoonTimeZone, signIn } = require('../../e2e/support/browser.js');
 const { startServer } = require('../../e2e/support/server.js');
 
 const ADMIN = { ...ACCOUNTS.find(({ role }) => role === 'admin'), name: 'Sam Reid' };
@@ -28,9 +28,14 @@ async function startOrganization({ browser, port, webDirectory, isEmpty, errors 
   }
 
   async function createContext(role) {
-    const context = await browser.newContext({ baseURL: server.url, locale: 'en-GB', timezoneId });
+    const context = await browser.newContext({
+      baseURL: server.url,
+      locale: 'en-GB',
+      reducedMotion: 'reduce',
+      timezoneId,
+    });
     context.setDefaultTimeout(ACTION_TIMEOUT_MS);
-    await isolateContext(context, errors);
+    collectErrors(context, errors);
     if (role) {
       const page = await context.newPage();
       await signIn(page, USERS[role]);

@@ -15,13 +15,13 @@ async function lengthenNames(route) {
 
 /**
  * The conditions under which a scene is captured. `prepare(page)` runs before the page loads and
- * `finish(page)` after the scene's steps.
+ * `finish(page)` after the scene's steps. `skipsAudit` omits axe where only the layout changes.
  */
 const STATES = {
   default: {},
   dark: { prepare: (page) => page.emulateMedia({ colorScheme: 'dark' }) },
-  'large-text': { fontScale: 2 },
-  'long-names': { prepare: (page) => page.route(isDataUrl, lengthenNames) },
+  'large-text': { fontScale: 2, skipsAudit: true },
+  'long-names': { skipsAudit: true, prepare: (page) => page.route(isDataUrl, lengthenNames) },
   empty: { isEmptyOrganization: true },
   loading: { isPending: true, prepare: (page) => page.route(isDataUrl, () => {}) },
   error: {

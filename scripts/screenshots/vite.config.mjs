@@ -17,6 +17,6 @@ export default defineConfig((environment) =>
     root: fileURLToPath(new URL('../../web', import.meta.url)),
     plugins: [screenshotEntryPlugin],
     logLevel: 'error',
-    build: { minify: false, reportCompressedSize: false },
+    build: { reportCompressedSize: false },
   }),
 );

@@ -11,9 +11,9 @@ async function clearUserStorage(storage) {
 
 // capture.js defines `sceneSettings` before the page loads.
 async function startScene({ fontScale = 1, position = 'atSite' } = {}) {
-  const { adapters, simulation } = applyStandIns(createWebAdapters());
+  const { adapters, positionChoice } = applyStandIns(createWebAdapters());
   await clearUserStorage(adapters.storage);
-  await simulation.setMode(position);
+  await positionChoice.setValue(position);
   if (fontScale !== 1) {
     emulateFontScale(fontScale);
   }

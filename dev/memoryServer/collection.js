@@ -1,7 +1,7 @@
 import { HttpError } from './HttpError.js';
 
 /** Records by ID, in insertion order. */
-export function createCollection() {
+function createCollection() {
   const records = new Map();
 
   function get(id) {

@@ -1,4 +1,4 @@
-import { toDateKey } from '../utils/dates';
+import { MINUTE_MS, toDateKey } from '../utils/dates';
 
 /**
  * Returns the visits completed on the day `dateKey`, in order of completion: the server's rows
@@ -23,7 +23,7 @@ export function listCompletedVisits(serverRows, deviceVisits, dateKey) {
 /** Returns the whole minutes from verification to completion; never negative after a clock change. */
 export function getMinutesOnSite({ verifiedAt, completedAt }) {
   const elapsedMs = Date.parse(completedAt) - Date.parse(verifiedAt ?? completedAt);
-  return Math.max(0, Math.round(elapsedMs / 60_000));
+  return Math.max(0, Math.round(elapsedMs / MINUTE_MS));
 }
 
 export function sumMinutesOnSite(visits) {

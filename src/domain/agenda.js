@@ -1,8 +1,7 @@
 import { addDays, addHours, setHours, startOfDay, startOfHour } from 'date-fns';
+import { MINUTE_MS } from '../utils/dates.js';
 
-import { getVisitInterval, MINUTE_MS } from './planning.js';
-
-export const HOUR_MS = 60 * MINUTE_MS;
+import { getVisitInterval } from './planning.js';
 
 const SNAP_MS = 15 * MINUTE_MS;
 const DEFAULT_HOURS = { start: 8, end: 18 };

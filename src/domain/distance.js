@@ -1,6 +1,6 @@
 const EARTH_RADIUS_M = 6_371_000;
 
-const convertToRadians = (degrees) => (degrees * Math.PI) / 180;
+export const convertToRadians = (degrees) => (degrees * Math.PI) / 180;
 
 /** Returns the haversine distance in metres between two `{lat, lng}` points. */
 export function calculateDistanceM(from, to) {

@@ -1,6 +1,6 @@
 import { addDays, format, isSameDay, startOfDay, startOfMinute } from 'date-fns';
 
-import { combineDateAndTime } from '../utils/dates.js';
+import { combineDateAndTime, MINUTE_MS } from '../utils/dates.js';
 
 /** Keeps the device's offset, from which the server learns the user's calendar day. */
 export function toLocalTimestamp(date) {
@@ -39,5 +39,5 @@ export function findOverlappingLogs({ id, start, end }, logs) {
 }
 
 export function getLogMinutes({ start, end }) {
-  return (new Date(end) - new Date(start)) / 60_000;
+  return (new Date(end) - new Date(start)) / MINUTE_MS;
 }

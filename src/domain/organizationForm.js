@@ -1,3 +1,4 @@
+import { pickChanges } from '../utils/objects.js';
 import { PING_RETENTION_DAYS } from './limits.js';
 import { parseNumberInput } from './numberInput.js';
 
@@ -22,11 +23,7 @@ export function buildOrganizationChanges(values, organization) {
     pingRetentionDays: parseNumberInput(formValues.pingRetentionDays).value,
   });
   const original = parseValues(createOrganizationValues(organization));
-  return Object.fromEntries(
-    Object.entries(parseValues(values)).filter(
-      ([name, value]) => String(value) !== String(original[name]),
-    ),
-  );
+  return pickChanges(original, parseValues(values));
 }
 
 /** Returns the message for an invalid retention period, or undefined. */

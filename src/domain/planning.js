@@ -1,13 +1,12 @@
 import { addDays, addMinutes, differenceInCalendarDays } from 'date-fns';
+import { DAY_MS, MINUTE_MS } from '../utils/dates.js';
 
 import { formatCount, formatTime } from '../utils/format.js';
 import { isOpenVisit } from './visitStatus.js';
 
 /** The most visits that one request may create or change. */
 export const MAX_BULK_SIZE = 500;
-export const MINUTE_MS = 60_000;
 
-const DAY_MS = 24 * 60 * MINUTE_MS;
 // The organization's `workingPeriods` cover this range around the present.
 const KNOWN_PERIOD_DAYS = { before: 1, after: 34 };
 

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '../utils/dates.js';
 import {
   formatAge,
   formatDateTime,
@@ -65,7 +66,7 @@ export function describeReviewItem(item, kind, now) {
   const otherLabels = item.kinds
     .filter((other) => other !== kind)
     .map((other) => REVIEW_KINDS[other].label.toLowerCase());
-  const minutesLate = Math.floor((now - Date.parse(item.scheduledStart)) / 60_000);
+  const minutesLate = Math.floor((now - Date.parse(item.scheduledStart)) / MINUTE_MS);
   return {
     detail: joinDetails(
       PROBLEM_DESCRIBERS[kind](item),

@@ -5,7 +5,7 @@ import { isOpenVisit } from './visitStatus.js';
 
 const MAX_STOP_COUNT = 50;
 
-/** Returns the open visits of the sorted `dayVisits`, with the one in hand first. */
+/** Returns the open visits of the sorted `dayVisits`, with the one from `selectNextVisit` first. */
 export function selectRouteVisits(dayVisits) {
   const nextVisit = selectNextVisit(dayVisits);
   const laterVisits = dayVisits.filter((visit) => visit !== nextVisit && isOpenVisit(visit));

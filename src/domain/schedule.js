@@ -39,7 +39,7 @@ export function selectEarlierOpenVisits(visits, day) {
   return visits.filter((visit) => getStartTime(visit) < dayStart && isOpenVisit(visit));
 }
 
-/** Returns the visit in hand, otherwise the first open one of the sorted `visits`. */
+/** Returns the started or verified visit, otherwise the first open one of the sorted `visits`. */
 export function selectNextVisit(visits) {
   const openVisits = visits.filter(isOpenVisit);
   const findByStatus = (status) => openVisits.find((visit) => visit.status === status);

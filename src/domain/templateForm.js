@@ -139,11 +139,3 @@ export function listVersionChanges(version, previousVersion) {
     previousOrder.some((id, index) => id !== keptIds[index]) && 'reordered',
   ].filter(Boolean);
 }
-
-/** Returns "Yes", "No" or the option itself. */
-export function formatPossibleAnswer(answer) {
-  if (typeof answer === 'boolean') {
-    return answer ? 'Yes' : 'No';
-  }
-  return answer;
-}

@@ -16,6 +16,14 @@ export function usePagedList(path, params, options) {
   });
 }
 
+/** Returns a `placeholderData` that keeps the previous result while `queryKey[2]` has this range. */
+export function keepDataOfRange({ from, to }) {
+  return (data, previousQuery) => {
+    const previousRange = previousQuery?.queryKey[2];
+    return previousRange?.from === from && previousRange?.to === to ? data : undefined;
+  };
+}
+
 function mergePages({ pages }) {
   return { ...pages[0], items: pages.flatMap((page) => page.items) };
 }

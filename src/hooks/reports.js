@@ -5,7 +5,7 @@ import { useAdapters } from '../context/AdaptersContext.js';
 import { useApi } from '../context/ApiContext.js';
 import { TRANSFER_TIMEOUT_MS } from '../services/api/httpClient.js';
 import { toDateKey } from '../utils/dates.js';
-import { usePagedList } from './records.js';
+import { keepDataOfRange, usePagedList } from './records.js';
 
 // The keys are outside `visits`: every visit step of the team would otherwise recompute a report.
 const QUERY_OPTIONS = { staleTime: 0, gcTime: 5 * 60_000, meta: { persist: false } };
@@ -33,10 +33,7 @@ export function useReportTable(name, range, { search, sort, limit = PAGE_SIZE })
     { ...range, ...options },
     {
       queryKey: ['reports', name, range, options],
-      placeholderData: (data, previousQuery) => {
-        const previous = previousQuery?.queryKey[2];
-        return previous?.from === range.from && previous?.to === range.to ? data : undefined;
-      },
+      placeholderData: keepDataOfRange(range),
       ...QUERY_OPTIONS,
     },
   );

@@ -30,7 +30,7 @@ export function createDefaultState(screens) {
 }
 
 /** Returns whether `path` names no particular screen of the signed-in app. */
-export function isDefaultPath(path) {
+function isDefaultPath(path) {
   return DEFAULT_PATHS.includes(path.split('?')[0].replace(/^\/|\/$/g, ''));
 }
 

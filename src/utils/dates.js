@@ -1,5 +1,9 @@
 import { addDays, format, isValid, parseISO, startOfDay } from 'date-fns';
 
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
 /**
  * Returns the half-open range of `dayCount` local days that begins on the day of `date`, as ISO
  * timestamps. Calendar arithmetic keeps it correct on 23- and 25-hour days.

@@ -47,6 +47,11 @@ export function formatShortDate(date) {
   return formatWithYear(date, 'd MMM');
 }
 
+/** "12 Jan – 18 Jan", or "12 Jan" for a single day. */
+export function formatDateRange(firstDay, lastDay) {
+  return [...new Set([firstDay, lastDay].map(formatShortDate))].join(' – ');
+}
+
 /** "Tuesday, 12 January". */
 export function formatLongDate(date) {
   return formatWithYear(date, 'EEEE, d MMMM');

@@ -1,5 +1,6 @@
 import { NativeModules, Platform } from 'react-native';
 import { resetAppState, setAppState } from '../../../test/appState.js';
+import { HOUR_MS } from '../../utils/dates.js';
 
 jest.mock('./locationPermission.js', () => ({ hasPermission: jest.fn() }));
 
@@ -20,7 +21,6 @@ const { createBackgroundTracking } = require('./backgroundTracking.js');
 const { hasPermission } = require('./locationPermission.js');
 
 const TEXT = { title: 'Sharing your location', body: 'Until 18:00' };
-const HOUR_MS = 3_600_000;
 const SERVICE_CALL_COUNT = Platform.OS === 'android' ? 1 : 0;
 
 const locationWatch = { setBackgroundEnabled: jest.fn() };

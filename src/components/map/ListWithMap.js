@@ -1,12 +1,12 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { createStyles } from '../../theme/index.js';
-import { IconButton } from '../ui/index.js';
+import { IconButton, useIsWide } from '../ui/index.js';
 
 const MIN_SPLIT_WIDTH = 1280;
 
 function useIsSplit() {
-  return useWindowDimensions().width >= MIN_SPLIT_WIDTH;
+  return useIsWide(MIN_SPLIT_WIDTH);
 }
 
 /** Switches `ListWithMap` between its two views. It is absent while both are shown. */

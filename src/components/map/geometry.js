@@ -1,3 +1,5 @@
+import { convertToRadians } from '../../domain/distance.js';
+
 const METERS_PER_DEGREE = 111195;
 const CIRCLE_VERTEX_COUNT = 64;
 const TILE_SIZE = 512;
@@ -8,12 +10,10 @@ const FIT_MARGIN_RATIO = 0.07;
 const MAX_FIT_ZOOM = 16.5;
 const SINGLE_POINT_ZOOM = 15;
 
-const toRadians = (degrees) => (degrees * Math.PI) / 180;
-
 /** Returns the closed ring of positions at `radiusM` from the center. */
 export function createCircleRing({ lat, lng, radiusM }) {
   const latRadius = radiusM / METERS_PER_DEGREE;
-  const lngRadius = latRadius / Math.cos(toRadians(clampLatitude(lat)));
+  const lngRadius = latRadius / Math.cos(convertToRadians(clampLatitude(lat)));
   return Array.from({ length: CIRCLE_VERTEX_COUNT + 1 }, (_, index) => {
     const angle = (2 * Math.PI * (index % CIRCLE_VERTEX_COUNT)) / CIRCLE_VERTEX_COUNT;
     return { lat: lat + latRadius * Math.sin(angle), lng: lng + lngRadius * Math.cos(angle) };
@@ -26,7 +26,7 @@ function clampLatitude(lat) {
 
 /** Projects to Web Mercator, where the world is the unit square and y grows southwards. */
 function projectPosition({ lat, lng }) {
-  const mercatorY = Math.asinh(Math.tan(toRadians(clampLatitude(lat))));
+  const mercatorY = Math.asinh(Math.tan(convertToRadians(clampLatitude(lat))));
   return { x: lng / 360 + 0.5, y: 0.5 - mercatorY / (2 * Math.PI) };
 }
 

@@ -82,9 +82,9 @@ function BodyCell({ column, row }) {
 
 export function DataTableRow({ row, columns, selectionLabel, isSelected, onToggle, onPress }) {
   const styles = useStyles();
-  const Row = onPress ? Touchable : View;
+  const Container = onPress ? Touchable : View;
   return (
-    <Row
+    <Container
       role="row"
       accessible={false}
       style={[styles.row, isSelected && styles.selected]}
@@ -103,7 +103,7 @@ export function DataTableRow({ row, columns, selectionLabel, isSelected, onToggl
       {columns.map((column) => (
         <BodyCell key={column.title} column={column} row={row} />
       ))}
-    </Row>
+    </Container>
   );
 }
 

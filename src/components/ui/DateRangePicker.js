@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { toDateKey } from '../../utils/dates.js';
-import { formatShortDate } from '../../utils/format.js';
+import { formatDateRange, formatShortDate } from '../../utils/format.js';
 import { Button } from './Button.js';
 import { ChoiceChips } from './ChoiceChips.js';
 import { DateField } from './DateTimeFields.js';
@@ -15,7 +15,7 @@ const getRangeKey = ({ from, to }) => [from, to].map((day) => day && toDateKey(d
 
 function describeRange({ from, to }) {
   if (from && to) {
-    return [...new Set([from, to].map(formatShortDate))].join(' – ');
+    return formatDateRange(from, to);
   }
   return from ? `From ${formatShortDate(from)}` : `Until ${formatShortDate(to)}`;
 }

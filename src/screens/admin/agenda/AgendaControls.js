@@ -13,7 +13,7 @@ import {
 } from '../../../components/ui/index.js';
 import { DISPLAY_STATUSES } from '../../../domain/visitStatus.js';
 import { toDateKey } from '../../../utils/dates.js';
-import { formatShortDate, formatShortDay } from '../../../utils/format.js';
+import { formatDateRange, formatShortDay } from '../../../utils/format.js';
 
 const LEGEND_MIN_WIDTH = 1360;
 const LEGEND_STATUSES = ['planned', 'in_progress', 'completed', 'late', 'not_completed'];
@@ -26,7 +26,7 @@ const VIEW_OPTIONS = [
 export function PeriodControls({ day, days, onChange }) {
   const isWide = useIsWide();
   const view = days.length > 1 ? 'week' : 'day';
-  const weekText = `${formatShortDate(days[0])} – ${formatShortDate(days[days.length - 1])}`;
+  const weekText = formatDateRange(days[0], days.at(-1));
   return (
     <Inline shouldWrap gap={isWide ? 'md' : 'sm'}>
       <SegmentedControl

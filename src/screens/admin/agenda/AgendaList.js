@@ -12,8 +12,9 @@ import {
 } from '../../../components/ui/index.js';
 import { TimeLabel } from '../../../components/visits/TimeLabel.js';
 import { VisitStatusChip } from '../../../components/visits/VisitStatusChip.js';
-import { isChangeableVisit, MINUTE_MS } from '../../../domain/planning.js';
+import { isChangeableVisit } from '../../../domain/planning.js';
 import { createStyles } from '../../../theme/index.js';
+import { MINUTE_MS } from '../../../utils/dates.js';
 import { formatDuration, joinDetails } from '../../../utils/format.js';
 import { PersonSummary } from './PersonSummary.js';
 import { WeekCells } from './WeekCells.js';

@@ -1,9 +1,10 @@
-import { assignLanes, HOUR_MS } from '../../../domain/agenda.js';
+import { assignLanes } from '../../../domain/agenda.js';
+import { HOUR_MS } from '../../../utils/dates.js';
 
 export const NAME_COLUMN_WIDTH = 216;
 export const HEADER_HEIGHT = 40;
-export const BLOCK_GAP = 4;
-export const ROW_PADDING = 9;
+const BLOCK_GAP = 4;
+const ROW_PADDING = 9;
 
 const BASE_BLOCK_HEIGHT = 46;
 const MIN_HOUR_WIDTH = 88;

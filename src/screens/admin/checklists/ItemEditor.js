@@ -12,9 +12,9 @@ import {
   Stack,
   Switch,
 } from '../../../components/ui/index.js';
-import { formatRange } from '../../../domain/checklistAnswers.js';
+import { formatExpectation, formatRange } from '../../../domain/checklistAnswers.js';
 import { MAX_TEMPLATE_ITEMS } from '../../../domain/limits.js';
-import { buildItem, formatPossibleAnswer, ITEM_TYPES } from '../../../domain/templateForm.js';
+import { buildItem, ITEM_TYPES } from '../../../domain/templateForm.js';
 import { createStyles } from '../../../theme/index.js';
 import { joinDetails } from '../../../utils/format.js';
 import { ItemFields } from './ItemFields.js';
@@ -24,7 +24,7 @@ function describeItem(item) {
   return joinDetails(
     ITEM_TYPES[item.type].label,
     item.required ? 'Required' : 'Optional',
-    item.expectedAnswer !== null && `Expects ${formatPossibleAnswer(item.expectedAnswer)}`,
+    item.expectedAnswer !== null && `Expects ${formatExpectation(item)}`,
     range && `Expects ${range} ${item.unit ?? ''}`.trim(),
   );
 }

@@ -11,12 +11,8 @@ import {
   Stack,
   Text,
 } from '../../../components/ui/index.js';
-import {
-  buildItem,
-  formatPossibleAnswer,
-  ITEM_TYPES,
-  listPossibleAnswers,
-} from '../../../domain/templateForm.js';
+import { formatAnswerValue } from '../../../domain/checklistAnswers.js';
+import { buildItem, ITEM_TYPES, listPossibleAnswers } from '../../../domain/templateForm.js';
 
 const TYPE_OPTIONS = Object.entries(ITEM_TYPES).map(([value, option]) => ({ value, ...option }));
 const FLAG_EXPLANATION = 'is flagged for you. It never blocks Submit.';
@@ -25,7 +21,7 @@ function ExpectedAnswerField({ control, name, values }) {
   const { field } = useController({ control, name });
   const options = listPossibleAnswers(values).map((value) => ({
     value,
-    label: formatPossibleAnswer(value),
+    label: formatAnswerValue({ type: values.type }, value),
   }));
   return (
     <Field label="Expected answer" hint={`A different answer ${FLAG_EXPLANATION}`}>

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { differenceInMinutes, isSameDay } from 'date-fns';
 import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { GroupedList, NumberStrip, PickerSheet, useIsWide } from '../../../components/ui/index.js';
 import { ROUTES } from '../../../config/routes.js';
@@ -59,7 +58,7 @@ function ActiveStaffSheet({ day, onClose }) {
 export function DayCounts({ counts, day, now }) {
   const navigation = useNavigation();
   const variant = useIsWide() ? 'large' : 'compact';
-  const isSingleRow = useWindowDimensions().width >= SINGLE_ROW_WIDTH;
+  const isSingleRow = useIsWide(SINGLE_ROW_WIDTH);
   const [isStaffOpen, setIsStaffOpen] = useState(false);
   const details = counts ? describeCounts(counts, day, now) : {};
   const openVisits = (filter) => () =>

@@ -1,5 +1,5 @@
 import { isSameDay, startOfDay } from 'date-fns';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { NewVisitButton } from '../../../components/planning/NewVisitButton.js';
 import { OfflineBanner } from '../../../components/sync/OfflineBanner.js';
@@ -37,7 +37,7 @@ function describeDay(counts, reviewCount) {
 }
 
 function Sections({ day, query, needsAttention }) {
-  const hasTwoColumns = useWindowDimensions().width >= TWO_COLUMN_WIDTH;
+  const hasTwoColumns = useIsWide(TWO_COLUMN_WIDTH);
   const visitsByHour = <VisitsByHour query={query} day={day} />;
   const progress = <TeamProgress query={query} day={day} />;
 

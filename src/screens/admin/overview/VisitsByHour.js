@@ -10,10 +10,9 @@ import {
   Skeleton,
 } from '../../../components/ui/index.js';
 import { ROUTES } from '../../../config/routes.js';
-import { toDateKey } from '../../../utils/dates.js';
+import { HOUR_MS, toDateKey } from '../../../utils/dates.js';
 import { formatHour } from '../../../utils/format.js';
 
-const HOUR_MS = 3_600_000;
 const SERIES = [
   { key: 'completed', label: 'Completed', tone: 'success' },
   { key: 'notCompleted', label: 'Not completed', tone: 'danger' },

@@ -5,6 +5,7 @@ import { RoleField } from '../../../components/accounts/RoleField.js';
 import { Banner, createSubmitHandler, FormField, showToast } from '../../../components/ui/index.js';
 import { useAuth } from '../../../context/AuthContext.js';
 import { useSaveRecord } from '../../../hooks/records.js';
+import { pickChanges } from '../../../utils/objects.js';
 import { FormSheet } from './FormSheet.js';
 
 export function EditPersonSheet({ account, onClose }) {
@@ -15,11 +16,9 @@ export function EditPersonSheet({ account, onClose }) {
 
   const submitForm = createSubmitHandler(form, async (values) => {
     // Only edited fields are sent, so that another admin's change to the other one is kept.
-    const changes = Object.entries(values).filter(
-      ([name, value]) => value !== form.formState.defaultValues[name],
-    );
+    const changes = pickChanges(form.formState.defaultValues, values);
     const { id, updatedAt } = account;
-    await saveUser.mutateAsync({ id, updatedAt, ...Object.fromEntries(changes) });
+    await saveUser.mutateAsync({ id, updatedAt, ...changes });
     showToast({ message: 'Changes saved' });
     onClose();
   });

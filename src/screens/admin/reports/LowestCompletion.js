@@ -2,7 +2,7 @@ import { Avatar, GroupedList, ListRow, QueryView, Section } from '../../../compo
 import { useReportTable } from '../../../hooks/reports.js';
 import { RateBar } from './RateBar.js';
 import { RATES } from './rates.js';
-import { useOpenVisits } from './useOpenVisits.js';
+import { useVisitsLink } from './useVisitsLink.js';
 
 const ROW_COUNT = 5;
 const TITLES = { people: 'Lowest completion by person', sites: 'Lowest completion by site' };
@@ -10,7 +10,7 @@ const [COMPLETION] = RATES;
 
 export function LowestCompletion({ name, range, onViewAll, style }) {
   const query = useReportTable(name, range, { sort: COMPLETION.key, limit: ROW_COUNT });
-  const openVisits = useOpenVisits(name, range);
+  const openVisits = useVisitsLink(name, range);
   const renderRow = (row) => (
     <ListRow
       key={row.id}

@@ -8,7 +8,7 @@ import { NoVisits } from './NoVisits.js';
 import { RateBar } from './RateBar.js';
 import { RATES } from './rates.js';
 import { ReportTable } from './ReportTable.js';
-import { useOpenVisits } from './useOpenVisits.js';
+import { useVisitsLink } from './useVisitsLink.js';
 
 const NAME_TITLES = { people: 'Person', sites: 'Site' };
 
@@ -58,7 +58,7 @@ export function RatesTable({ name, range, search }) {
       label={`Rates by ${NAME_TITLES[name].toLowerCase()}`}
       columns={listColumns(NAME_TITLES[name])}
       emptyState={<NoVisits />}
-      onRowPress={useOpenVisits(name, range)}
+      onRowPress={useVisitsLink(name, range)}
     />
   );
 }

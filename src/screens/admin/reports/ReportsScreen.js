@@ -21,7 +21,7 @@ import {
   toRangeKeys,
 } from '../../../domain/reports.js';
 import { useRefetchReports } from '../../../hooks/reports.js';
-import { formatShortDate } from '../../../utils/format.js';
+import { formatDateRange } from '../../../utils/format.js';
 import { DistancesTable } from './DistancesTable.js';
 import { ExportMenu } from './ExportMenu.js';
 import { RatesTable } from './RatesTable.js';
@@ -71,7 +71,7 @@ export function ReportsScreen({ navigation, route: { params = {} } }) {
   return (
     <TabPage
       title="Reports"
-      subtitle={[...new Set([dates.from, dates.to].map(formatShortDate))].join(' – ')}
+      subtitle={formatDateRange(dates.from, dates.to)}
       width="full"
       isScrollable={false}
       actions={

@@ -2,12 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 
 import { GroupedList, ListRow, Section } from '../../../components/ui/index.js';
 import { ROUTES } from '../../../config/routes.js';
+import { MINUTE_MS } from '../../../utils/dates.js';
 import { formatDuration, joinDetails } from '../../../utils/format.js';
 
 export function PlanDetails({ visit }) {
   const navigation = useNavigation();
   const { site, notes, startedAt, completedAt, followUpOfId } = visit;
-  const minutesOnSite = (Date.parse(completedAt) - Date.parse(startedAt)) / 60_000;
+  const minutesOnSite = (Date.parse(completedAt) - Date.parse(startedAt)) / MINUTE_MS;
 
   return (
     <Section title="Details">

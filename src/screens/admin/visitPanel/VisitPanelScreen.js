@@ -70,9 +70,7 @@ export function VisitPanelScreen({ navigation, route }) {
             onAction={() => navigation.navigate(ROUTES.AdminVisits)}
           />
         ) : (
-          <QueryView query={query} skeleton={skeleton}>
-            {() => null}
-          </QueryView>
+          <QueryView query={query} skeleton={skeleton} />
         )}
       </DetailPage>
     );

@@ -24,7 +24,7 @@ export function VisitLoader({ visitId, title, children }) {
           onAction={() => navigation.navigate(ROUTES.Today)}
         />
       ) : (
-        <QueryView query={query}>{() => null}</QueryView>
+        <QueryView query={query} />
       )}
     </DetailPage>
   );

@@ -5,7 +5,7 @@ import { SkeletonList } from './Skeleton.js';
  * Renders `children(query.data)` whenever there is data, even stale; otherwise the offline, error
  * or loading state of the TanStack query.
  */
-export function QueryView({ query, skeleton = <SkeletonList />, children }) {
+export function QueryView({ query, skeleton = <SkeletonList />, children = () => null }) {
   if (query.data !== undefined) {
     return children(query.data);
   }

@@ -6,10 +6,9 @@ const {
   submitLogin,
   test,
 } = require('./support/index.js');
+const { clickButton } = require('./support/locators.js');
 
 const NEW_PASSWORD = 'three plain words';
-
-const clickButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
 /** Resolves to the web link of the latest message to `email`. */
 async function readMailLink(server, email) {

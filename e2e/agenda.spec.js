@@ -1,11 +1,11 @@
 const { addDays, format, set, startOfToday } = require('date-fns');
 
 const { expect, expectAccessible, test, VIEWPORTS } = require('./support/index.js');
+const { getButton } = require('./support/locators.js');
 
 const AGENDA_URL = '/admin/agenda';
 
 const getTime = (hours, minutes = 0) => set(startOfToday(), { hours, minutes });
-const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
 const getRow = (page, { name }) => page.getByRole('group', { name, exact: true });
 const getVisitBlock = (scope, name) => scope.getByRole('button', { name: new RegExp(`^${name}`) });
 

@@ -1,7 +1,5 @@
 const { expect, expectAccessible, test, VIEWPORTS } = require('./support/index.js');
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
-const getField = (page, label) => page.getByRole('textbox', { name: label, exact: true });
+const { getButton, getField } = require('./support/locators.js');
 
 test('a checklist is built beside its preview and becomes the default', async ({
   admin,

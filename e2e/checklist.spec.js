@@ -6,10 +6,9 @@ const {
   SITE_POSITION,
   test,
 } = require('./support/index.js');
+const { getButton } = require('./support/locators.js');
 
 const STOCKED = { label: 'Is the display stocked?', type: 'bool', required: true };
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
 async function openChecklist({ factory, employee, openPage }, items) {
   const template = await factory.createTemplate({ items });

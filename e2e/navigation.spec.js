@@ -1,6 +1,6 @@
 const { expect, expectAccessible, submitLogin, test } = require('./support/index.js');
+const { getButton } = require('./support/locators.js');
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getLink = (page, name) => page.getByRole('link', { name });
 
 test('Back retraces the tabs, also after leaving a pushed screen by the sidebar', async ({

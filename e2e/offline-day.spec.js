@@ -1,12 +1,11 @@
 const { expect, offsetPosition, PHOTO_PATH, SITE_POSITION, test } = require('./support/index.js');
+const { clickButton } = require('./support/locators.js');
 
 const SITE_NAMES = ['Northgate Market', 'Corner Grocer', 'Harbour Clinic'];
 const ITEMS = [
   { label: 'Is the display stocked?', type: 'bool', required: true },
   { label: 'Photo of the shelf', type: 'photo', required: true },
 ];
-
-const clickButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
 async function completeNextVisit(page) {
   await clickButton(page, 'Verify location');

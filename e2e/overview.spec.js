@@ -6,8 +6,8 @@ const {
   test,
   VIEWPORTS,
 } = require('./support/index.js');
+const { getButton } = require('./support/locators.js');
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getVisibleText = (page, text) => page.getByText(text).filter({ visible: true });
 
 function createMismatch() {

@@ -1,8 +1,8 @@
 const { addDays, format } = require('date-fns');
 
 const { expect, expectAccessible, test } = require('./support/index.js');
+const { getButton } = require('./support/locators.js');
 
-const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
 const getVisitRows = (page) => page.getByRole('rowgroup').getByRole('row');
 
 async function createWeeklySeries({ factory, admin, employee }) {

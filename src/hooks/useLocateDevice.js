@@ -5,7 +5,7 @@ import { readPosition } from '../services/location/readPosition';
 
 const SUFFICIENT_ACCURACY_M = 50;
 
-/** `locate` asks for permission and resolves to one `PositionReading`. Unmounting aborts it. */
+/** `locateDevice` asks for permission and resolves to one `PositionReading`. Unmounting aborts it. */
 export function useLocateDevice() {
   const { location } = useAdapters();
   const [isLocating, setIsLocating] = useState(false);
@@ -13,7 +13,7 @@ export function useLocateDevice() {
 
   useEffect(() => () => controllerRef.current?.abort(), []);
 
-  function locate() {
+  function locateDevice() {
     controllerRef.current = new AbortController();
     setIsLocating(true);
     return readPosition({
@@ -23,5 +23,5 @@ export function useLocateDevice() {
     }).finally(() => setIsLocating(false));
   }
 
-  return { locate, isLocating };
+  return { locateDevice, isLocating };
 }

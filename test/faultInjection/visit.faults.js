@@ -50,7 +50,7 @@ function listOperations({ visitId, template }, answers) {
 }
 
 /** Sends the queue, lets the user recover from a fault, and retries without the backoff delay. */
-async function synchronize(run) {
+async function synchronizeQueue(run) {
   await run.device.services.queue.sendNow();
   const { recover } = run;
   run.recover = null;
@@ -64,11 +64,11 @@ async function performVisit(run, answers, isOnline) {
   for (const [type, payload] of listOperations(run, answers)) {
     await run.device.services.queue.enqueue(type, payload);
     if (isOnline) {
-      await synchronize(run);
+      await synchronizeQueue(run);
     }
   }
   network.setOnline(true);
-  await synchronize(run);
+  await synchronizeQueue(run);
 }
 
 describe.each([

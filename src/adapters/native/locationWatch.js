@@ -88,7 +88,7 @@ export function createLocationWatch() {
       };
     },
 
-    /** Unless enabled, the watch pauses in the background, whoever is subscribed. */
+    /** Unless enabled, the watch pauses in the background, regardless of its subscribers. */
     setBackgroundEnabled(isEnabled) {
       isBackgroundEnabled = isEnabled;
       updateWatch();

@@ -8,12 +8,12 @@ export function pickFile({ accept, capture }) {
     if (capture) {
       input.setAttribute('capture', capture);
     }
-    const settle = () => {
+    const settlePromise = () => {
       input.remove();
       resolve(input.files[0] ?? null);
     };
-    input.addEventListener('change', settle);
-    input.addEventListener('cancel', settle);
+    input.addEventListener('change', settlePromise);
+    input.addEventListener('cancel', settlePromise);
     // Safari on iOS fires no events at a detached input.
     document.body.append(input);
     input.click();

@@ -48,7 +48,7 @@ export function useMapCamera({ content, fitKey, fitTo, focus, padding, size, isI
     setHasHadContent(true);
     setFittedKey(fitKey);
   }
-  // Nobody can pan a static map back to its content, so it also follows its size.
+  // A static map cannot be panned back to its content, so it also follows its size.
   const staticSize = isInteractive ? null : size;
 
   const handleFitRequest = useEffectEvent(() => hasSize && fitContent());

@@ -5,8 +5,8 @@ export function useQuickEdit(mutation) {
   async function saveChanges({ id, updatedAt }, changes, { message, undoChanges }) {
     try {
       const savedRecord = await mutation.mutateAsync({ id, updatedAt, ...changes });
-      const undo = () => saveChanges(savedRecord, undoChanges, { message: 'Undone' });
-      showToast({ message, ...(undoChanges && { actionLabel: 'Undo', onAction: undo }) });
+      const undoSave = () => saveChanges(savedRecord, undoChanges, { message: 'Undone' });
+      showToast({ message, ...(undoChanges && { actionLabel: 'Undo', onAction: undoSave }) });
     } catch (error) {
       showErrorToast(error);
     }

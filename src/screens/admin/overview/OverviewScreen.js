@@ -73,13 +73,13 @@ export function OverviewScreen({ navigation, route }) {
   const reviewCountsQuery = useReviewCounts();
   const reviewCount = reviewCountsQuery.data?.totalCount;
   const needsAttention = <NeedsAttention query={reviewQuery} totalCount={reviewCount} />;
-  const refresh = () =>
+  const refetchQueries = () =>
     Promise.all([query, reviewQuery, reviewCountsQuery].map(({ refetch }) => refetch()));
   const { counts, setup } = query.data ?? {};
 
   if (setup && !setup.hasVisit) {
     return (
-      <TabPage title="Overview" subtitle="Welcome to Daymark" onRefresh={refresh}>
+      <TabPage title="Overview" subtitle="Welcome to Daymark" onRefresh={refetchQueries}>
         <OfflineBanner />
         <GettingStarted setup={setup} />
         {reviewCount > 0 && needsAttention}
@@ -101,7 +101,7 @@ export function OverviewScreen({ navigation, route }) {
           <NewVisitButton params={{ start: toDateKey(day) }} />
         </>
       }
-      onRefresh={refresh}
+      onRefresh={refetchQueries}
     >
       <OfflineBanner />
       {isOnline && query.isRefetchError && (
@@ -109,7 +109,7 @@ export function OverviewScreen({ navigation, route }) {
           tone="warning"
           message="These figures couldn’t be updated."
           actionLabel="Retry"
-          onAction={refresh}
+          onAction={refetchQueries}
         />
       )}
       {!isWide && stepper}

@@ -10,7 +10,7 @@ const STALE_MESSAGE =
 
 function SettingsForm({ organization }) {
   const shouldGrow = !useIsWide();
-  const { form, submit, discard, isSaving, error } = useSettingsForm(organization);
+  const { form, submitForm, discardChanges, isSaving, error } = useSettingsForm(organization);
   const { isDirty } = form.formState;
 
   return (
@@ -21,19 +21,24 @@ function SettingsForm({ organization }) {
       footer={
         isDirty && (
           <>
-            <Button label="Discard" variant="secondary" shouldGrow={shouldGrow} onPress={discard} />
+            <Button
+              label="Discard"
+              variant="secondary"
+              shouldGrow={shouldGrow}
+              onPress={discardChanges}
+            />
             <Button
               label="Save settings"
               shouldGrow={shouldGrow}
               isLoading={isSaving}
-              onPress={submit}
+              onPress={submitForm}
             />
           </>
         )
       }
     >
       <OfflineBanner />
-      <SettingsFields control={form.control} onSubmit={submit} />
+      <SettingsFields control={form.control} onSubmit={submitForm} />
     </TabPage>
   );
 }

@@ -34,7 +34,7 @@ export function useSettingsForm(organization) {
       isDestructive: true,
     });
 
-  const submit = form.handleSubmit(async (values) => {
+  const submitForm = form.handleSubmit(async (values) => {
     const changes = buildOrganizationChanges(values, original);
     const isShorter = changes.pingRetentionDays < organization.pingRetentionDays;
     if (isShorter && !(await confirmShorterRetention(changes.pingRetentionDays))) {
@@ -52,15 +52,15 @@ export function useSettingsForm(organization) {
     }
   });
 
-  function discard() {
+  function discardChanges() {
     saveOrganization.reset();
     form.reset();
   }
 
   return {
     form,
-    submit,
-    discard,
+    submitForm,
+    discardChanges,
     isSaving: saveOrganization.isPending,
     error: saveOrganization.error,
   };

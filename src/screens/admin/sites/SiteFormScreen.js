@@ -38,7 +38,7 @@ function SiteForm({ site, onDone }) {
   const allowLeave = useLeaveGuard(formState.isDirty);
   const isStale = isStaleRecordError(saveSite.error);
 
-  const submit = form.handleSubmit(async (values) => {
+  const submitForm = form.handleSubmit(async (values) => {
     try {
       const savedSite = await saveSite.mutateAsync({
         id: site?.id ?? newSiteId,
@@ -54,7 +54,7 @@ function SiteForm({ site, onDone }) {
       }
     }
   });
-  const lineProps = { control, onSubmitEditing: submit };
+  const lineProps = { control, onSubmitEditing: submitForm };
 
   const nameFields = (
     <Card style={styles.fields}>
@@ -127,7 +127,7 @@ function SiteForm({ site, onDone }) {
             label="Save site"
             shouldGrow={!isWide}
             isLoading={saveSite.isPending}
-            onPress={submit}
+            onPress={submitForm}
           />
         </>
       }

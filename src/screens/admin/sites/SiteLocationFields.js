@@ -45,7 +45,7 @@ export function SiteLocationFields({ form }) {
     name: 'radiusM',
     rules: { validate: (text) => (parseRadius(text) ? undefined : RADIUS_ERROR) },
   });
-  const { locate, isLocating } = useLocateDevice();
+  const { locateDevice, isLocating } = useLocateDevice();
   const [hint, setHint] = useState(POSITION_HINT);
   const [fitCount, setFitCount] = useState(0);
 
@@ -78,7 +78,7 @@ export function SiteLocationFields({ form }) {
   }
 
   async function moveToCurrentPosition() {
-    const { outcome, fix } = await locate();
+    const { outcome, fix } = await locateDevice();
     if (fix) {
       const newHint = `Your position, accurate to ${formatDistance(fix.accuracyM)}.`;
       changePosition(formatPosition(fix), { shouldFit: true, newHint });

@@ -34,8 +34,20 @@ export function createUserStorage(storage, userId, namespace) {
     await storage.removeMany(keys.map((key) => prefix + key));
   }
 
+  /** Stores all `[key, value]` pairs, or rejects with a StorageError and stores none. */
+  async function writeMany(entries) {
+    const texts = entries.map(([key, value]) => [prefix + key, JSON.stringify(value)]);
+    try {
+      await storage.setMany(Object.fromEntries(texts));
+    } catch (error) {
+      throw new StorageError(error);
+    }
+  }
+
   return {
     listKeys,
+    writeMany,
+    write: (key, value) => writeMany([[key, value]]),
     removeMany,
     remove: (key) => removeMany([key]),
     clear: async () => removeMany(await listKeys()),
@@ -50,19 +62,6 @@ export function createUserStorage(storage, userId, namespace) {
       return keys
         .map((key) => [key, parseJson(texts[prefix + key])])
         .filter(([, value]) => value !== null);
-    },
-
-    /** Rejects with a StorageError when the write fails or the JSON exceeds `maxLength`. */
-    async write(key, value, { maxLength = Infinity } = {}) {
-      const text = JSON.stringify(value);
-      if (text.length > maxLength) {
-        throw new StorageError(new RangeError(`Value of ${key} exceeds maxLength ${maxLength}`));
-      }
-      try {
-        await storage.setItem(prefix + key, text);
-      } catch (error) {
-        throw new StorageError(error);
-      }
     },
   };
 }

@@ -1,17 +1,13 @@
 import { dehydrate, hydrate } from '@tanstack/react-query';
 
 import { createSerialRunner, ignoreError } from '../../utils/async.js';
-import { createUserStorage } from '../userStorage.js';
+import { createQueryStorage } from './queryStorage.js';
 
 export const CACHE_LIFETIME_MS = 20 * 24 * 60 * 60 * 1000;
 
 const FORMAT_VERSION = 1;
 const WRITE_DELAY_MS = 250;
 const MAX_QUERY_COUNT = 500;
-// At three bytes a character this is below Android's limit of 2 MB a stored value.
-const MAX_QUERY_LENGTH = 500_000;
-
-const createQueryStorage = (storage, userId) => createUserStorage(storage, userId, 'queries');
 
 export function clearPersistedQueries(storage, userId) {
   return createQueryStorage(storage, userId).clear();
@@ -22,6 +18,19 @@ function keepFirstPage(data) {
   return data?.pageParams
     ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
     : data;
+}
+
+function selectUsableQueries(queries) {
+  const oldestTime = Date.now() - CACHE_LIFETIME_MS;
+  return (
+    queries
+      .filter((query) => query.formatVersion === FORMAT_VERSION)
+      .filter((query) => query.state.dataUpdatedAt > oldestTime)
+      .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+      .slice(0, MAX_QUERY_COUNT)
+      // Push events were missed while the app was closed, so everything is refetched on use.
+      .map((query) => ({ ...query, state: { ...query.state, isInvalidated: true } }))
+  );
 }
 
 /**
@@ -53,7 +62,7 @@ export function createQueryPersister({ queryClient, storage, userId }) {
     };
     const value = { ...entry, state, promise: undefined, formatVersion: FORMAT_VERSION };
     try {
-      return await queryStorage.write(query.queryHash, value, { maxLength: MAX_QUERY_LENGTH });
+      return await queryStorage.write(query.queryHash, value);
     } catch {
       // The previous copy would bring back state that the user has since changed.
       return queryStorage.remove(query.queryHash);
@@ -83,21 +92,8 @@ export function createQueryPersister({ queryClient, storage, userId }) {
     flush,
 
     async restore() {
-      const entries = await queryStorage.readEntries();
-      const oldestTime = Date.now() - CACHE_LIFETIME_MS;
-      const queries = entries
-        .map(([, query]) => query)
-        .filter((query) => query.formatVersion === FORMAT_VERSION)
-        .filter((query) => query.state.dataUpdatedAt > oldestTime)
-        .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
-        .slice(0, MAX_QUERY_COUNT)
-        // Push events were missed while the app was closed, so everything is refetched on use.
-        .map((query) => ({ ...query, state: { ...query.state, isInvalidated: true } }));
+      const queries = await queryStorage.restore(selectUsableQueries);
       hydrate(queryClient, { queries, mutations: [] });
-      const restoredKeys = new Set(queries.map((query) => query.queryHash));
-      await queryStorage.removeMany(
-        entries.map(([key]) => key).filter((key) => !restoredKeys.has(key)),
-      );
     },
 
     start() {

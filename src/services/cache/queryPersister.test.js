@@ -36,14 +36,33 @@ test('a query that opts out is not stored', async () => {
   expect(await restoreData()).toBeUndefined();
 });
 
-test('no stored value approaches 2 MB, and an oversized query leaves no outdated copy', async () => {
-  queryClient.setQueryData(queryKey, ['visit']);
-  await persister.flush();
+test('a large schedule survives a restart in values below 2 MB', async () => {
+  const data = ['東京📍"'.repeat(400_000)];
+  queryClient.setQueryData(queryKey, data);
 
+  expect(await restoreData()).toEqual(data);
+  const sizes = [...storage.values.values()].map((text) => Buffer.byteLength(text));
+  expect(Math.max(...sizes)).toBeLessThan(1_600_000);
+});
+
+test('the chunks of a query that became small are deleted at the next start', async () => {
   queryClient.setQueryData(queryKey, ['x'.repeat(1_000_000)]);
   await persister.flush();
 
-  expect(storage.values.size).toBe(0);
+  queryClient.setQueryData(queryKey, ['visit']);
+
+  expect(await restoreData()).toEqual(['visit']);
+  expect(storage.values.size).toBe(1);
+});
+
+test('a failed write leaves no outdated copy', async () => {
+  queryClient.setQueryData(queryKey, ['visit']);
+  await persister.flush();
+  storage.isFull = true;
+
+  queryClient.setQueryData(queryKey, ['changed visit']);
+
+  expect(await restoreData()).toBeUndefined();
 });
 
 test('only the first page of an infinite query is stored', async () => {

@@ -28,11 +28,16 @@ export function isOpenVisit(visit) {
  * started before an admin closed the visit can still be submitted.
  */
 export function getNextStep(visit) {
-  if (visit.submission || visit.incompleteReport) {
+  const { submission, verification, incompleteReport } = visit;
+  if (submission) {
     return null;
   }
   if (!isOpenVisit(visit)) {
-    return visit.conflict && visit.verification?.startedAt ? 'checklist' : null;
+    const isStarted = Boolean(verification?.startedAt);
+    const isChangedByAdmin = incompleteReport
+      ? incompleteReport.userId !== verification?.userId
+      : Boolean(visit.conflict);
+    return isStarted && isChangedByAdmin ? 'checklist' : null;
   }
   return { planned: 'verify', verified: 'start', in_progress: 'checklist' }[visit.status];
 }

@@ -1,6 +1,11 @@
 import { getDisplayStatus, getLocationFlag, getNextStep, isOpenVisit } from './visitStatus';
 
 const NOW = new Date('2027-01-12T10:15:00Z');
+const CLOSED_AFTER_START = {
+  status: 'in_progress',
+  incompleteReason: 'site_closed',
+  verification: { userId: 'maya', startedAt: NOW },
+};
 
 test.each([
   [{ status: 'planned', scheduledStart: '2027-01-12T10:00:01Z' }, 'planned'],
@@ -40,6 +45,8 @@ test.each([
   [{ status: 'planned', isReassigned: true }, null],
   [{ status: 'cancelled', conflict: {}, verification: { startedAt: null } }, null],
   [{ status: 'cancelled', conflict: {}, verification: { startedAt: NOW } }, 'checklist'],
+  [{ ...CLOSED_AFTER_START, incompleteReport: { userId: 'admin' } }, 'checklist'],
+  [{ ...CLOSED_AFTER_START, incompleteReport: { userId: 'maya' } }, null],
 ])('finds the next step of %j to be %s', (visit, expected) => {
   expect(getNextStep(visit)).toBe(expected);
 });

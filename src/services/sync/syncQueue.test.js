@@ -110,6 +110,17 @@ test('a rejected operation holds back later ones on its record until it is retri
   expect(server.db.officeLogs.get(record.id).title).toBe('Edited');
 });
 
+test('a checklist syncs when another device of the user verified the visit first', async () => {
+  const refusal = { status: 409, data: { code: 'already_verified', message: 'Verified.' } };
+  injectFaults(adapters, '/verification', [() => refusal]);
+
+  await queue.enqueue('verifyVisit', { visitId: visit.id, verifiedAt: new Date().toJSON() });
+  await enqueueAndSend('submitChecklist', buildSubmissionPayload(visit));
+
+  expect(server.db.submissions.list()).toHaveLength(1);
+  expect(listTypes()).toEqual([]);
+});
+
 test('deleting a record whose creation was rejected empties the queue', async () => {
   injectFaults(adapters, '/office-logs', [respondWithStatus(422)]);
   const record = buildLogPayload();

@@ -71,3 +71,26 @@ test('submits a draft whose template was archived', async () => {
 
   expect(await screen.findByText(/^Sent\./)).toBeOnTheScreen();
 });
+
+test('submits a draft after an admin closed the visit as not completed', async () => {
+  const { server, visit, pushEvent } = await renderVisit({
+    visit: buildStartedFields(),
+    path: '/visits/:id',
+  });
+  await pressButton('Checklist');
+  await pressButton('Yes', 'radio');
+  await pressButton('Back');
+
+  const incompleteReport = {
+    userId: createId(),
+    reason: 'unsafe',
+    reportedAt: new Date().toJSON(),
+  };
+  server.db.visits.update(visit.id, { incompleteReason: 'unsafe', incompleteReport });
+  await pushEvent('changed', { resource: 'visits' });
+  await screen.findByText('Not completed');
+  await pressButton('Checklist');
+  await pressButton('Submit');
+
+  await waitFor(() => expect(server.db.submissions.list()).toHaveLength(1));
+});

@@ -25,6 +25,15 @@ export const verifyVisit = defineVisitStep({
     },
   }),
 
-  send: (api, { visitId, siteName, distanceM, mismatch, ...verification }, sentAt) =>
-    api.post(`/visits/${visitId}/verification`, { ...verification, sentAt }),
+  async send(api, { visitId, siteName, distanceM, mismatch, ...verification }, sentAt) {
+    try {
+      return await api.post(`/visits/${visitId}/verification`, { ...verification, sentAt });
+    } catch (error) {
+      if (error.code !== 'already_verified') {
+        throw error;
+      }
+      // The user's other device verified first. A failure here would hold back the checklist.
+      return api.get(`/visits/${visitId}`);
+    }
+  },
 });

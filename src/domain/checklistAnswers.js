@@ -17,7 +17,7 @@ export function isAnswered(answer) {
     return true;
   }
   const value = answer?.value ?? null;
-  return typeof value === 'string' ? value.trim() !== '' : value !== null;
+  return typeof value === 'string' ? trimToNull(value) !== null : value !== null;
 }
 
 /** Returns the API value of a draft answer, or null if it is blank or does not parse. */

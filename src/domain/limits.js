@@ -1,4 +1,4 @@
-import { countCharacters } from '../utils/text.js';
+import { countCharacters, countJsonBytes } from '../utils/text.js';
 
 /** Text lengths that the server accepts, in code points after trimming. */
 export const TEXT_LIMITS = {
@@ -33,6 +33,8 @@ export const MAX_ITEM_OPTIONS = 30;
 export const MAX_IMPORT_BYTES = 10 * 1024 * 1024;
 export const MAX_INVITEE_COUNT = 500;
 export const MAX_PHOTOS_PER_ITEM = 5;
+// The API takes 1 MB of JSON, which includes the submission's other fields.
+const MAX_ANSWERS_BYTES = 1_000_000;
 
 /** Returns the message for a text outside `limit`, or undefined: a react-hook-form `validate`. */
 export function validateLength(text, limit, requiredMessage = 'Fill this in') {
@@ -44,4 +46,11 @@ export function validateLength(text, limit, requiredMessage = 'Fill this in') {
     return limit.min === 1 ? requiredMessage : `Use at least ${limit.min} characters`;
   }
   return undefined;
+}
+
+/** Returns the message for a submission's `answers` that exceed one request, or undefined. */
+export function validateAnswersSize(answers) {
+  return countJsonBytes(answers) > MAX_ANSWERS_BYTES
+    ? 'These answers are over the limit of 1 MB. Shorten the longest ones to submit.'
+    : undefined;
 }

@@ -1,5 +1,5 @@
 import specification from '../../server/openapi.json';
-import { TEXT_LIMITS, validateLength } from './limits.js';
+import { TEXT_LIMITS, validateAnswersSize, validateLength } from './limits.js';
 
 describe('validateLength', () => {
   test('counts an emoji as one character', () => {
@@ -43,4 +43,19 @@ test.each([
 
   expect(TEXT_LIMITS[limitName].max).toBe(field.maxLength);
   expect(TEXT_LIMITS[limitName].min).toBeGreaterThanOrEqual(field.minLength ?? 0);
+});
+
+test('characters that the server removes do not count towards a minimum', () => {
+  expect(validateLength('gate\0\ud83d', TEXT_LIMITS.mismatchRemark)).toBe(
+    'Use at least 5 characters',
+  );
+});
+
+test.each([
+  ['a', undefined],
+  ['東', expect.stringContaining('1 MB')],
+])('measures 100 full answers of %s in bytes', (character, expected) => {
+  const answers = Array(100).fill({ itemId: 'notes', value: character.repeat(5000) });
+
+  expect(validateAnswersSize(answers)).toEqual(expected);
 });

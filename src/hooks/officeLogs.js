@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { subDays } from 'date-fns';
+import { isToday, subDays } from 'date-fns';
 import { useMemo } from 'react';
 
 import { useApi } from '../context/ApiContext.js';
@@ -51,14 +51,20 @@ export function useOfficeLogDraft() {
   return useDraft('officeLog');
 }
 
-/** Each action resolves once the change is stored on the device, or rejects with a StorageError. */
+/** Each action resolves once the change is stored on the device, or rejects with the reason. */
 export function useOfficeLogActions() {
   const { queue } = useServices();
-  const getEditTime = () => toLocalTimestamp(Date.now());
+
+  async function enqueueEdit(type, payload) {
+    // A form can stay open past midnight, after which the server would refuse the edit.
+    if (!isToday(payload.record.start)) {
+      throw new Error('A log can only be changed on its own day.');
+    }
+    return queue.enqueue(type, { ...payload, editedAt: toLocalTimestamp(Date.now()) });
+  }
   return {
     createLog: (fields) => queue.enqueue('createOfficeLog', { id: createId(), ...fields }),
-    updateLog: (record, changes) =>
-      queue.enqueue('updateOfficeLog', { record, changes, editedAt: getEditTime() }),
-    deleteLog: (record) => queue.enqueue('deleteOfficeLog', { record, editedAt: getEditTime() }),
+    updateLog: (record, changes) => enqueueEdit('updateOfficeLog', { record, changes }),
+    deleteLog: (record) => enqueueEdit('deleteOfficeLog', { record }),
   };
 }

@@ -10,7 +10,8 @@ const VALUE_FORMATS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 
 // Typing the year 2027 passes through 0002, 0020 and 0202, which must not be reported.
 const EARLIEST_DATE = new Date(1970, 0, 1);
-const LATEST_DATE = new Date(9999, 11, 31);
+// The API refuses later years, and a queued task would learn that only when it is sent.
+const LATEST_DATE = new Date(2199, 11, 31);
 
 /** @param {import('../contract.js').DateTimeInputProps} props */
 export function WebDateTimeInput({

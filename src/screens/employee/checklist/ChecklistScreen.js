@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { DetailPage, EmptyState, QueryView, showToast } from '../../../components/ui/index.js';
 import { ROUTES } from '../../../config/routes.js';
+import { validateAnswersSize } from '../../../domain/limits.js';
 import { getNextStep } from '../../../domain/visitStatus.js';
 import { useTemplateVersion } from '../../../hooks/templates.js';
 import { useVisitSteps } from '../../../hooks/visits/visitSteps.js';
@@ -16,6 +17,11 @@ function ChecklistPage({ visit, navigation }) {
   const step = getNextStep(visit);
 
   async function handleSubmit(answers) {
+    const sizeError = validateAnswersSize(answers);
+    if (sizeError) {
+      showToast({ message: sizeError, tone: 'danger' });
+      return false;
+    }
     setIsSubmitting(true);
     try {
       await submitChecklist(visit, answers);

@@ -117,6 +117,18 @@ test('an edit made offline carries the time at which it was made', async () => {
   expect(readStoredPeriods(server)).toEqual([[createTime(8), createTime(9)]]);
 });
 
+test('an edit that is saved after midnight is refused and not queued', async () => {
+  const { server } = await renderLogs({ hasLog: true });
+  await pressButton(/Weekly report/);
+  await chooseTime('End', createTime(9));
+  jest.setSystemTime(createTime(24, 1));
+
+  await pressButton('Save');
+
+  expect(await screen.findByText('A log can only be changed on its own day.')).toBeOnTheScreen();
+  expect(server.listRequests('PATCH /office-logs/{id}')).toEqual([]);
+});
+
 test('Undo restores a deleted log', async () => {
   const { server } = await renderLogs({ hasLog: true });
   await pressButton(/Weekly report/);

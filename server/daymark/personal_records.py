@@ -64,7 +64,7 @@ def create_record(
 ) -> Record:
     """Insert `values`, or return the record that an earlier request with their `id` created.
 
-    `defaults` are values that the server chose, which a replay is not expected to match.
+    `defaults` are values that a replay is not expected to match.
     """
     row = {"id": uuid.uuid4(), "user_id": user_id} | defaults | values
     db.session.execute(insert(model).values(row).on_conflict_do_nothing())

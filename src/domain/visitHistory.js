@@ -43,12 +43,12 @@ export function describeClockDifference(history) {
   const [event] = history
     .filter(({ clockDifferenceSeconds }) => clockDifferenceSeconds)
     .sort((a, b) => Math.abs(b.clockDifferenceSeconds) - Math.abs(a.clockDifferenceSeconds));
-  if (!event) {
-    return null;
-  }
-  const seconds = event.clockDifferenceSeconds;
+  return event ? formatClockDifference(event.clockDifferenceSeconds, event.userName) : null;
+}
+
+export function formatClockDifference(seconds, userName) {
   const duration = formatDuration(Math.abs(seconds) / 60);
-  return `The clock on ${event.userName}’s device was ${duration} ${seconds > 0 ? 'behind' : 'ahead'}.`;
+  return `The clock on ${userName}’s device was ${duration} ${seconds > 0 ? 'behind' : 'ahead'}.`;
 }
 
 /** Returns the name of a user who worked on the visit; each stored step has a history event. */

@@ -3,6 +3,7 @@ from datetime import datetime
 from sqlalchemy import CheckConstraint, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
+from daymark.clock import calculate_clock_difference_seconds
 from daymark.personal_records import PersonalRecord
 
 
@@ -18,3 +19,9 @@ class OfficeLog(PersonalRecord):
     # `end` is a reserved word in SQL.
     start: Mapped[datetime] = mapped_column("starts_at")
     end: Mapped[datetime] = mapped_column("ends_at")
+    # The device's time when it sent the creation.
+    sent_at: Mapped[datetime | None]
+
+    @property
+    def clock_difference_seconds(self) -> int | None:
+        return calculate_clock_difference_seconds(self.sent_at, self.received_at)

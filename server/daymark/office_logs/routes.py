@@ -37,7 +37,6 @@ def list_office_logs(query: dict[str, Any]) -> Page:
 @blueprint.response(201, OfficeLogSchema)
 def create_office_log(values: dict[str, Any]) -> OfficeLog:
     """Create a log. Logs may overlap."""
-    values.pop("sent_at", None)
     return service.create_office_log(values, get_current_user().id)
 
 

@@ -22,6 +22,10 @@ class OfficeLogSchema(PersonalRecordSchema):
     description = fields.String(required=True, allow_none=True)
     start = Timestamp(required=True)
     end = Timestamp(required=True)
+    clock_difference_seconds = fields.Integer(
+        allow_none=True,
+        metadata={"description": "The time of receipt minus sentAt, when that exceeds 5 minutes."},
+    )
 
 
 OfficeLogListSchema = create_list_schema(OfficeLogSchema)

@@ -32,7 +32,8 @@ def list_office_logs(query: dict[str, Any]) -> Page:
 def create_office_log(values: dict[str, Any], user_id: UUID) -> OfficeLog:
     check_period(values["start"], values["end"])
     notify_change(RESOURCE, [user_id])
-    return personal_records.create_record(OfficeLog, values, user_id)
+    sent_at = values.pop("sent_at", None)
+    return personal_records.create_record(OfficeLog, values, user_id, sent_at=sent_at)
 
 
 def update_office_log(

@@ -1,19 +1,18 @@
 """Records and reads who changed what."""
 
 from collections.abc import Iterable, Iterator, Mapping
-from datetime import datetime, timedelta
+from datetime import datetime
 from typing import Any
 from uuid import UUID
 
 from sqlalchemy import select
 
-from daymark.clock import get_current_time
+from daymark.clock import calculate_clock_difference_seconds, get_current_time
 from daymark.database import db, insert_rows
 from daymark.schemas import convert_to_camel_case
 from daymark.users.models import User
 from daymark.visits.models import EventKind, Visit, VisitEvent
 
-MAX_CLOCK_DIFFERENCE = timedelta(minutes=5)
 TRACKED_FIELDS = ("scheduled_start", "assignee_id", "duration_minutes", "notes")
 # An employee reads these events only when they are their own.
 RESTRICTED_KINDS = ("verified", "started", "submitted", "reviewed", "review_undone")
@@ -99,14 +98,8 @@ def describe_event(event: VisitEvent, names: Mapping[str, str]) -> dict[str, Any
         "user_name": names[str(event.user_id)],
         "occurred_at": event.occurred_at,
         "received_at": event.received_at,
-        "clock_difference_seconds": get_clock_difference_seconds(event),
+        "clock_difference_seconds": calculate_clock_difference_seconds(
+            event.sent_at, event.received_at
+        ),
         "details": details,
     }
-
-
-def get_clock_difference_seconds(event: VisitEvent) -> int | None:
-    """Return how far the device's clock was behind, or None within `MAX_CLOCK_DIFFERENCE`."""
-    if event.sent_at is None:
-        return None
-    difference = event.received_at - event.sent_at
-    return round(difference.total_seconds()) if abs(difference) > MAX_CLOCK_DIFFERENCE else None

@@ -1,5 +1,5 @@
 from concurrent.futures import ThreadPoolExecutor
-from datetime import datetime
+from datetime import UTC, datetime
 from uuid import uuid4
 
 import pytest
@@ -169,3 +169,18 @@ def test_query_count_does_not_grow_with_logs(admin_client, count_queries):
     OfficeLogFactory.create_batch(5)
 
     assert count_queries(lambda: list_titles(admin_client)) == query_count
+
+
+@pytest.mark.parametrize(
+    ("sent_at", "expected"),
+    [("2026-03-02T09:00:00-05:00", 7200), ("2026-03-02T10:55:00-05:00", None)],
+)
+def test_admin_sees_a_clock_difference_over_five_minutes(
+    sent_at, expected, employee, admin, sign_in, time_machine
+):
+    time_machine.move_to(datetime(2026, 3, 2, 16, tzinfo=UTC), tick=False)
+    sign_in(employee).post("/office-logs", json=build_body(sentAt=sent_at))
+
+    [log] = sign_in(admin).get("/office-logs").json["items"]
+
+    assert log["clockDifferenceSeconds"] == expected

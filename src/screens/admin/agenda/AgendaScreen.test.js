@@ -33,6 +33,22 @@ describe.each([PHONE_WIDTH, DESKTOP_WIDTH])('at a width of %d', (width) => {
     expect((await findPerson(JONAS)).getByText('No visits')).toBeOnTheScreen();
   });
 
+  test('an office log shows that the device’s clock was wrong', async () => {
+    const [start, end] = [8, 9].map((hour) => getPlanTime(hour).toISOString());
+    const log = {
+      userId: MAYA.id,
+      title: 'Weekly report',
+      start,
+      end,
+      clockDifferenceSeconds: 7200,
+    };
+    await renderAgenda({ officeLogs: [buildOfficeLog(log)] }, { width });
+
+    await pressButton(/Weekly report/);
+
+    expect(await screen.findByText(/Maya Okafor’s device was 2 h.* behind/)).toBeOnTheScreen();
+  });
+
   test('overlapping visits are pointed out', async () => {
     const visits = [buildPlannedVisit(CLINIC, 9), buildPlannedVisit(GROCER, 9)];
 

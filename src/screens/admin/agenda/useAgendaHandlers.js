@@ -2,11 +2,12 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo, useRef, useState } from 'react';
 
 import { useVisitActions } from '../../../components/planning/useVisitActions.js';
-import { Menu, Sheet, showToast, Text } from '../../../components/ui/index.js';
+import { Menu, showToast } from '../../../components/ui/index.js';
 import { ROUTES } from '../../../config/routes.js';
 import { isChangeableVisit } from '../../../domain/planning.js';
 import { toDateKey } from '../../../utils/dates.js';
-import { formatCount, formatTime, formatTimeRange, joinDetails } from '../../../utils/format.js';
+import { formatCount, formatTime } from '../../../utils/format.js';
+import { OfficeLogDetails } from './OfficeLogDetails.js';
 
 function describeDrop({ entry, source, target, start }) {
   const time = formatTime(start);
@@ -57,15 +58,8 @@ function createHandlers({ navigation, day, isWeek, selectedIds, setSelectedIds, 
     setPopup(<Menu title={visit.siteName} {...{ anchorRef, items }} onClose={closePopup} />);
   }
 
-  function openOfficeLog({ title, description, start, end }, person) {
-    const subtitle = joinDetails(person.name, formatTimeRange(start, end));
-    setPopup(
-      <Sheet title={title} subtitle={subtitle} icon="briefcase" onClose={closePopup}>
-        <Text color={description ? 'text' : 'textSecondary'}>
-          {description ?? 'No description.'}
-        </Text>
-      </Sheet>,
-    );
+  function openOfficeLog(log, person) {
+    setPopup(<OfficeLogDetails log={log} personName={person.name} onClose={closePopup} />);
   }
 
   function listPersonMenuItems(person) {

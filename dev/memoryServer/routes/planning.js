@@ -31,9 +31,9 @@ export const routes = {
     return { ...createPage(people), personCount: people.length };
   },
 
-  'POST /visits/batch': ({ db, body: { siteIds, ...plan } }) => {
-    const visits = siteIds.map((id) =>
-      db.visits.put(buildVisit({ ...plan, site: db.sites.get(id) })),
+  'POST /visits/batch': ({ db, body: { id, siteIds, ...plan } }) => {
+    const visits = siteIds.map((siteId) =>
+      db.visits.put(buildVisit({ ...plan, site: db.sites.get(siteId) })),
     );
     return createPage(visits.map((visit) => selectSchemaFields('VisitRow', visit)));
   },

@@ -52,7 +52,3 @@ def get_working_period(organization: Organization, day: date) -> Period:
         get_instant(organization, day, organization.work_start),
         get_instant(organization, end_day, organization.work_end),
     )
-
-
-def is_working_time(organization: Organization, instant: datetime) -> bool:
-    return bool(list_working_periods(organization, instant, instant))

@@ -1,8 +1,6 @@
 """Creates single visits and batches."""
 
-import json
 from datetime import datetime, timedelta
-from hashlib import sha256
 from typing import Any
 from uuid import UUID, uuid4
 
@@ -14,24 +12,27 @@ from daymark.push.events import notify_change
 from daymark.users.models import User
 from daymark.visits.models import Visit
 from daymark.visits.references import check_assignee, check_sites, create_field_error, get_template
+from daymark.visits.replays import (
+    calculate_request_digest,
+    derive_record_ids,
+    find_replayed_records,
+)
 
 
 def create_visit(values: dict[str, Any], author: User) -> Visit:
     """Create one visit. A replay returns the stored visit, whatever has happened to it since."""
-    content = {name: value for name, value in values.items() if name != "sent_at"}
-    visit_id = content.pop("id", None) or uuid4()
-    serialized_request = json.dumps([author.id, content], sort_keys=True, default=str)
-    digest = sha256(serialized_request.encode()).hexdigest()
+    visit_id = values.get("id") or uuid4()
+    digest = calculate_request_digest(values, author)
 
     if db.session.get(Visit, visit_id) is None:
-        is_self_planned = content.get("assignee_id", author.id) == author.id
-        if not author.is_admin and (not is_self_planned or content.get("follow_up_of_id")):
+        is_self_planned = values.get("assignee_id", author.id) == author.id
+        if not author.is_admin and (not is_self_planned or values.get("follow_up_of_id")):
             raise ForbiddenError("You can only plan visits for yourself.")
         # A device may have planned the visit offline, before the site or template was archived.
-        check_sites([content["site_id"]], "siteId", allows_archived=is_self_planned)
-        plan = resolve_plan(content, author, allows_archived=is_self_planned)
+        check_sites([values["site_id"]], "siteId", allows_archived=is_self_planned)
+        plan = resolve_plan(values, author, allows_archived=is_self_planned)
         statement = insert(Visit).values(
-            id=visit_id, site_id=content["site_id"], request_digest=digest, **plan
+            id=visit_id, site_id=values["site_id"], request_digest=digest, **plan
         )
         db.session.execute(statement.on_conflict_do_nothing())
         notify_change("visits", [plan["assignee_id"]])
@@ -44,11 +45,17 @@ def create_visit(values: dict[str, Any], author: User) -> Visit:
 
 def create_visits(values: dict[str, Any], author: User) -> list[Visit]:
     """Create a visit for each of `site_ids`, each starting when the previous one ends."""
+    visit_ids, digest = derive_record_ids(values), calculate_request_digest(values, author)
+    if replayed_visits := find_replayed_records(Visit, visit_ids, digest):
+        return replayed_visits
+
     check_sites(values["site_ids"], "siteIds")
     plan = resolve_plan(values, author)
     visits = [
-        Visit(**plan | {"site_id": site_id, "scheduled_start": start})
-        for site_id, start in schedule_sites(values)
+        Visit(
+            id=visit_id, site_id=site_id, request_digest=digest, **plan | {"scheduled_start": start}
+        )
+        for visit_id, (site_id, start) in zip(visit_ids, schedule_sites(values), strict=True)
     ]
     db.session.add_all(visits)
     db.session.flush()

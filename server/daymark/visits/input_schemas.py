@@ -57,6 +57,9 @@ class VisitInputSchema(NewVisitPlanSchema, UploadSchema):
 
 
 class VisitBatchInputSchema(NewVisitPlanSchema):
+    id = fields.UUID(
+        metadata={"description": "Identifies the request, so that it can be repeated."}
+    )
     site_ids = create_bulk_field(fields.UUID())
     follow_up_of_id = fields.UUID(allow_none=True)
 

@@ -46,12 +46,16 @@ RULES = [
         ADMIN,
         lambda owner: {"path": f"/submissions/{SubmissionFactory(visit__assignee=owner).id}"},
     ),
+    AccessRule(
+        "GET /submissions", ADMIN, lambda owner: {"path": f"/submissions?userId={owner.id}"}
+    ),
     AccessRule("POST /photos", SIGNED_IN),
     AccessRule(
         "GET /photos/<uuid:photo_key>",
         ADMIN,
         lambda owner: {"path": f"/photos/{create_photo(owner)}"},
     ),
+    AccessRule("GET /visit-series", ADMIN),
     AccessRule("POST /visit-series", ADMIN),
     AccessRule("GET /visit-series/<uuid:series_id>", ADMIN),
     AccessRule("PATCH /visit-series/<uuid:series_id>", ADMIN),

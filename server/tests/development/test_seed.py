@@ -9,7 +9,7 @@ from sqlalchemy import func, select
 from daymark.clock import get_current_time
 from daymark.database import db
 from daymark.organization.service import get_organization
-from daymark.organization.working_hours import get_day_period, get_local_date, is_working_time
+from daymark.organization.working_hours import get_day_period, get_local_date, list_working_periods
 from daymark.visits.models import Visit
 from dev.server.seed.content import FIRST_EMPLOYEE, SITES, UNASSIGNED_EMPLOYEE
 from dev.server.seed.seeding import seed_database
@@ -38,7 +38,7 @@ def count_visits(*conditions):
 def assert_day_is_under_way():
     organization, now = get_organization(), get_current_time()
     day_end = get_day_period(organization, get_local_date(organization, now)).end
-    assert is_working_time(organization, now)
+    assert list_working_periods(organization, now, now)
     assert count_visits(Visit.completed_at > now) == 0
     assert count_visits(Visit.is_open, Visit.scheduled_start < now - timedelta(days=2)) == 0
     assert count_visits(

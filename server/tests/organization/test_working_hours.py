@@ -2,7 +2,12 @@ from datetime import date, datetime, time, timedelta
 
 import pytest
 
-from daymark.organization.working_hours import get_day_period, is_working_time
+from daymark.organization.working_hours import get_day_period, list_working_periods
+
+
+def is_working_time(organization, timestamp):
+    instant = datetime.fromisoformat(timestamp)
+    return bool(list_working_periods(organization, instant, instant))
 
 
 @pytest.mark.parametrize(
@@ -17,7 +22,7 @@ from daymark.organization.working_hours import get_day_period, is_working_time
     ],
 )
 def test_working_time_follows_the_local_clock(organization, timestamp, expected):
-    assert is_working_time(organization, datetime.fromisoformat(timestamp)) == expected
+    assert is_working_time(organization, timestamp) == expected
 
 
 @pytest.mark.parametrize(
@@ -28,7 +33,7 @@ def test_working_time_follows_the_local_clock(organization, timestamp, expected)
 def test_overnight_period_belongs_to_the_day_it_starts(organization, timestamp, expected):
     organization.work_start, organization.work_end = time(22), time(6)
 
-    assert is_working_time(organization, datetime.fromisoformat(timestamp)) == expected
+    assert is_working_time(organization, timestamp) == expected
 
 
 def test_day_is_23_hours_when_daylight_saving_starts(organization):

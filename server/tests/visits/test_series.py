@@ -210,3 +210,11 @@ def test_open_and_recurring_visits_pass_to_a_colleague(
 
     run_job_after(time_machine, 1)
     assert list_active_visits()[4].assignee == colleague
+
+
+def test_list_filters_by_site(create_series, admin_client):
+    series, _ = create_series(site_count=2).json["items"]
+
+    result = admin_client.get(f"/visit-series?siteId={series['siteId']}").json
+
+    assert [item["id"] for item in result["items"]] == [series["id"]]

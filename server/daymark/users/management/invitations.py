@@ -55,6 +55,8 @@ def invite_people(invitees: list[dict[str, Any]], role: Role, admin: User) -> li
             )
         send_invitations(new_ids, admin)
         notify_change("users")
+        # The agenda has a row for each invited employee.
+        notify_change("visits")
     return [{"email": email, "outcome": outcome} for email, outcome in outcomes.items()]
 
 

@@ -38,9 +38,8 @@ def lock_user(user: User, updated_at: datetime, *, removes_admin_access: bool) -
 
 def notify_user_change(user: User) -> None:
     notify_change("users", [user.id])
-    # The agenda and the dashboard list people.
+    # The agenda and the dashboard list people, and their queries are keyed under visits.
     notify_change("visits")
-    notify_change("dashboard")
 
 
 def update_user(user: User, changes: dict[str, Any]) -> User:

@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date, datetime, time
 from itertools import zip_longest
-from typing import Any, NamedTuple
+from typing import Any
 from uuid import UUID, uuid4
 
 from sqlalchemy import select
@@ -32,12 +32,7 @@ class SeriesPlan:
     duration_minutes: int = DEFAULT_DURATION_MINUTES
 
 
-class SeriesImportCounts(NamedTuple):
-    created_count: int
-    updated_count: int
-
-
-def save_imported_series(plans: Sequence[SeriesPlan], admin: User) -> SeriesImportCounts:
+def save_imported_series(plans: Sequence[SeriesPlan], admin: User) -> None:
     """Make `plans` the imported series of the sites that they name. Other sites keep theirs."""
     now = get_current_time().astimezone(get_organization().zone)
     plans_by_site = group_plans(plans)
@@ -54,7 +49,6 @@ def save_imported_series(plans: Sequence[SeriesPlan], admin: User) -> SeriesImpo
     regenerate_visits(updated, admin)
     insert_rows(VisitSeries, created)
     generate_visits([VisitSeries(**row) for row in created])
-    return SeriesImportCounts(len(created), len(updated))
 
 
 def find_changed_site_ids(plans: Sequence[SeriesPlan]) -> set[UUID]:

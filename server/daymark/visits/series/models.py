@@ -38,4 +38,6 @@ class VisitSeries(UuidPrimaryKey, UpdatedAt, Base):
 
     # A repeated site import updates the series that an import created, and no others.
     is_imported: Mapped[bool] = mapped_column(default=False)
+    # Digest of the creation request, which identifies a replay even after later edits.
+    request_digest: Mapped[str | None]
     created_by: Mapped[UUID] = mapped_column(ForeignKey("users.id"))

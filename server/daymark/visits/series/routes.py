@@ -4,17 +4,25 @@ from uuid import UUID
 from daymark.api import ApiBlueprint
 from daymark.pagination import Page
 from daymark.permissions import get_current_user, require_admin
-from daymark.schemas import create_list_schema
 from daymark.visits.series import schemas, service
 from daymark.visits.series.models import VisitSeries
 
 blueprint = ApiBlueprint("visit_series", __name__)
 
 
+@blueprint.get("/visit-series")
+@require_admin
+@blueprint.arguments(schemas.VisitSeriesQuerySchema, location="query")
+@blueprint.response(200, schemas.VisitSeriesListSchema)
+def list_series(query: dict[str, Any]) -> Page:
+    """List recurring visits, ended ones included."""
+    return service.list_series(query)
+
+
 @blueprint.post("/visit-series")
 @require_admin
 @blueprint.arguments(schemas.VisitSeriesInputSchema)
-@blueprint.response(201, create_list_schema(schemas.VisitSeriesSchema))
+@blueprint.response(201, schemas.VisitSeriesListSchema)
 def create_series(values: dict[str, Any]) -> Page:
     """Plan a recurring visit to each site, one after another."""
     return Page(service.create_series(values, get_current_user()), None)

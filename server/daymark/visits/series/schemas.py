@@ -2,7 +2,8 @@ from typing import get_args
 
 from marshmallow import fields, validate
 
-from daymark.schemas import BaseSchema, CalendarDate, Timestamp, WallTime
+from daymark.pagination import PageQuerySchema
+from daymark.schemas import BaseSchema, CalendarDate, Timestamp, WallTime, create_list_schema
 from daymark.visits.input_schemas import VisitBatchInputSchema, VisitPlanSchema
 from daymark.visits.series.models import Frequency
 
@@ -27,6 +28,11 @@ class VisitSeriesInputSchema(VisitBatchInputSchema):
     recurrence = fields.Nested(RecurrenceSchema, required=True)
 
 
+class VisitSeriesQuerySchema(PageQuerySchema):
+    site_id = fields.UUID()
+    assignee_id = fields.UUID()
+
+
 class VisitSeriesEndSchema(BaseSchema):
     updated_at = Timestamp(required=True)
     from_visit_id = fields.UUID(required=True)
@@ -46,3 +52,6 @@ class VisitSeriesSchema(RecurrenceSchema):
     notes = fields.String(allow_none=True)
     starts_on = CalendarDate(required=True)
     updated_at = Timestamp(required=True)
+
+
+VisitSeriesListSchema = create_list_schema(VisitSeriesSchema)

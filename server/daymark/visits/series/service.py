@@ -2,11 +2,14 @@ from datetime import date, datetime
 from typing import Any
 from uuid import UUID
 
+from sqlalchemy import select
+
 from daymark.concurrency import check_unchanged
 from daymark.database import db
 from daymark.errors import NotFoundError
 from daymark.organization.service import get_organization
 from daymark.organization.working_hours import ONE_DAY
+from daymark.pagination import Page, fetch_page
 from daymark.push.events import notify_change
 from daymark.users.models import User
 from daymark.visits.access import lock_visit
@@ -18,6 +21,11 @@ from daymark.visits.references import (
     check_sites,
     create_field_error,
     select_changes,
+)
+from daymark.visits.replays import (
+    calculate_request_digest,
+    derive_record_ids,
+    find_replayed_records,
 )
 from daymark.visits.series.generation import generate_visits, regenerate_visits
 from daymark.visits.series.models import VisitSeries
@@ -32,15 +40,29 @@ def get_series(series_id: UUID) -> VisitSeries:
     return series
 
 
+def list_series(query: dict[str, Any]) -> Page:
+    filters = {name: query[name] for name in ("site_id", "assignee_id") if name in query}
+    return fetch_page(
+        select(VisitSeries).filter_by(**filters),
+        [VisitSeries.id],
+        cursor=query["cursor"],
+        limit=query["limit"],
+    )
+
+
 def create_series(values: dict[str, Any], admin: User) -> list[VisitSeries]:
     """Create a series for each of `site_ids`, each starting when the previous one ends."""
+    series_ids, digest = derive_record_ids(values), calculate_request_digest(values, admin)
+    if replayed_series := find_replayed_records(VisitSeries, series_ids, digest):
+        return replayed_series
+
     check_sites(values["site_ids"], "siteIds")
     plan = resolve_plan(values, admin)
     zone = get_organization().zone
     first_date = values["scheduled_start"].astimezone(zone).date()
     rule = resolve_rule(values["recurrence"], first_date)
     series_list = []
-    for site_id, start in schedule_sites(values):
+    for series_id, (site_id, start) in zip(series_ids, schedule_sites(values), strict=True):
         local_start = start.astimezone(zone)
         # A round that passes midnight continues on the following weekdays.
         day_offset = (local_start.date() - first_date).days
@@ -49,6 +71,8 @@ def create_series(values: dict[str, Any], admin: User) -> list[VisitSeries]:
             VisitSeries(
                 **{name: plan[name] for name in SHARED_FIELDS},
                 **rule | {"weekdays": weekdays},
+                id=series_id,
+                request_digest=digest,
                 site_id=site_id,
                 start_time=local_start.time(),
                 starts_on=local_start.date(),

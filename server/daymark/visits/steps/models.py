@@ -56,7 +56,11 @@ class Verification(VisitUserKey, Base):
 
 class Submission(UuidPrimaryKey, Base):
     __tablename__ = "submissions"
-    __table_args__ = (UniqueConstraint("visit_id", "user_id"),)
+    __table_args__ = (
+        UniqueConstraint("visit_id", "user_id"),
+        Index(None, "received_at", "id"),
+        Index(None, "user_id", "received_at"),
+    )
 
     visit_id: Mapped[UUID] = mapped_column(ForeignKey("visits.id"))
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))

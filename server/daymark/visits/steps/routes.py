@@ -2,6 +2,7 @@ from typing import Any
 from uuid import UUID
 
 from daymark.api import ApiBlueprint
+from daymark.pagination import Page
 from daymark.permissions import check_owner_or_admin, get_current_user, require_user
 from daymark.visits.access import check_participant, check_participant_or_admin, lock_visit
 from daymark.visits.models import Visit
@@ -63,6 +64,18 @@ def submit_checklist(values: dict[str, Any]) -> Description:
     submission = service.submit_checklist(visit, values, get_current_user())
     columns = {column.name: getattr(submission, column.name) for column in Submission.__table__.c}
     return columns | {"visit": describe_visit(visit, get_current_user())}
+
+
+@blueprint.get("/submissions")
+@require_user
+@blueprint.arguments(schemas.SubmissionQuerySchema, location="query")
+@blueprint.response(200, schemas.SubmissionListSchema)
+def list_submissions(query: dict[str, Any]) -> Page:
+    """List submissions, last received first: everyone's for an admin, otherwise the caller's."""
+    user = get_current_user()
+    if not user.is_admin:
+        check_owner_or_admin(query.setdefault("user_id", user.id))
+    return service.list_submissions(query)
 
 
 @blueprint.get("/submissions/<uuid:submission_id>")

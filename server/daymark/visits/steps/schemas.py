@@ -2,7 +2,16 @@ from typing import Any, get_args
 
 from marshmallow import ValidationError, fields, validate, validates_schema
 
-from daymark.schemas import BaseSchema, BoundedList, Latitude, Longitude, Text, Timestamp
+from daymark.pagination import PageQuerySchema
+from daymark.schemas import (
+    BaseSchema,
+    BoundedList,
+    Latitude,
+    Longitude,
+    Text,
+    Timestamp,
+    create_list_schema,
+)
 from daymark.visits.steps.models import ConflictKind, IncompleteReason
 
 MAX_NOTE_LENGTH = 500
@@ -90,6 +99,14 @@ class SubmissionSchema(BaseSchema):
     unexpected_answer = fields.Boolean()
     submitted_at = Timestamp(required=True)
     received_at = Timestamp()
+
+
+SubmissionListSchema = create_list_schema(SubmissionSchema)
+
+
+class SubmissionQuerySchema(PageQuerySchema):
+    visit_id = fields.UUID()
+    user_id = fields.UUID()
 
 
 class IncompleteReportSchema(BaseSchema):

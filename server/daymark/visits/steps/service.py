@@ -9,6 +9,7 @@ from sqlalchemy.dialects.postgresql import insert
 
 from daymark.database import db
 from daymark.errors import ConflictError, NotFoundError
+from daymark.pagination import Page, fetch_page
 from daymark.photos.service import reference_photos
 from daymark.push.events import notify_change
 from daymark.users.models import User
@@ -109,6 +110,17 @@ def report_incomplete(visit: Visit, values: dict[str, Any], user: User) -> None:
         mark_incomplete(visit, report)
     details = {"reason": report.reason}
     record_step(visit, user, "not_completed", values["reported_at"], values["sent_at"], details)
+
+
+def list_submissions(query: dict[str, Any]) -> Page:
+    filters = {name: query[name] for name in ("visit_id", "user_id") if name in query}
+    return fetch_page(
+        select(Submission).filter_by(**filters),
+        [Submission.received_at, Submission.id],
+        cursor=query["cursor"],
+        limit=query["limit"],
+        is_descending=True,
+    )
 
 
 def get_submission(submission_id: UUID) -> Submission:

@@ -4,6 +4,7 @@ import { addDays } from 'date-fns';
 import { HttpError } from '../../../../dev/memoryServer/HttpError.js';
 import { enterText, pressButton } from '../../../../test/actions.js';
 import { buildRecurringVisit } from '../../../../test/factories/series.js';
+import { dropResponse, injectFaults } from '../../../../test/faults.js';
 import {
   buildPlannedVisit,
   CLINIC,
@@ -46,6 +47,7 @@ describe('a new visit', () => {
 
     expect(await screen.findByText('2 visits planned for Maya Okafor.')).toBeOnTheScreen();
     expect(getLastBody(server, 'POST /visits/batch')).toEqual({
+      id: expect.any(String),
       siteIds: [GROCER.id, CLINIC.id],
       assigneeId: MAYA.id,
       scheduledStart: getPlanTime(9).toISOString(),
@@ -113,6 +115,19 @@ describe('a new visit', () => {
 
     expect(await screen.findByText(/^Can.t reach Daymark/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Use the side door');
+  });
+
+  test('repeats its request ID after a lost response', async () => {
+    const { adapters, server } = await renderPlanning({ url: PREFILLED_URL });
+    injectFaults(adapters, '/visits/batch', [dropResponse]);
+    await pressButton('Plan visit');
+    await screen.findByText(/^Can.t reach Daymark/);
+
+    await pressButton('Plan visit');
+
+    await screen.findByText('1 visit planned for Maya Okafor.');
+    const [first, second] = server.listRequests('POST /visits/batch');
+    expect(second.body.id).toBe(first.body.id);
   });
 
   test('asks before edits are discarded', async () => {

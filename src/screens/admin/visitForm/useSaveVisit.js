@@ -1,5 +1,8 @@
+import { useState } from 'react';
+
 import { useVisitCommands } from '../../../hooks/visits/visitCommands.js';
 import { formatCount } from '../../../utils/format.js';
+import { createId } from '../../../utils/ids.js';
 import { selectChanges, toPlan, toRecurrence } from './formValues.js';
 
 const toVisitFields = (values) => ({ ...toPlan(values), siteId: values.sites[0].id });
@@ -8,14 +11,16 @@ const toSeriesFields = (values) => ({ ...toPlan(values), recurrence: toRecurrenc
 /** Returns a function that sends the form's values and resolves to a confirmation message. */
 export function useSaveVisit({ visit, initialValues, followUpOfId }) {
   const commands = useVisitCommands();
+  // Saving again after a lost response repeats this ID, so the server plans the visits once.
+  const [id] = useState(createId);
 
   async function createVisits(values) {
     const siteIds = values.sites.map((site) => site.id);
     const isRecurring = values.frequency !== 'none';
     if (isRecurring) {
-      await commands.createSeries({ ...toSeriesFields(values), siteIds });
+      await commands.createSeries({ ...toSeriesFields(values), id, siteIds });
     } else {
-      await commands.createVisits({ ...toPlan(values), siteIds, followUpOfId });
+      await commands.createVisits({ ...toPlan(values), id, siteIds, followUpOfId });
     }
     const visits = formatCount(siteIds.length, isRecurring ? 'recurring visit' : 'visit');
     return `${visits} planned for ${values.assignee.name}.`;

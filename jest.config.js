@@ -11,7 +11,10 @@ const TRANSFORMED_PACKAGES = [
   'uuid',
 ];
 
-function createProject(platform) {
+// Nothing in these directories imports React Native, so one preset is enough for their tests.
+const PLATFORM_INDEPENDENT_PATTERN = '<rootDir>/src/(domain|services|utils|adapters/(shared|web))/';
+
+function createProject(platform, overrides) {
   return {
     displayName: platform,
     preset: '@react-native/jest-preset',
@@ -21,11 +24,15 @@ function createProject(platform) {
     transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`],
     moduleNameMapper: { '\\.ttf$': '<rootDir>/test/fontAsset.js' },
     setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
+    ...overrides,
   };
 }
 
 module.exports = {
-  projects: [createProject('ios'), createProject('android')],
+  projects: [
+    createProject('ios'),
+    createProject('android', { testPathIgnorePatterns: [PLATFORM_INDEPENDENT_PATTERN] }),
+  ],
   // The first test of a file also pays for transforming React Native when the cache is cold.
   testTimeout: 60_000,
 };

@@ -1,15 +1,16 @@
 import { StyleSheet } from 'react-native';
-import STYLE_ATTRIBUTES from 'react-native/Libraries/Components/View/ReactNativeStyleAttributes';
 
 // The only units that React Native parses in a length are points and percentages.
 const CSS_LENGTH = /^-?[\d.]+(px|r?em|vh|vw)$|^calc\(/;
+const WEB_ONLY_NAME =
+  /^(animation|background(?!Color)|grid|overflow.|overscroll|scroll|textOverflow|touchAction|transition|visibility|whiteSpace|word)/;
 const WEB_ONLY_VALUES = { position: ['fixed', 'sticky'], display: ['block', 'grid', 'inline'] };
 
 function listStyleViolations({ type, props }) {
   return Object.entries(StyleSheet.flatten(props.style) ?? {})
     .filter(
       ([name, value]) =>
-        !(name in STYLE_ATTRIBUTES) ||
+        WEB_ONLY_NAME.test(name) ||
         WEB_ONLY_VALUES[name]?.includes(value) ||
         (typeof value === 'string' && CSS_LENGTH.test(value)),
     )

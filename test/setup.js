@@ -1,9 +1,14 @@
+import '@testing-library/react-native/dont-cleanup-after-each';
 import 'react-native-gesture-handler/jestSetup';
 
-import { configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native';
 
 // React Native requires its components lazily, so a screen's first render can take seconds.
 configure({ asyncUtilTimeout: 10_000 });
+
+// The automatic cleanup first yields to the event loop outside `act`, where the timers of lists,
+// animations and queries would update components that are still mounted.
+afterEach(() => cleanupAsync());
 
 jest.mock(
   'react-native-safe-area-context',

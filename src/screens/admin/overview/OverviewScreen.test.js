@@ -135,6 +135,6 @@ test('the full list filters by the kind of problem', async () => {
 
   await pressButton(/^Mock location/, 'radio');
 
-  await waitFor(() => expect(screen.queryByText('Elm Park Depot')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Elm Park Depot')).not.toBeOnTheScreen());
   expect(screen.getByText('Harbour Clinic')).toBeOnTheScreen();
 });

@@ -31,7 +31,7 @@ test.each([PHONE_WIDTH, DESKTOP_WIDTH])('the state filter applies at width %d', 
 
   await pressButton(/^Invited/, 'radio');
 
-  await waitFor(() => expect(screen.queryByText('Jonas Berg')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Jonas Berg')).not.toBeOnTheScreen());
   expect(screen.getByText('Priya Nair')).toBeOnTheScreen();
 });
 
@@ -64,7 +64,7 @@ test('revoking an invitation returns to a list without the person', async () => 
   await pressButton('Revoke');
 
   expect(await screen.findByText('Jonas Berg')).toBeOnTheScreen();
-  await waitFor(() => expect(screen.queryByText('Priya Nair')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Priya Nair')).not.toBeOnTheScreen());
 });
 
 test('a role change sends only the role', async () => {

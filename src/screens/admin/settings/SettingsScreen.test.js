@@ -38,7 +38,7 @@ test('finds a time zone by its city', async () => {
 
   await pressButton(/Time zone/);
   await enterText('Search', 'new york');
-  await waitFor(() => expect(screen.queryByText('Europe / London')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Europe / London')).not.toBeOnTheScreen());
   await pressButton('America / New York');
   await pressButton('Save settings');
 

@@ -45,7 +45,7 @@ test('describes a mismatch and marks it as reviewed', async () => {
 
   await pressButton('Mark as reviewed');
 
-  await waitFor(() => expect(screen.queryByText('Mark as reviewed')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Mark as reviewed')).not.toBeOnTheScreen());
   expect(server.listRequests('POST /visits/{id}/review')[0].body).toEqual({ kinds: ['mismatch'] });
 });
 

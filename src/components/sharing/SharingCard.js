@@ -5,7 +5,17 @@ import { useOrganization } from '../../hooks/organization.js';
 import { useSharing } from '../../hooks/sharing.js';
 import { useNow } from '../../hooks/useNow.js';
 import { createStyles } from '../../theme/index.js';
-import { Banner, Card, IconBadge, Inline, showToast, Switch, Text } from '../ui/index.js';
+import {
+  Banner,
+  Card,
+  Divider,
+  Icon,
+  IconBadge,
+  Inline,
+  showToast,
+  Switch,
+  Text,
+} from '../ui/index.js';
 import { SharingExplanation } from './SharingExplanation.js';
 import { describeSharing } from './sharingLabels.js';
 
@@ -55,8 +65,11 @@ function Remedy({ sharing }) {
   return null;
 }
 
-/** The location sharing switch, with the current status and its reason. */
-export function SharingCard({ style }) {
+/**
+ * The location sharing switch, with the current status and its reason. `isCompact` reduces them to
+ * one line, and `header` is shown above them in the same card.
+ */
+export function SharingCard({ isCompact = false, header, style }) {
   const styles = useStyles();
   const sharing = useSharing();
   const organization = useOrganization().data;
@@ -64,9 +77,9 @@ export function SharingCard({ style }) {
   const [isExplanationOpen, setIsExplanationOpen] = useState(false);
   const { status, isBackgroundSupported } = sharing;
   if (!status) {
-    return null;
+    return header ? <Card isPadded={false}>{header}</Card> : null;
   }
-  const { text, tone, icon } = describeSharing(sharing, now);
+  const { text, standaloneText = text, tone, icon } = describeSharing(sharing, now);
 
   function handleSwitchChange(isOn) {
     if (status.kind === 'off') {
@@ -83,12 +96,18 @@ export function SharingCard({ style }) {
 
   return (
     <Card isPadded={false} style={style}>
-      <Inline gap="md" style={styles.row}>
-        <IconBadge icon={icon} tone={tone} size={36} />
+      {header}
+      {header && <Divider />}
+      <Inline gap={isCompact ? 'sm' : 'md'} style={[styles.row, isCompact && styles.compactRow]}>
+        {isCompact ? (
+          <Icon name={icon} size={14} color={tone} />
+        ) : (
+          <IconBadge icon={icon} tone={tone} size={36} />
+        )}
         <View style={styles.texts}>
-          <Text variant="bodyStrong">Location sharing</Text>
+          {!isCompact && <Text variant="bodyStrong">Location sharing</Text>}
           <Text variant="secondary" color={tone} aria-live="polite">
-            {text}
+            {isCompact ? standaloneText : text}
           </Text>
           {status.kind === 'sharing' && !isBackgroundSupported && (
             <Text variant="caption">Only while this tab is open</Text>
@@ -116,6 +135,7 @@ export function SharingCard({ style }) {
 
 const useStyles = createStyles(({ spacing }) => ({
   row: { paddingVertical: 10, paddingHorizontal: spacing.lg },
+  compactRow: { paddingVertical: 2 },
   texts: { flex: 1 },
   remedy: { margin: spacing.md, marginTop: 0 },
 }));

@@ -24,7 +24,10 @@ function describeActiveSharing({ status, signalProblem, isClockAhead }, now) {
   return { tone: 'success', icon: 'navigation', text };
 }
 
-/** Returns the `text`, `tone` and `icon` that explain the state of `useSharing`. */
+/**
+ * Returns the `text`, `tone` and `icon` that explain the state of `useSharing`, and a
+ * `standaloneText` where `text` is unclear without a "Location sharing" title.
+ */
 export function describeSharing(sharing, now) {
   const { kind, changesAt } = sharing.status;
   switch (kind) {
@@ -37,12 +40,32 @@ export function describeSharing(sharing, now) {
         text: `Outside working hours. Resumes ${formatResumeTime(changesAt, now)}`,
       };
     case 'permissionNeeded':
-      return { tone: 'warning', icon: 'alert-triangle', text: 'Permission needed' };
+      return {
+        tone: 'warning',
+        icon: 'alert-triangle',
+        text: 'Permission needed',
+        standaloneText: 'Sharing needs permission',
+      };
     case 'hoursUnknown':
-      return { tone: 'neutral', icon: 'wifi-off', text: 'Starts once your working hours load' };
+      return {
+        tone: 'neutral',
+        icon: 'wifi-off',
+        text: 'Starts once your working hours load',
+        standaloneText: 'Sharing starts once your working hours load',
+      };
     case 'paused':
-      return { tone: 'neutral', icon: 'pause', text: 'Paused' };
+      return {
+        tone: 'neutral',
+        icon: 'pause',
+        text: 'Paused',
+        standaloneText: 'Location sharing is paused',
+      };
     default:
-      return { tone: 'neutral', icon: 'navigation', text: 'Off' };
+      return {
+        tone: 'neutral',
+        icon: 'navigation',
+        text: 'Off',
+        standaloneText: 'Location sharing is off',
+      };
   }
 }

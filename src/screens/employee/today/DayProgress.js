@@ -1,22 +1,21 @@
-import { StyleSheet } from 'react-native';
-
-import { Card, Inline, ProgressBar, Text } from '../../../components/ui/index.js';
+import { SharingCard } from '../../../components/sharing/SharingCard.js';
+import { ProgressBar, Stack, Text } from '../../../components/ui/index.js';
 import { isOpenVisit } from '../../../domain/visitStatus.js';
+import { createStyles } from '../../../theme/index.js';
 import { formatCount } from '../../../utils/format.js';
 
-/** How many of today's visits are done. Cancelled and not completed ones count on neither side. */
+/**
+ * How many of today's visits are done, above the location sharing status. Cancelled and not
+ * completed visits count on neither side.
+ */
 export function DayProgress({ visits }) {
+  const styles = useStyles();
   const doneCount = visits.filter((visit) => visit.submission).length;
   const totalCount = doneCount + visits.filter(isOpenVisit).length;
-  if (totalCount === 0) {
-    return null;
-  }
 
-  return (
-    <Card style={styles.card}>
-      <Inline shouldWrap style={styles.heading}>
-        <Text weight="semibold">{`${doneCount} of ${formatCount(totalCount, 'visit')} done`}</Text>
-      </Inline>
+  const progress = totalCount > 0 && (
+    <Stack gap="sm" style={styles.progress}>
+      <Text weight="semibold">{`${doneCount} of ${formatCount(totalCount, 'visit')} done`}</Text>
       <ProgressBar
         isSegmented
         label="Visits done"
@@ -24,11 +23,11 @@ export function DayProgress({ visits }) {
         value={doneCount}
         max={totalCount}
       />
-    </Card>
+    </Stack>
   );
+  return <SharingCard isCompact header={progress} />;
 }
 
-const styles = StyleSheet.create({
-  card: { gap: 10, paddingVertical: 12 },
-  heading: { justifyContent: 'space-between' },
-});
+const useStyles = createStyles(({ spacing }) => ({
+  progress: { paddingVertical: spacing.md, paddingHorizontal: spacing.lg },
+}));

@@ -1,7 +1,6 @@
 import { useDeferredValue, useMemo } from 'react';
 import { ScrollView } from 'react-native';
 
-import { SharingCard } from '../../../components/sharing/SharingCard.js';
 import { OfflineBanner } from '../../../components/sync/OfflineBanner.js';
 import {
   FLOATING_ACTION_CLEARANCE,
@@ -36,7 +35,6 @@ import { TodayAgenda } from './TodayAgenda.js';
 
 const SKELETON = (
   <>
-    <Skeleton height={62} />
     <Skeleton height={168} />
     <SkeletonList />
   </>
@@ -63,7 +61,6 @@ export function TodayScreen({ navigation }) {
 
   const renderDay = () => (
     <Deferred>
-      <DayProgress visits={todayVisits} />
       {nextVisit && <NextVisitCard visit={nextVisit} now={now} />}
       <TodayAgenda visits={todayVisits} logs={logs} now={now} onVisitPress={openVisit} />
       <EarlierVisits
@@ -96,7 +93,9 @@ export function TodayScreen({ navigation }) {
         <ScrollView contentContainerStyle={styles.content} {...refreshProps}>
           <OfflineBanner />
           <ScheduleChangeNotice />
-          <SharingCard />
+          <Deferred>
+            <DayProgress visits={todayVisits} />
+          </Deferred>
           <RunningOfficeWork now={now} />
           <QueryView query={query} skeleton={SKELETON}>
             {renderDay}

@@ -1,12 +1,12 @@
-import { Image, Modal, View } from 'react-native';
+import { Modal, View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
 import { usePhotoUri } from '../../hooks/photos.js';
 import { createStyles } from '../../theme/index.js';
 import { ErrorState, IconButton, Inline, Spinner, Text } from '../ui/index.js';
+import { ZoomableImage } from './ZoomableImage.js';
 
 function FullPhoto({ photoKey, label }) {
-  const styles = useStyles();
   const { uri, hasFailed, retry } = usePhotoUri(photoKey, 'full');
 
   if (hasFailed) {
@@ -15,15 +15,7 @@ function FullPhoto({ photoKey, label }) {
   if (!uri) {
     return <Spinner size={32} />;
   }
-  return (
-    <Image
-      accessible
-      aria-label={label}
-      source={{ uri }}
-      resizeMode="contain"
-      style={styles.fill}
-    />
-  );
+  return <ZoomableImage key={photoKey} uri={uri} label={label} />;
 }
 
 /** Shows `photoKeys[index]` full screen while it is mounted, with `footer` below it. */

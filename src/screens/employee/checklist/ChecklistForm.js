@@ -1,17 +1,19 @@
 import { useCallback, useRef, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, ScrollView } from 'react-native';
 
-import { DetailPage, Text, useIsWide } from '../../../components/ui/index.js';
+import { DetailPage, Inline, Text, useIsWide } from '../../../components/ui/index.js';
 import {
   buildSubmissionAnswers,
   isAnswered,
   validateAnswer,
 } from '../../../domain/checklistAnswers.js';
 import { useChecklistDraft } from '../../../hooks/visits/checklistDraft.js';
+import { createStyles } from '../../../theme/index.js';
 import { ignoreError } from '../../../utils/async.js';
 import { formatCount, joinDetails } from '../../../utils/format.js';
 import { ChecklistFooter } from './ChecklistFooter.js';
 import { ChecklistItems } from './ChecklistItems.js';
+import { ChecklistOutline } from './ChecklistOutline.js';
 import { ChecklistProgress } from './ChecklistProgress.js';
 
 // Pages keep a long checklist fast. A virtualized list cannot scroll exactly to an unmeasured card.
@@ -21,23 +23,25 @@ const getPageIndex = (itemIndex) => Math.floor(Math.max(itemIndex, 0) / PAGE_SIZ
 
 /** `onSubmit` receives the API's answers and resolves to whether they were stored. */
 export function ChecklistForm({ visit, items, isSubmitting, onSubmit }) {
+  const styles = useStyles();
   const isWide = useIsWide();
   const scrollRef = useRef(null);
   const { answers, hasSaveFailed, changeAnswer, removeDraft } = useChecklistDraft(visit.id);
-  const [errorTarget, setErrorTarget] = useState(null);
+  const [shouldShowErrors, setShouldShowErrors] = useState(false);
+  const [scrollTarget, setScrollTarget] = useState(null);
   const [pageIndex, setPageIndex] = useState(() =>
     getPageIndex(items.findLastIndex((item) => isAnswered(answers[item.id]))),
   );
   const pageCount = Math.ceil(items.length / PAGE_SIZE);
+  const pageItems = items.slice(pageIndex * PAGE_SIZE, (pageIndex + 1) * PAGE_SIZE);
   const scrollToOffset = useCallback((y) => scrollRef.current?.scrollTo({ y }), []);
 
   const isInvalid = (item) => Boolean(validateAnswer(item, answers[item.id]));
-  const invalidCount = errorTarget ? items.filter(isInvalid).length : 0;
+  const invalidCount = shouldShowErrors ? items.filter(isInvalid).length : 0;
 
   function changePage(nextPageIndex) {
     setPageIndex(nextPageIndex);
-    // Errors stay visible, but a page that the user chose opens at its top.
-    setErrorTarget(errorTarget && { itemId: null });
+    setScrollTarget(null);
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }
 
@@ -46,15 +50,29 @@ export function ChecklistForm({ visit, items, isSubmitting, onSubmit }) {
     const index = items.findIndex(isInvalid);
     if (index !== -1) {
       setPageIndex(getPageIndex(index));
-      setErrorTarget({ itemId: items[index].id });
+      setShouldShowErrors(true);
+      setScrollTarget({ itemId: items[index].id });
     } else if (await onSubmit(buildSubmissionAnswers(items, answers))) {
       // The queue now owns the answers, so a draft that remains is only unused.
       removeDraft().catch(ignoreError);
     }
   }
 
+  const itemList = (
+    <ChecklistItems
+      key={pageIndex}
+      items={pageItems}
+      {...{ answers, shouldShowErrors, scrollTarget }}
+      onChange={changeAnswer}
+      onScrollRequest={scrollToOffset}
+    />
+  );
+
   return (
     <DetailPage
+      width={isWide ? 'wide' : 'content'}
+      isScrollable={!isWide}
+      contentStyle={isWide && styles.wideContent}
       title={visit.templateName}
       subtitle={joinDetails(
         pageCount > 1 && `Page ${pageIndex + 1} of ${pageCount}`,
@@ -83,14 +101,35 @@ export function ChecklistForm({ visit, items, isSubmitting, onSubmit }) {
         />
       }
     >
-      <ChecklistItems
-        key={pageIndex}
-        items={items.slice(pageIndex * PAGE_SIZE, (pageIndex + 1) * PAGE_SIZE)}
-        answers={answers}
-        errorTarget={errorTarget}
-        onChange={changeAnswer}
-        onScrollRequest={scrollToOffset}
-      />
+      {isWide ? (
+        <Inline gap="xl" style={styles.columns}>
+          <ScrollView
+            ref={scrollRef}
+            keyboardShouldPersistTaps="handled"
+            style={styles.items}
+            contentContainerStyle={styles.column}
+          >
+            {itemList}
+          </ScrollView>
+          <ScrollView style={styles.outline} contentContainerStyle={styles.column}>
+            <ChecklistOutline
+              items={pageItems}
+              {...{ visit, answers, shouldShowErrors }}
+              onItemPress={setScrollTarget}
+            />
+          </ScrollView>
+        </Inline>
+      ) : (
+        itemList
+      )}
     </DetailPage>
   );
 }
+
+const useStyles = createStyles(({ spacing }) => ({
+  wideContent: { paddingTop: 0 },
+  columns: { flex: 1, alignItems: 'stretch' },
+  column: { paddingVertical: spacing.lg },
+  items: { flexGrow: 2, flexBasis: 0 },
+  outline: { flexGrow: 1, flexBasis: 0 },
+}));

@@ -11,31 +11,38 @@ const FIRST_PAINT_COUNT = 4;
  * The item cards of one page.
  *
  * @param {object} props
- * @param {{itemId: string | null} | null} props.errorTarget Set by a Submit that was blocked.
+ * @param {{itemId: string} | null} props.scrollTarget Each new object requests a scroll.
  * @param {(offset: number) => void} props.onScrollRequest Receives that item's offset in the list.
  */
-export function ChecklistItems({ items, answers, errorTarget, onChange, onScrollRequest }) {
+export function ChecklistItems({
+  items,
+  answers,
+  shouldShowErrors,
+  scrollTarget,
+  onChange,
+  onScrollRequest,
+}) {
   const listRef = useRef(null);
   const targetRef = useRef(null);
   const deferredCount = useDeferredValue(items.length, FIRST_PAINT_COUNT);
-  const mountedItems = errorTarget?.itemId ? items : items.slice(0, deferredCount);
+  const mountedItems = scrollTarget ? items : items.slice(0, deferredCount);
 
   useEffect(() => {
     targetRef.current?.measureLayout(listRef.current, (_left, top) => onScrollRequest(top));
-  }, [errorTarget, onScrollRequest]);
+  }, [scrollTarget, onScrollRequest]);
 
   return (
     <Stack ref={listRef} collapsable={false}>
       {mountedItems.map((item) => (
         <View
           key={item.id}
-          ref={item.id === errorTarget?.itemId ? targetRef : undefined}
+          ref={item.id === scrollTarget?.itemId ? targetRef : undefined}
           collapsable={false}
         >
           <ChecklistItemCard
             item={item}
             answer={answers[item.id]}
-            shouldShowError={errorTarget !== null}
+            shouldShowError={shouldShowErrors}
             onChange={onChange}
           />
         </View>

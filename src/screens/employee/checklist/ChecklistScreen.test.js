@@ -13,8 +13,8 @@ const STOCKED = buildItem({
 const FRIDGE = buildItem({ id: 'fridge', label: 'Fridge', type: 'number' });
 const SHELF = buildItem({ id: 'shelf', label: 'Shelf', type: 'photo' });
 
-const renderChecklist = (items) =>
-  renderVisit({ items, visit: buildStartedFields(), path: '/visits/:id/checklist' });
+const renderChecklist = (items, options) =>
+  renderVisit({ items, visit: buildStartedFields(), path: '/visits/:id/checklist', ...options });
 
 async function submitAndReadAnswers({ server }) {
   await pressButton('Submit');
@@ -177,4 +177,23 @@ describe('a long checklist', () => {
     expect(screen.getByText(/^Page 3 of 3/)).toBeOnTheScreen();
     expect(screen.getByText('Answer this to submit')).toBeOnTheScreen();
   });
+});
+
+test('the photo viewer offers to zoom out after zooming in', async () => {
+  await renderChecklist([SHELF]);
+  await takePhoto();
+  await pressButton('View photo 1: Shelf');
+
+  await pressButton('Zoom in');
+
+  expect(screen.getByRole('button', { name: 'Zoom out' })).toBeOnTheScreen();
+});
+
+test('a wide window lists the status of each item', async () => {
+  await renderChecklist([STOCKED, FRIDGE], { width: 1440 });
+
+  await pressButton('No', 'radio');
+
+  expect(screen.getByRole('button', { name: 'Go to Stocked?: Flagged' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Go to Fridge: Not answered' })).toBeOnTheScreen();
 });

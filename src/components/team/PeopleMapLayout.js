@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { Keyboard, KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useHardwareBack } from '../../hooks/useHardwareBack.js';
 import { createStyles } from '../../theme/index.js';
 import { MapSheet } from '../map/MapSheet.js';
 import { MapView } from '../map/MapView.js';
@@ -78,6 +79,8 @@ function PhoneLayout({
   const hasCard = Boolean(card);
   const padding = { top, bottom: hasCard ? cardHeight : collapsedHeight };
 
+  useHardwareBack(isExpanded && !hasCard, () => setIsExpanded(false));
+
   useEffect(() => {
     if (hasCard) {
       Keyboard.dismiss();
@@ -150,6 +153,7 @@ function PhoneLayout({
 export function PeopleMapLayout({ query, list, ...layoutProps }) {
   const styles = useStyles();
   const Layout = useIsWide() ? WideLayout : PhoneLayout;
+  useHardwareBack(Boolean(layoutProps.card), layoutProps.onCardClose);
   const listContent = query.data ? (
     list
   ) : (

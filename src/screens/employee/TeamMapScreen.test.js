@@ -1,5 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { addHours, subMinutes } from 'date-fns';
+import { BackHandler } from 'react-native';
 
 import { enterText, pressButton } from '../../../test/actions.js';
 import { buildLiveLocation } from '../../../test/factories/locations.js';
@@ -113,4 +114,17 @@ test('positions are pushed only while the map is open', async () => {
   await pressButton('Profile');
 
   expect(server.clientEvents).toEqual(['live:subscribe', 'live:unsubscribe']);
+});
+
+test('the hardware back button closes the selected teammate and stays on the map', async () => {
+  await openTeamMap([jonas]);
+  await screen.findByText('Jonas Berg');
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  await pressButton(/Jonas Berg/);
+  const [, handleBackPress] = addEventListener.mock.lastCall;
+
+  const isHandled = await act(async () => handleBackPress());
+
+  expect(isHandled).toBe(true);
+  expect(screen.queryByRole('button', { name: 'Close' })).not.toBeOnTheScreen();
 });

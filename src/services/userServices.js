@@ -67,11 +67,6 @@ export function createUserServices({ adapters, session, userId, onRejected }) {
     }
   }
 
-  function handleReconnect() {
-    queryClient.invalidateQueries();
-    queue.sendIfOnline();
-  }
-
   function stop() {
     unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
     [push, queue, invalidator, persister].forEach((service) => service.stop());
@@ -102,7 +97,8 @@ export function createUserServices({ adapters, session, userId, onRejected }) {
         focusManager.subscribe(handleFocusChange),
         adapters.locks.subscribe(handleTabMessage),
         push.subscribe('changed', ({ resource }) => invalidator.invalidate(resource)),
-        push.subscribe('reconnected', handleReconnect),
+        push.subscribe('connected', invalidator.invalidateAll),
+        push.subscribe('reconnected', queue.sendIfOnline),
         // Nothing may be written to the cache after sign-out has cleared it.
         session.subscribe(() => session.getState().user?.id !== userId && persister.stop()),
       ];

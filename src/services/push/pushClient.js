@@ -2,8 +2,9 @@ import { getBackoffDelayMs } from '../../utils/async.js';
 import { openSocket } from './openSocket.js';
 
 /**
- * Returns a connection that delivers the server's events. It also emits `reconnected`, after
- * which listeners refetch, because events sent during the gap are lost.
+ * Returns a connection that delivers the server's events. It also emits `connected` on every
+ * connection, the first included, after which listeners refetch, because earlier events are lost.
+ * `reconnected` follows when the connection ends an outage.
  */
 export function createPushClient({ adapters, api }) {
   const listeners = new Set();
@@ -53,6 +54,7 @@ export function createPushClient({ adapters, api }) {
   function handleConnect() {
     // The server keeps subscriptions only for the life of a connection.
     [...topicCounts.keys()].forEach(sendSubscription);
+    emit('connected');
     if (hasConnected || failureCount > 0) {
       emit('reconnected');
     }

@@ -12,10 +12,10 @@ beforeEach(async () => {
   jest.useFakeTimers();
   ({ adapters, server } = await createEnvironment());
   services = await startServices(adapters);
+  await jest.advanceTimersByTimeAsync(0);
   fetchVisits = jest.fn(async () => []);
   const options = { queryKey: ['visits', 'mine'], queryFn: fetchVisits, initialData: [] };
   new QueryObserver(services.queryClient, options).subscribe(() => {});
-  await jest.advanceTimersByTimeAsync(0);
 });
 
 test('a burst of changes causes one refetch', async () => {
@@ -67,4 +67,39 @@ test('a subscriber receives its event until it unsubscribes', () => {
   server.pushEvent('positions', 'second');
 
   expect(listener.mock.calls).toEqual([['first']]);
+});
+
+describe('a change that is made before the first connection', () => {
+  let openConnection;
+  let serverVisits;
+  let observer;
+
+  /** Starts the services again, with a socket that waits for `openConnection`, and fetches. */
+  async function fetchBeforeConnection(responseDelayMs) {
+    services.stop();
+    const connectionPromise = new Promise((resolve) => (openConnection = resolve));
+    const openSocket = (...args) => connectionPromise.then(() => adapters.openSocket(...args));
+    const { queryClient } = await startServices({ ...adapters, openSocket });
+    serverVisits = ['original'];
+    observer = new QueryObserver(queryClient, {
+      queryKey: ['visits', 'table'],
+      queryFn: () => new Promise((resolve) => setTimeout(resolve, responseDelayMs, serverVisits)),
+    });
+    observer.subscribe(() => {});
+    await jest.advanceTimersByTimeAsync(100);
+  }
+
+  test.each([
+    ['has completed', 0],
+    ['is in flight', 1000],
+  ])('is fetched when the first request %s', async (_state, responseDelayMs) => {
+    await fetchBeforeConnection(responseDelayMs);
+
+    serverVisits = ['changed'];
+    server.pushEvent('changed', { resource: 'visits' });
+    openConnection();
+    await jest.advanceTimersByTimeAsync(5000);
+
+    expect(observer.getCurrentResult().data).toEqual(['changed']);
+  });
 });

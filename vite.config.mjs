@@ -72,6 +72,12 @@ export default defineConfig((environment) =>
   mergeConfig(createBaseConfig(environment), {
     root: resolvePath('web'),
     plugins: [createPwaPlugin()],
-    build: { outDir: resolvePath('dist') },
+    build: {
+      outDir: resolvePath('dist'),
+      // Otherwise the UI kit's index puts components that only lazy screens use in the first chunk.
+      rolldownOptions: {
+        treeshake: { moduleSideEffects: [{ test: /src\/components\/ui\//, sideEffects: false }] },
+      },
+    },
   }),
 );

@@ -4,15 +4,20 @@ import { parseDateKey, toDateKey } from '../utils/dates.js';
 import { formatShortDate } from '../utils/format.js';
 
 const RELATIVE_DAY_NAMES = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
-const NO_DUE_DATE = '9999';
 
 /** Tasks with a due date come first, soonest first; the others follow, newest first. */
-function comparePendingTasks(first, second) {
-  const [firstDate, secondDate] = [first.dueDate ?? NO_DUE_DATE, second.dueDate ?? NO_DUE_DATE];
-  if (firstDate !== secondDate) {
-    return firstDate < secondDate ? -1 : 1;
-  }
-  return Date.parse(second.createdAt) - Date.parse(first.createdAt);
+function sortPendingTasks(tasks) {
+  // Each date is parsed once, not once per comparison.
+  return tasks
+    .map((task) => ({
+      task,
+      dueTime: task.dueDate ? Date.parse(task.dueDate) : Number.MAX_SAFE_INTEGER,
+      creationTime: Date.parse(task.createdAt),
+    }))
+    .sort(
+      (first, second) => first.dueTime - second.dueTime || second.creationTime - first.creationTime,
+    )
+    .map(({ task }) => task);
 }
 
 /**
@@ -36,7 +41,7 @@ export function groupTasks(tasks) {
     completedGroups.at(-1).tasks.push(task);
   }
   return {
-    pending: tasks.filter((task) => !task.completedAt).sort(comparePendingTasks),
+    pending: sortPendingTasks(tasks.filter((task) => !task.completedAt)),
     completedGroups,
   };
 }

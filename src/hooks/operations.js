@@ -7,11 +7,13 @@ import { describeOperation, listPhotoKeys } from '../services/sync/operations/in
 
 const NO_RECORDS = [];
 
-/** The selection keeps its identity when only another resource's operations change. */
-function createResourceSelector(queue, resource) {
+/** The selection keeps its identity when only other operations change. */
+function createOperationSelector(queue, resource, recordId) {
+  const isSelected = (operation) =>
+    operation.resource === resource && (!recordId || operation.recordId === recordId);
   let selection = [];
   return () => {
-    const operations = queue.getState().filter((operation) => operation.resource === resource);
+    const operations = queue.getState().filter(isSelected);
     const isUnchanged =
       operations.length === selection.length &&
       operations.every((operation, index) => operation === selection[index]);
@@ -20,15 +22,32 @@ function createResourceSelector(queue, resource) {
   };
 }
 
+/** Returns the queued operations on `resource`, or only those on its record `recordId`. */
+function useOperations(resource, recordId) {
+  const { queue } = useServices();
+  const getOperations = useMemo(
+    () => createOperationSelector(queue, resource, recordId),
+    [queue, resource, recordId],
+  );
+  return useSyncExternalStore(queue.subscribe, getOperations);
+}
+
 /**
  * Returns `records` with the user's queued operations on `resource` applied. It includes records
  * that exist only in the queue, so callers filter and sort the result.
  */
 export function useRecordsWithOperations(resource, records = NO_RECORDS) {
-  const { queue } = useServices();
-  const getOperations = useMemo(() => createResourceSelector(queue, resource), [queue, resource]);
-  const operations = useSyncExternalStore(queue.subscribe, getOperations);
+  const operations = useOperations(resource);
   return useMemo(() => applyPendingOperations(records, operations), [records, operations]);
+}
+
+/** Returns the record `recordId` with its queued operations applied; `record` may be undefined. */
+export function useRecordWithOperations(resource, recordId, record) {
+  const operations = useOperations(resource, recordId);
+  return useMemo(
+    () => applyPendingOperations(record ? [record] : [], operations)[0],
+    [record, operations],
+  );
 }
 
 /** Returns the queued operations as the Sync screen lists them. */

@@ -1,8 +1,6 @@
 import { ROUTES } from '../config/routes.js';
-import { AcceptInvitationScreen } from '../screens/auth/AcceptInvitationScreen.js';
-import { ForgotPasswordScreen } from '../screens/auth/ForgotPasswordScreen.js';
 import { LoginScreen } from '../screens/auth/LoginScreen.js';
-import { ResetPasswordScreen } from '../screens/auth/ResetPasswordScreen.js';
+import { createLazyScreen } from './screenList.js';
 
 /**
  * The screens of a signed-out user; the first is the default.
@@ -10,7 +8,14 @@ import { ResetPasswordScreen } from '../screens/auth/ResetPasswordScreen.js';
  */
 export const AUTH_SCREENS = [
   { name: ROUTES.Login, title: 'Sign in', component: LoginScreen },
-  { name: ROUTES.ForgotPassword, title: 'Forgot password', component: ForgotPasswordScreen },
+  {
+    name: ROUTES.ForgotPassword,
+    title: 'Forgot password',
+    component: createLazyScreen(
+      () => import('../screens/auth/ForgotPasswordScreen.js'),
+      'ForgotPasswordScreen',
+    ),
+  },
 ];
 
 /**
@@ -18,6 +23,20 @@ export const AUTH_SCREENS = [
  * @type {import('./screenList.js').ScreenEntry[]}
  */
 export const LINK_SCREENS = [
-  { name: ROUTES.ResetPassword, title: 'Reset password', component: ResetPasswordScreen },
-  { name: ROUTES.AcceptInvitation, title: 'Accept invitation', component: AcceptInvitationScreen },
+  {
+    name: ROUTES.ResetPassword,
+    title: 'Reset password',
+    component: createLazyScreen(
+      () => import('../screens/auth/ResetPasswordScreen.js'),
+      'ResetPasswordScreen',
+    ),
+  },
+  {
+    name: ROUTES.AcceptInvitation,
+    title: 'Accept invitation',
+    component: createLazyScreen(
+      () => import('../screens/auth/AcceptInvitationScreen.js'),
+      'AcceptInvitationScreen',
+    ),
+  },
 ];

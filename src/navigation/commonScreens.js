@@ -1,9 +1,8 @@
 import { ROUTES } from '../config/routes.js';
-import { ChangePasswordScreen } from '../screens/common/ChangePasswordScreen.js';
 import { NotFoundScreen } from '../screens/common/NotFoundScreen.js';
-import { PrivacyScreen } from '../screens/common/PrivacyScreen.js';
 import { ProfileScreen } from '../screens/common/ProfileScreen.js';
 import { SyncScreen } from '../screens/common/SyncScreen.js';
+import { createLazyScreen } from './screenList.js';
 
 /**
  * The screens of every signed-in user.
@@ -11,8 +10,22 @@ import { SyncScreen } from '../screens/common/SyncScreen.js';
  */
 export const COMMON_SCREENS = [
   { name: ROUTES.Profile, title: 'Profile', component: ProfileScreen },
-  { name: ROUTES.ChangePassword, title: 'Change password', component: ChangePasswordScreen },
-  { name: ROUTES.Privacy, title: 'Who can see what', component: PrivacyScreen },
+  {
+    name: ROUTES.ChangePassword,
+    title: 'Change password',
+    component: createLazyScreen(
+      () => import('../screens/common/ChangePasswordScreen.js'),
+      'ChangePasswordScreen',
+    ),
+  },
+  {
+    name: ROUTES.Privacy,
+    title: 'Who can see what',
+    component: createLazyScreen(
+      () => import('../screens/common/PrivacyScreen.js'),
+      'PrivacyScreen',
+    ),
+  },
   { name: ROUTES.Sync, title: 'Sync', component: SyncScreen },
   { name: ROUTES.NotFound, title: 'Page not found', component: NotFoundScreen },
 ];

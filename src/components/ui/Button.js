@@ -21,6 +21,7 @@ const LABEL_COLORS = {
  * @param {'large'|'small'} [props.size] 52 or 44 points high. Phones default to large.
  * @param {string} [props.icon] A Feather icon name.
  * @param {boolean} [props.isLoading] Shows a spinner and ignores presses.
+ * @param {boolean} [props.isBusy] Ignores presses during a write that is too brief for a spinner.
  * @param {boolean} [props.isDisabled]
  * @param {boolean} [props.shouldGrow] Fills the free width of a row.
  */
@@ -30,6 +31,7 @@ export function Button({
   size,
   icon,
   isLoading = false,
+  isBusy = false,
   isDisabled = false,
   shouldGrow = false,
   style,
@@ -42,8 +44,8 @@ export function Button({
   const iconColor = variant === 'floating' ? 'accent' : labelColor;
   return (
     <Touchable
-      aria-busy={isLoading}
-      isDisabled={isDisabled || isLoading}
+      aria-busy={isLoading || isBusy}
+      isDisabled={isDisabled || isLoading || isBusy}
       style={[
         styles.button,
         isLarge && styles.large,

@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { useApi } from '../../context/ApiContext.js';
 import { addAgendaEntries } from '../../domain/agenda.js';
 import { useTeamOfficeLogs } from '../officeLogs.js';
-import { useRecordsWithOperations } from '../operations.js';
+import { useRecordWithOperations } from '../operations.js';
 import { usePagedList } from '../records.js';
 
 // Push events deliver changes sooner. Polling covers a lost event.
@@ -63,8 +63,7 @@ export function useVisitDetail(visitId) {
     refetchInterval: POLL_INTERVAL_MS,
     meta: { persist: false },
   });
-  const records = useMemo(() => (query.data ? [query.data] : NO_ITEMS), [query.data]);
-  const visit = useRecordsWithOperations('visits', records).find(({ id }) => id === visitId);
+  const visit = useRecordWithOperations('visits', visitId, query.data);
   return { query, visit };
 }
 

@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { useApi } from '../../context/ApiContext';
 import { useAuth } from '../../context/AuthContext';
 import { getScheduleRange, sortVisitsByStart } from '../../domain/schedule';
-import { useRecordsWithOperations } from '../operations';
+import { useRecordsWithOperations, useRecordWithOperations } from '../operations';
 
 // The key holds no date, so the cached schedule still opens offline on a later day.
 const SCHEDULE_KEY = ['visits', 'mine'];
@@ -25,17 +25,14 @@ export function useScheduleQuery() {
   });
 }
 
-/** Applies the queued operations and marks the visits that now belong to someone else. */
-function useEmployeeVisits(serverVisits) {
+function markReassignment(visit, userId) {
+  return visit.assigneeId === userId ? visit : { ...visit, isReassigned: true };
+}
+
+function useEmployeeVisit(visitId, serverVisit) {
   const userId = useAuth().user?.id;
-  const visits = useRecordsWithOperations('visits', serverVisits);
-  return useMemo(
-    () =>
-      visits.map((visit) =>
-        visit.assigneeId === userId ? visit : { ...visit, isReassigned: true },
-      ),
-    [visits, userId],
-  );
+  const visit = useRecordWithOperations('visits', visitId, serverVisit);
+  return useMemo(() => visit && markReassignment(visit, userId), [visit, userId]);
 }
 
 /**
@@ -44,16 +41,23 @@ function useEmployeeVisits(serverVisits) {
  */
 export function useMyVisits() {
   const query = useScheduleQuery();
-  const unsortedVisits = useEmployeeVisits(query.data?.items);
-  const visits = useMemo(() => sortVisitsByStart(unsortedVisits), [unsortedVisits]);
+  const userId = useAuth().user?.id;
+  const unsortedVisits = useRecordsWithOperations('visits', query.data?.items);
+  const visits = useMemo(
+    () => sortVisitsByStart(unsortedVisits.map((visit) => markReassignment(visit, userId))),
+    [unsortedVisits, userId],
+  );
   return { visits, query };
 }
 
 /** Returns one visit from the schedule, or from the server when it is outside the schedule. */
 export function useMyVisit(visitId) {
   const api = useApi();
-  const { visits, query: scheduleQuery } = useMyVisits();
-  const scheduledVisit = visits.find((visit) => visit.id === visitId);
+  const scheduleQuery = useScheduleQuery();
+  const scheduledVisit = useEmployeeVisit(
+    visitId,
+    scheduleQuery.data?.items.find((visit) => visit.id === visitId),
+  );
   const query = useQuery({
     queryKey: ['visits', 'detail', visitId],
     queryFn: ({ signal }) => api.get(`/visits/${visitId}`, { signal }),
@@ -61,9 +65,6 @@ export function useMyVisit(visitId) {
   });
   // A cached copy must not outlive a reassignment, which the server reports as 403 or 404.
   const isRefused = query.error?.isRetryable === false;
-  const fetchedVisits = useEmployeeVisits(
-    useMemo(() => (query.data && !isRefused ? [query.data] : []), [query.data, isRefused]),
-  );
-  const visit = scheduledVisit ?? fetchedVisits.find(({ id }) => id === visitId);
-  return { visit, isRefused, query };
+  const fetchedVisit = useEmployeeVisit(visitId, isRefused ? undefined : query.data);
+  return { visit: scheduledVisit ?? fetchedVisit, isRefused, query };
 }

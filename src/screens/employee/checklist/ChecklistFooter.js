@@ -20,7 +20,7 @@ export function ChecklistFooter({ pageIndex, pageCount, isSubmitting, onPageChan
         label="Submit"
         variant={hasNextPage ? 'secondary' : 'primary'}
         shouldGrow={!isWide}
-        isLoading={isSubmitting}
+        isBusy={isSubmitting}
         onPress={onSubmit}
       />
       {hasNextPage && (

@@ -1,10 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
+import { useDeferredValue } from 'react';
 
 import { OfficeLogRow } from '../../../components/officeLogs/OfficeLogRow.js';
 import { Card, EmptyState, GroupedList, Section } from '../../../components/ui/index.js';
 import { VisitRow } from '../../../components/visits/VisitRow.js';
 import { ROUTES } from '../../../config/routes.js';
 import { isOpenVisit } from '../../../domain/visitStatus.js';
+
+// About what fits under the next visit's card. The other rows mount right after the first paint.
+const FIRST_PAINT_COUNT = 5;
 
 /** The day's entries in time order. */
 export function TodayAgenda({ visits, logs, now, onVisitPress }) {
@@ -13,6 +17,7 @@ export function TodayAgenda({ visits, logs, now, onVisitPress }) {
     ...visits.map((visit) => ({ visit, time: Date.parse(visit.scheduledStart) })),
     ...logs.map((log) => ({ log, time: Date.parse(log.start) })),
   ].sort((first, second) => first.time - second.time);
+  const mountedCount = useDeferredValue(Infinity, FIRST_PAINT_COUNT);
 
   const renderEntry = ({ visit, log }) =>
     visit ? (
@@ -41,7 +46,7 @@ export function TodayAgenda({ visits, logs, now, onVisitPress }) {
           actionLabel={visits.some(isOpenVisit) ? 'Visit planner' : undefined}
           onAction={() => navigation.navigate(ROUTES.Planner)}
         >
-          <GroupedList>{entries.map(renderEntry)}</GroupedList>
+          <GroupedList>{entries.slice(0, mountedCount).map(renderEntry)}</GroupedList>
         </Section>
       )}
     </>

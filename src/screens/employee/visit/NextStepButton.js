@@ -31,6 +31,6 @@ export function NextStepButton({ visit, isLocating = false, shouldGrow = true, o
   }[getNextStep(visit)];
 
   return buttonProps ? (
-    <Button shouldGrow={shouldGrow} isLoading={isLocating || isStarting} {...buttonProps} />
+    <Button shouldGrow={shouldGrow} isLoading={isLocating} isBusy={isStarting} {...buttonProps} />
   ) : null;
 }

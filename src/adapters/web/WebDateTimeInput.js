@@ -1,4 +1,4 @@
-import { format, isValid, parse } from 'date-fns';
+import { format, isValid, parseISO } from 'date-fns';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Icon, useInputBoxStyles } from '../../components/ui/index.js';
@@ -32,8 +32,8 @@ export function WebDateTimeInput({
   const formatValue = (date) => (date ? format(date, VALUE_FORMATS[mode]) : '');
 
   function handleChange({ target }) {
-    const selection = parse(target.value, VALUE_FORMATS[mode], EARLIEST_DATE);
-    const isComplete = target.validity.valid && isValid(selection);
+    const selection = parseISO(mode === 'date' ? target.value : `1970-01-01T${target.value}`);
+    const isComplete = target.value !== '' && target.validity.valid && isValid(selection);
     setInvalidText(isComplete ? null : target.value);
     if (isComplete) {
       onChange(mergeDateTime(mode, value, selection));

@@ -40,16 +40,10 @@ const SKELETON = (
   </>
 );
 
-/** Updates `children` after the next paint, so that Today never delays the screen above it. */
-function Deferred({ children }) {
-  return useDeferredValue(children);
-}
-
-export function TodayScreen({ navigation }) {
+function TodayPage({ visits, query, navigation }) {
   const styles = useStyles();
   const isWide = useIsWide();
   const now = useNow();
-  const { visits, query } = useMyVisits();
   const { logs, query: logsQuery } = useMyOfficeLogs(now);
   const refreshProps = usePullToRefresh(() => Promise.all([query.refetch(), logsQuery.refetch()]));
   useOfflinePrefetch();
@@ -60,7 +54,7 @@ export function TodayScreen({ navigation }) {
   const openVisit = (visitId) => navigation.navigate(ROUTES.Visit, { visitId });
 
   const renderDay = () => (
-    <Deferred>
+    <>
       {nextVisit && <NextVisitCard visit={nextVisit} now={now} />}
       <TodayAgenda visits={todayVisits} logs={logs} now={now} onVisitPress={openVisit} />
       <EarlierVisits
@@ -68,7 +62,7 @@ export function TodayScreen({ navigation }) {
         now={now}
         onVisitPress={openVisit}
       />
-    </Deferred>
+    </>
   );
 
   return (
@@ -93,9 +87,7 @@ export function TodayScreen({ navigation }) {
         <ScrollView contentContainerStyle={styles.content} {...refreshProps}>
           <OfflineBanner />
           <ScheduleChangeNotice />
-          <Deferred>
-            <DayProgress visits={todayVisits} />
-          </Deferred>
+          <DayProgress visits={todayVisits} />
           <RunningOfficeWork now={now} />
           <QueryView query={query} skeleton={SKELETON}>
             {renderDay}
@@ -104,6 +96,12 @@ export function TodayScreen({ navigation }) {
       </ListBesideMap>
     </TabPage>
   );
+}
+
+export function TodayScreen({ navigation }) {
+  const { visits, query } = useMyVisits();
+  // A changed visit updates Today after the next paint, so that it never delays the screen above.
+  return useDeferredValue(<TodayPage visits={visits} query={query} navigation={navigation} />);
 }
 
 const useStyles = createStyles(({ spacing }) => ({

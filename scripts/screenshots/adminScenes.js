@@ -21,7 +21,7 @@ const PLANNED_URL = createRecordUrl(
 );
 const PERSON_LIST = '/users?search=jonas';
 const CHOOSE_SITES_FILE = chooseFile('Choose a file', 'sites.csv', SITES_CSV);
-const SELECT_VISIT = [click('Select'), click(/Planned/, 'checkbox')];
+const SELECT_VISIT = [click('Select'), click(/./, 'checkbox')];
 
 const SCENES = [
   { name: 'overview', url: '/admin/overview', states: LIST_STATES },

@@ -32,7 +32,8 @@ async function waitForData(page, state) {
 
 async function waitForRender(page, state) {
   await waitForData(page, state);
-  if (await page.locator('canvas').count()) {
+  if (!state.lacksData && (await page.getByTestId('map-frame').first().isVisible())) {
+    await page.waitForFunction(() => window.isMapLoaded);
     await page.waitForTimeout(MAP_RENDER_MS);
   }
 }
@@ -60,7 +61,7 @@ async function captureScene({ context, url, scene, stateName, widths, outputDire
     await state.prepare?.(page);
     let wasWide = null;
     for (const width of widths) {
-      const isWide = width >= WIDE_LAYOUT_WIDTH;
+      const isWide = width >= WIDE_LAYOUT_WIDTH * (state.fontScale ?? 1);
       await setWidth(page, width);
       // The other layout mounts other components, which lack the effects of the steps.
       if (wasWide === null || (scene.steps && isWide !== wasWide)) {

@@ -23,8 +23,9 @@ const STATES = {
   'large-text': { fontScale: 2, skipsAudit: true },
   'long-names': { skipsAudit: true, prepare: (page) => page.route(isDataUrl, lengthenNames) },
   empty: { isEmptyOrganization: true },
-  loading: { isPending: true, prepare: (page) => page.route(isDataUrl, () => {}) },
+  loading: { isPending: true, lacksData: true, prepare: (page) => page.route(isDataUrl, () => {}) },
   error: {
+    lacksData: true,
     prepare: (page) => page.route(isDataUrl, (route) => route.fulfill({ status: 500 })),
     expectedError: /status of 500/,
   },

@@ -9,6 +9,17 @@ async function clearUserStorage(storage) {
   await storage.removeMany(keys.filter((key) => key.startsWith('user/')));
 }
 
+/** Returns a map that sets `window.isMapLoaded`, for which capture.js waits. */
+function reportMapLoad(PlatformMap) {
+  return function ReportingMap({ onLoad, ...props }) {
+    function handleLoad() {
+      window.isMapLoaded = true;
+      onLoad();
+    }
+    return <PlatformMap {...props} onLoad={handleLoad} />;
+  };
+}
+
 // capture.js defines `sceneSettings` before the page loads.
 async function startScene({ fontScale = 1, position = 'atSite' } = {}) {
   const { adapters, positionChoice } = applyStandIns(createWebAdapters());
@@ -17,7 +28,7 @@ async function startScene({ fontScale = 1, position = 'atSite' } = {}) {
   if (fontScale !== 1) {
     emulateFontScale(fontScale);
   }
-  startWebApp(adapters);
+  startWebApp({ ...adapters, Map: reportMapLoad(adapters.Map) });
 }
 
 startScene(window.sceneSettings);

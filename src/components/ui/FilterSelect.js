@@ -16,7 +16,14 @@ function SystemDropdown({ label, options, value, onChange, style }) {
   const selectedIndex = options.findIndex((option) => option.value === value);
   return (
     <View style={[boxStyles.box, boxStyles.compact, isFocused && boxStyles.focused, style]}>
-      <Text aria-hidden variant="label" weight="semibold" color="text" style={styles.text}>
+      <Text
+        aria-hidden
+        variant="label"
+        weight="semibold"
+        color="text"
+        numberOfLines={1}
+        style={styles.text}
+      >
         {options[selectedIndex]?.label}
       </Text>
       <Icon name="chevron-down" size={18} />

@@ -4,6 +4,10 @@ import { createStyles } from '../../theme/index.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
+import { useFontScale } from './useIsWide.js';
+
+// `trailing` moves under the texts when it would leave them less than this width.
+const MIN_TEXT_WIDTH = 124;
 
 /**
  * @param {object} props
@@ -35,6 +39,7 @@ export function ListRow({
   ...bodyProps
 }) {
   const styles = useStyles();
+  const flexBasis = MIN_TEXT_WIDTH * useFontScale();
   const Body = onPress ? Touchable : View;
   return (
     <View style={[styles.row, isSelected && styles.selected, style]}>
@@ -46,18 +51,20 @@ export function ListRow({
       >
         {icon && <Icon name={icon} size={18} color={titleColor} />}
         {leading}
-        <View style={styles.texts}>
-          <Text variant="bodyStrong" color={titleColor} numberOfLines={numberOfLines}>
-            {title}
-          </Text>
-          {Boolean(subtitle) && (
-            <Text variant="secondary" color={subtitleColor} numberOfLines={numberOfLines}>
-              {subtitle}
+        <View style={styles.content}>
+          <View style={[styles.texts, { flexBasis }]}>
+            <Text variant="bodyStrong" color={titleColor} numberOfLines={numberOfLines}>
+              {title}
             </Text>
-          )}
-          {children}
+            {Boolean(subtitle) && (
+              <Text variant="secondary" color={subtitleColor} numberOfLines={numberOfLines}>
+                {subtitle}
+              </Text>
+            )}
+            {children}
+          </View>
+          {trailing}
         </View>
-        {trailing}
         {hasChevron && <Icon name="chevron-right" size={18} />}
       </Body>
       {action && <View style={styles.action}>{action}</View>}
@@ -79,7 +86,15 @@ const useStyles = createStyles(({ colors, sizes, spacing }) => ({
     outlineOffset: -2,
   },
   bodyAfterAction: { paddingLeft: spacing.xs },
-  texts: { flex: 1 },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+  },
+  texts: { flexGrow: 1, flexShrink: 1 },
   leadingAction: { paddingLeft: 6 },
   action: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingRight: spacing.md },
 }));

@@ -7,6 +7,9 @@ import { Inline } from './Stack.js';
 import { StatusDot } from './StatusDot.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
+import { useFontScale } from './useIsWide.js';
+
+const MIN_CELL_WIDTH = 68;
 
 function CompactNumber({ label, value }) {
   return (
@@ -42,6 +45,9 @@ function LargeNumber({ label, value, detail, tone }) {
  */
 export function NumberStrip({ items, variant = 'compact', hasCard = true, style }) {
   const styles = useStyles();
+  const fontScale = useFontScale();
+  // Enlarged text makes the cells wrap, and a divider would then start a line.
+  const hasDividers = fontScale < 1.3;
   const Container = hasCard ? Card : View;
   const Content = variant === 'large' ? LargeNumber : CompactNumber;
   return (
@@ -52,7 +58,12 @@ export function NumberStrip({ items, variant = 'compact', hasCard = true, style 
           <Cell
             key={item.label}
             accessible
-            style={[styles.cell, styles[variant], index > 0 && styles.divided]}
+            style={[
+              styles.cell,
+              styles[variant],
+              { flexBasis: MIN_CELL_WIDTH * fontScale },
+              hasDividers && index > 0 && styles.divided,
+            ]}
             {...(onPress && { onPress, activeStyle: styles.active })}
           >
             <Content {...item} />
@@ -64,8 +75,14 @@ export function NumberStrip({ items, variant = 'compact', hasCard = true, style 
 }
 
 const useStyles = createStyles(({ colors, spacing }) => ({
-  strip: { flexDirection: 'row', paddingHorizontal: 0, paddingVertical: 14 },
-  cell: { flex: 1 },
+  strip: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.md,
+    paddingHorizontal: 0,
+    paddingVertical: 14,
+  },
+  cell: { flexGrow: 1 },
   compact: { paddingHorizontal: spacing.xs },
   large: { gap: spacing.xs, paddingHorizontal: 22, paddingVertical: spacing.xs },
   divided: { borderLeftWidth: 1, borderLeftColor: colors.divider },

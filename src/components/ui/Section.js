@@ -33,11 +33,12 @@ const useStyles = createStyles(({ spacing }) => ({
   header: {
     zIndex: 1,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.md,
+    columnGap: spacing.md,
     paddingHorizontal: spacing.xs,
     paddingTop: 6,
     paddingBottom: spacing.sm,
   },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
 }));

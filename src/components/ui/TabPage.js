@@ -29,7 +29,11 @@ export function TabPage({ title, subtitle, actions, ...layoutProps }) {
             {title}
           </Text>
           {Boolean(subtitle) && (
-            <Text variant={isWide ? 'body' : 'secondary'} color="textSecondary">
+            <Text
+              variant={isWide ? 'body' : 'secondary'}
+              color="textSecondary"
+              maxFontSizeMultiplier={1.5}
+            >
               {subtitle}
             </Text>
           )}

@@ -27,14 +27,14 @@ export class ApiError extends Error {
 export function createUnexpectedResponseError() {
   return new ApiError({
     code: 'unexpected_response',
-    message: "Daymark isn't answering. If this Wi-Fi needs a sign-in, do that first.",
+    message: 'Daymark isn’t answering. If this Wi-Fi needs a sign-in, do that first.',
   });
 }
 
 export function createNetworkError() {
   return new ApiError({
     code: 'network_error',
-    message: "Can't reach Daymark. Check your connection and try again.",
+    message: 'Can’t reach Daymark. Check your connection and try again.',
   });
 }
 

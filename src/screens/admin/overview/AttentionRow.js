@@ -8,6 +8,7 @@ import {
   ListRow,
   StatusChip,
   Text,
+  useIsNarrow,
   useIsWide,
 } from '../../../components/ui/index.js';
 import { createStyles } from '../../../theme/index.js';
@@ -32,6 +33,7 @@ export function AttentionRow({
 }) {
   const styles = useStyles();
   const isWide = useIsWide();
+  const isNarrow = useIsNarrow();
   const rowProps = { title, subtitle: detail, onPress };
   const button = (
     <Button
@@ -45,10 +47,13 @@ export function AttentionRow({
 
   if (!isWide) {
     return (
-      <ListRow {...rowProps} action={button}>
-        <Text variant="caption">{joinDetails(personName, age)}</Text>
-        <StatusChip {...chip} style={styles.chipBelow} />
-      </ListRow>
+      <View>
+        <ListRow {...rowProps} action={!isNarrow && button}>
+          <Text variant="caption">{joinDetails(personName, age)}</Text>
+          <StatusChip {...chip} style={styles.chipBelow} />
+        </ListRow>
+        {isNarrow && <View style={styles.buttonBelow}>{button}</View>}
+      </View>
     );
   }
   return (
@@ -94,6 +99,7 @@ export function AttentionRow({
 
 const useStyles = createStyles(({ sizes, spacing }) => ({
   button: { minWidth: 104, paddingHorizontal: spacing.sm },
+  buttonBelow: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   chipBelow: { alignSelf: 'flex-start', marginTop: 6 },
   chipColumn: { minWidth: 148, alignItems: 'flex-start' },
   person: { width: 124 },

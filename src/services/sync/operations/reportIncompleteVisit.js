@@ -2,7 +2,7 @@ import { defineVisitStep } from './visitStep.js';
 
 /** Payload: `{visitId, siteName, reason, note, photoKey, reportedAt}`; `photoKey` may be null. */
 export const reportIncompleteVisit = defineVisitStep({
-  title: "Can't complete",
+  title: 'Can’t complete',
   getPhotoKeys: ({ photoKey }) => (photoKey ? [photoKey] : []),
 
   getChanges: (visit, { visitId, siteName, ...report }, userId) => ({

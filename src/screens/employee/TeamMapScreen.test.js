@@ -94,7 +94,7 @@ test('search narrows the list', async () => {
 
   await enterText('Find a teammate', 'priya');
 
-  await waitFor(() => expect(screen.queryByText('Jonas Berg')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Jonas Berg')).not.toBeOnTheScreen());
   expect(screen.getByText('Priya Nair')).toBeOnTheScreen();
 });
 

@@ -89,7 +89,12 @@ async function takeScreenshots(options) {
   if (!process.env.E2E_SKIP_BUILD) {
     buildApp(options.development ? 'development' : 'production');
   }
-  const browser = await chromium.launch(getLaunchOptions());
+  const { args, ...launchOptions } = getLaunchOptions();
+  // Without a GPU, Chromium composites much faster in software than on its emulated GPU.
+  const browser = await chromium.launch({
+    ...launchOptions,
+    args: [...args, '--disable-gpu-compositing'],
+  });
   try {
     for (const isEmpty of [false, true]) {
       const group = captures.filter(

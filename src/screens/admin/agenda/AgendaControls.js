@@ -9,6 +9,7 @@ import {
   SegmentedControl,
   StatusChip,
   ToolbarButton,
+  useIsNarrow,
   useIsWide,
 } from '../../../components/ui/index.js';
 import { DISPLAY_STATUSES } from '../../../domain/visitStatus.js';
@@ -50,13 +51,14 @@ export function PeriodControls({ day, days, onChange }) {
 
 export function FilterControls({ searchFieldProps, status, onChange, onStartSelecting }) {
   const isWide = useIsWide();
+  const isNarrow = useIsNarrow();
   const hasLegend = useIsWide(LEGEND_MIN_WIDTH);
   return (
-    <Inline>
+    <Inline shouldWrap>
       <SearchField
         label="Search people or sites"
         placeholder={isWide ? 'Search people or sites' : 'Search'}
-        style={isWide ? styles.search : styles.phoneSearch}
+        style={[isWide ? styles.search : styles.phoneSearch, isNarrow && styles.narrowSearch]}
         {...searchFieldProps}
       />
       <FilterSelect
@@ -64,7 +66,7 @@ export function FilterControls({ searchFieldProps, status, onChange, onStartSele
         options={STATUS_FILTER_OPTIONS}
         value={status}
         onChange={(value) => onChange({ status: value })}
-        style={styles.status}
+        style={isNarrow ? styles.narrowStatus : styles.status}
       />
       {onStartSelecting && (
         <ToolbarButton
@@ -91,5 +93,7 @@ const styles = StyleSheet.create({
   search: { width: 260 },
   phoneSearch: { flex: 1 },
   status: { maxWidth: '45%' },
+  narrowSearch: { flexBasis: '100%' },
+  narrowStatus: { flex: 1 },
   legend: { flex: 1, justifyContent: 'flex-end' },
 });

@@ -48,8 +48,8 @@ export function AttentionRow({
   if (!isWide) {
     return (
       <View>
-        <ListRow {...rowProps} action={!isNarrow && button}>
-          <Text variant="caption">{joinDetails(personName, age)}</Text>
+        <ListRow {...rowProps} hasChevron={false} action={!isNarrow && button}>
+          <Text variant="caption">{joinDetails(personName !== title && personName, age)}</Text>
           <StatusChip {...chip} style={styles.chipBelow} />
         </ListRow>
         {isNarrow && <View style={styles.buttonBelow}>{button}</View>}

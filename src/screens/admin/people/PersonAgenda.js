@@ -54,7 +54,7 @@ export function PersonAgenda({ userId }) {
   return (
     <Section
       title="Agenda"
-      actionLabel="All visits"
+      actionLabel="View all"
       onAction={() => navigation.navigate(ROUTES.AdminVisits, { assigneeId: userId, from: 'any' })}
     >
       <Stack gap="sm">

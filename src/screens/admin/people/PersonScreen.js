@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { BulkFailuresSheet } from '../../../components/planning/BulkFailuresSheet.js';
+import { OfflineBanner } from '../../../components/sync/OfflineBanner.js';
 import {
   ActionMenu,
   Button,
@@ -97,6 +98,7 @@ export function PersonScreen({ navigation, route }) {
         )
       }
     >
+      <OfflineBanner />
       <QueryView query={query}>
         {() =>
           account ? (
@@ -111,7 +113,7 @@ export function PersonScreen({ navigation, route }) {
               tone="neutral"
               title="This account was deleted"
               message="Its visits and checklists stay under “Deleted user”."
-              actionLabel="See the visits"
+              actionLabel="View visits"
               actionVariant="secondary"
               onAction={() =>
                 navigation.navigate(ROUTES.AdminVisits, { assigneeId: userId, from: 'any' })

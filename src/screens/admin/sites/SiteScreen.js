@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { MapView } from '../../../components/map/MapView.js';
+import { OfflineBanner } from '../../../components/sync/OfflineBanner.js';
 import {
   ActionMenu,
   Banner,
@@ -118,6 +119,7 @@ export function SiteScreen({ navigation, route }) {
       }
       footer={site && footer}
     >
+      <OfflineBanner />
       <QueryView query={query}>
         {() => (
           <>

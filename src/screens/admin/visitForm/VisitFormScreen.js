@@ -47,7 +47,7 @@ export function VisitFormScreen({ navigation, route: { params = {} } }) {
           icon="clipboard"
           title="Create a checklist first"
           message="Every visit ends with a checklist."
-          actionLabel="New checklist"
+          actionLabel="Create a checklist"
           onAction={() => navigation.navigate(ROUTES.ChecklistEditor)}
         />
       </DetailPage>

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { useVisitActions } from '../../../components/planning/useVisitActions.js';
+import { OfflineBanner } from '../../../components/sync/OfflineBanner.js';
 import {
   ActionMenu,
   DetailPage,
@@ -66,7 +67,7 @@ export function VisitPanelScreen({ navigation, route }) {
             tone="neutral"
             title="This visit doesn’t exist"
             message="The link may be incomplete."
-            actionLabel="See all visits"
+            actionLabel="View all visits"
             onAction={() => navigation.navigate(ROUTES.AdminVisits)}
           />
         ) : (
@@ -95,6 +96,7 @@ export function VisitPanelScreen({ navigation, route }) {
       footer={<PanelButtons visit={visit} />}
       onRefresh={query.refetch}
     >
+      <OfflineBanner />
       <VisitContent visit={visit} />
       {dialogs}
       <IncompleteReportSheet

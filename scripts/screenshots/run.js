@@ -10,15 +10,19 @@ const { ADMIN_SCENES } = require('./adminScenes.js');
 const { captureScene, WIDTHS } = require('./capture.js');
 const { EMPLOYEE_SCENES } = require('./employeeScenes.js');
 const { startOrganization } = require('./organization.js');
+const { README_WIDTHS, saveReadmeImages } = require('./readme.js');
 const { STATES } = require('./states.js');
 
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'build/screenshots');
 const WEB_DIRECTORY = path.join(ROOT_DIRECTORY, 'build/screenshots-app');
 
+const SCENES = [...ADMIN_SCENES, ...EMPLOYEE_SCENES];
+
 const OPTIONS = {
   scene: { type: 'string', default: '' },
   state: { type: 'string', default: Object.keys(STATES).join() },
   width: { type: 'string', default: WIDTHS.join() },
+  readme: { type: 'boolean', default: false },
   development: { type: 'boolean', default: false },
 };
 
@@ -35,8 +39,7 @@ function listCaptures(options) {
   const scenePattern = new RegExp(options.scene);
   const stateNames = options.state.split(',');
   const widths = options.width.split(',').map(Number);
-  return [...ADMIN_SCENES, ...EMPLOYEE_SCENES]
-    .filter((scene) => scenePattern.test(scene.name))
+  return SCENES.filter((scene) => scenePattern.test(scene.name))
     .flatMap((scene) =>
       (scene.states ?? ['default']).map((stateName) => ({
         scene,
@@ -45,6 +48,14 @@ function listCaptures(options) {
       })),
     )
     .filter((capture) => stateNames.includes(capture.stateName) && capture.widths.length > 0);
+}
+
+function listReadmeCaptures() {
+  return SCENES.filter(({ name }) => name in README_WIDTHS).map((scene) => ({
+    scene,
+    stateName: 'default',
+    widths: [README_WIDTHS[scene.name]],
+  }));
 }
 
 /** Resolves to the capture's problems: violations, console errors and failed steps. */
@@ -82,7 +93,7 @@ async function runCaptures(browser, captures, isEmpty) {
 }
 
 async function takeScreenshots(options) {
-  const captures = listCaptures(options);
+  const captures = options.readme ? listReadmeCaptures() : listCaptures(options);
   if (captures.length === 0) {
     throw new Error('No scene matches --scene, --state and --width.');
   }
@@ -103,6 +114,9 @@ async function takeScreenshots(options) {
       if (group.length > 0) {
         await runCaptures(browser, group, isEmpty);
       }
+    }
+    if (options.readme && !process.exitCode) {
+      await saveReadmeImages(browser, OUTPUT_DIRECTORY);
     }
   } finally {
     await browser.close();

@@ -1,5 +1,6 @@
 import { createStyles } from '../../theme/index.js';
 import { Icon } from './Icon.js';
+import { Spinner } from './Spinner.js';
 import { Touchable } from './Touchable.js';
 
 /**
@@ -8,6 +9,7 @@ import { Touchable } from './Touchable.js';
  * @param {string} props.label The accessible name.
  * @param {'plain'|'outlined'|'primary'} [props.variant]
  * @param {'large'|'small'} [props.size] 52 or 44 points square.
+ * @param {boolean} [props.isLoading] Shows a spinner and ignores presses.
  */
 export function IconButton({
   icon,
@@ -15,6 +17,7 @@ export function IconButton({
   variant = 'plain',
   size = 'small',
   color = variant === 'primary' ? 'onAccent' : 'text',
+  isLoading = false,
   isDisabled = false,
   style,
   ...touchableProps
@@ -23,12 +26,17 @@ export function IconButton({
   return (
     <Touchable
       aria-label={label}
-      isDisabled={isDisabled}
+      aria-busy={isLoading}
+      isDisabled={isDisabled || isLoading}
       style={[styles.button, styles[size], styles[variant], isDisabled && styles.disabled, style]}
       activeStyle={styles[`${variant}Active`]}
       {...touchableProps}
     >
-      <Icon name={icon} color={color} />
+      {isLoading ? (
+        <Spinner aria-hidden size={16} color={color} />
+      ) : (
+        <Icon name={icon} color={color} />
+      )}
     </Touchable>
   );
 }

@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useDeferredValue, useRef, useState } from 'react';
 import { Keyboard, ScrollView } from 'react-native';
 
 import { DetailPage, Inline, Text, useIsWide } from '../../../components/ui/index.js';
@@ -21,11 +21,12 @@ const PAGE_SIZE = 20;
 
 const getPageIndex = (itemIndex) => Math.floor(Math.max(itemIndex, 0) / PAGE_SIZE);
 
-/** `onSubmit` receives the API's answers and resolves to whether they were stored. */
-export function ChecklistForm({ visit, items, isSubmitting, onSubmit }) {
+function FormPage({ visit, items, isSubmitting, onSubmit }) {
   const styles = useStyles();
   const isWide = useIsWide();
   const scrollRef = useRef(null);
+  // `isSubmitting` is deferred, so it cannot stop a double tap.
+  const hasSubmittedRef = useRef(false);
   const { answers, hasSaveFailed, changeAnswer, removeDraft } = useChecklistDraft(visit.id);
   const [shouldShowErrors, setShouldShowErrors] = useState(false);
   const [scrollTarget, setScrollTarget] = useState(null);
@@ -45,6 +46,16 @@ export function ChecklistForm({ visit, items, isSubmitting, onSubmit }) {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }
 
+  async function storeAnswers() {
+    hasSubmittedRef.current = true;
+    if (await onSubmit(buildSubmissionAnswers(items, answers))) {
+      // The queue now owns the answers, so a draft that remains is only unused.
+      removeDraft().catch(ignoreError);
+    } else {
+      hasSubmittedRef.current = false;
+    }
+  }
+
   async function submitAnswers() {
     Keyboard.dismiss();
     const index = items.findIndex(isInvalid);
@@ -52,9 +63,8 @@ export function ChecklistForm({ visit, items, isSubmitting, onSubmit }) {
       setPageIndex(getPageIndex(index));
       setShouldShowErrors(true);
       setScrollTarget({ itemId: items[index].id });
-    } else if (await onSubmit(buildSubmissionAnswers(items, answers))) {
-      // The queue now owns the answers, so a draft that remains is only unused.
-      removeDraft().catch(ignoreError);
+    } else if (!hasSubmittedRef.current) {
+      await storeAnswers();
     }
   }
 
@@ -124,6 +134,12 @@ export function ChecklistForm({ visit, items, isSubmitting, onSubmit }) {
       )}
     </DetailPage>
   );
+}
+
+/** `onSubmit` receives the API's answers and resolves to whether they were stored. */
+export function ChecklistForm(props) {
+  // Submit changes the props twice. Rendering the form for each would delay the screen after it.
+  return useDeferredValue(<FormPage {...props} />);
 }
 
 const useStyles = createStyles(({ spacing }) => ({

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { enterText, pressButton } from '../../../../test/actions';
 import { buildItem } from '../../../../test/factories/templates';
@@ -40,6 +40,19 @@ test('acceptance check 6: a blank required item blocks Submit until it is answer
 
   expect(await screen.findByText('Visit completed')).toBeOnTheScreen();
   await waitFor(() => expect(getStoredVisit().status).toBe('completed'));
+});
+
+test('a double tap on Submit sends one submission', async () => {
+  const { server } = await renderChecklist([FRIDGE]);
+  const submitButton = await screen.findByRole('button', { name: 'Submit' });
+
+  await act(async () => {
+    fireEvent.press(submitButton);
+    fireEvent.press(submitButton);
+  });
+
+  await screen.findByText(/^Sent\./);
+  expect(server.listRequests('POST /submissions')).toHaveLength(1);
 });
 
 test('submits 12,5 as 12.5 after the app was closed', async () => {

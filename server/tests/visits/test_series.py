@@ -176,6 +176,15 @@ def test_former_assignee_of_a_series_still_uploads(visits, change_following, emp
     assert detail["conflict"]["kind"] == detail["history"][1]["kind"] == "reassigned"
 
 
+def test_visit_with_conflicting_work_outlasts_its_series(visits, change_following, employee_client):
+    change_following(visits[0], assigneeId=UserFactory().id)
+    complete_visit(employee_client, visits[1])
+
+    change_following(visits[0], "POST", "/end")
+
+    assert list_local_starts() == [WEDNESDAYS[1]]
+
+
 def test_stale_series_edit_is_refused(visits, change_following):
     response = change_following(visits[0], notes="x", updatedAt="2020-01-01T00:00:00Z")
 

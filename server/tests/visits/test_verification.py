@@ -6,6 +6,7 @@ from hypothesis import given
 from hypothesis import strategies as st
 
 from daymark.geo import calculate_distance_m
+from tests.factories.users import UserFactory
 from tests.factories.visits import VisitFactory
 from tests.support.visit_steps import (
     STARTED_AT,
@@ -165,3 +166,14 @@ def test_admin_sees_a_clock_difference_over_five_minutes(
 
     assert detail["status"] == "verified"
     assert detail["history"][1]["clockDifferenceSeconds"] == pytest.approx(expected_seconds, abs=50)
+
+
+def test_step_notifies_its_author_and_admins_and_no_colleague(
+    visit, employee_client, admin_client, sign_in, connect_socket
+):
+    clients = (employee_client, admin_client, sign_in(UserFactory()))
+    sockets = [connect_socket(client) for client in clients]
+
+    verify_visit(employee_client, visit)
+
+    assert [len(socket.get_received()) for socket in sockets] == [1, 1, 0]

@@ -1,5 +1,5 @@
 /** A write to device storage failed. `message` is safe to show to the user. */
-export class StorageError extends Error {
+class StorageError extends Error {
   constructor(cause) {
     super("This couldn't be saved on your device. Free up some space and try again.", { cause });
     this.name = 'StorageError';

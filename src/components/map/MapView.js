@@ -38,7 +38,6 @@ const CONTROLS_WIDTH = 52;
  * @param {string|number|boolean} [props.fitKey] The map fits its first content, and fits again
  *   only when this value changes.
  * @param {Position[]} [props.fitTo] Positions to fit in place of the whole content.
- * @param {Position} [props.focus] The map moves here when these coordinates change.
  * @param {{top?: number, right?: number, bottom?: number, left?: number}} [props.padding] The
  *   edges that overlays cover.
  * @param {(id: string) => void} [props.onMarkerPress]
@@ -55,7 +54,6 @@ export function MapView({
   shouldCluster = false,
   fitKey,
   fitTo,
-  focus,
   padding,
   onMarkerPress,
   onPress,
@@ -78,7 +76,6 @@ export function MapView({
     content,
     fitKey,
     fitTo,
-    focus,
     padding: hasControls ? { ...padding, right: (padding?.right ?? 0) + CONTROLS_WIDTH } : padding,
     size,
     isInteractive,

@@ -8,10 +8,10 @@ const WORLD_CAMERA = { center: { lat: 25, lng: 0 }, zoom: MIN_ZOOM };
 const TRANSITION_MS = 350;
 
 /**
- * Moves the camera when content first appears and when `fitKey` or `focus` changes, and never for
+ * Moves the camera when content first appears and when `fitKey` changes, and never for
  * a data update. `camera` is null until the map has a `size`.
  */
-export function useMapCamera({ content, fitKey, fitTo, focus, padding, size, isInteractive }) {
+export function useMapCamera({ content, fitKey, fitTo, padding, size, isInteractive }) {
   const [camera, setCamera] = useState(null);
   // Includes the user's own panning and zooming, which cause no render.
   const currentCamera = useRef(WORLD_CAMERA);
@@ -55,13 +55,6 @@ export function useMapCamera({ content, fitKey, fitTo, focus, padding, size, isI
   useEffect(() => {
     handleFitRequest();
   }, [hasSize, hasHadContent, fittedKey, staticSize]);
-
-  const handleFocusChange = useEffectEvent(
-    () => hasSize && focus && moveCamera(fitCamera([focus], size, padding)),
-  );
-  useEffect(() => {
-    handleFocusChange();
-  }, [hasSize, focus?.lat, focus?.lng]);
 
   function recordCamera(settledCamera) {
     currentCamera.current = settledCamera;

@@ -36,7 +36,7 @@ export function ChartLegend({ series }) {
  * @param {{label: string, tone: string}[]} props.series From the bottom of the stack up.
  * @param {{label: string, values: number[]}[]} props.bars One value per series.
  */
-export function BarChart({ series, bars, height = 144, formatValue = formatNumber }) {
+export function BarChart({ series, bars, height = 144 }) {
   const styles = useStyles();
   const seriesColors = useSeriesColors(series);
   const [chartWidth, setChartWidth] = useState(0);
@@ -44,10 +44,10 @@ export function BarChart({ series, bars, height = 144, formatValue = formatNumbe
   const scale = height / Math.max(...totals, 1);
   const slotWidth = chartWidth > 0 ? chartWidth / bars.length : MIN_LABEL_WIDTH;
   const labelInterval = Math.ceil(MIN_LABEL_WIDTH / slotWidth);
-  const totalWidth = formatValue(Math.max(...totals, 0)).length * DIGIT_WIDTH;
+  const totalWidth = formatNumber(Math.max(...totals, 0)).length * DIGIT_WIDTH;
   const hasTotals = slotWidth >= Math.max(totalWidth, MIN_TOTAL_WIDTH);
   const describeBar = ({ label, values }) =>
-    `${label}: ${values.map((value, index) => `${formatValue(value)} ${series[index].label}`).join(', ')}`;
+    `${label}: ${values.map((value, index) => `${formatNumber(value)} ${series[index].label}`).join(', ')}`;
 
   return (
     <View style={styles.chart} onLayout={(event) => setChartWidth(event.nativeEvent.layout.width)}>
@@ -62,7 +62,7 @@ export function BarChart({ series, bars, height = 144, formatValue = formatNumbe
           <View style={[styles.plot, { minHeight: height + 20 }]}>
             {hasTotals && totals[barIndex] > 0 && (
               <Text variant="caption" maxFontSizeMultiplier={1.2}>
-                {formatValue(totals[barIndex])}
+                {formatNumber(totals[barIndex])}
               </Text>
             )}
             <View style={styles.bar}>

@@ -19,16 +19,15 @@ export function CheckboxIndicator({ value, isRound = false }) {
 }
 
 /** `isRound` draws the green circle of a to-do item. */
-export function Checkbox({ label, isLabelHidden, value, onChange, isRound, isDisabled, style }) {
+export function Checkbox({ label, isLabelHidden, value, onChange, isRound, style }) {
   const styles = useStyles();
   return (
     <Touchable
       role="checkbox"
       aria-label={label}
       aria-checked={value ?? false}
-      isDisabled={isDisabled}
       onPress={() => onChange(value !== true)}
-      style={[styles.control, isLabelHidden && styles.centered, isDisabled && styles.dimmed, style]}
+      style={[styles.control, isLabelHidden && styles.centered, style]}
       activeStyle={styles.active}
     >
       <CheckboxIndicator value={value} isRound={isRound} />
@@ -48,7 +47,6 @@ const useStyles = createStyles(({ colors, tones, radius, sizes }) => ({
   },
   centered: { justifyContent: 'center' },
   active: { opacity: 0.75 },
-  dimmed: { opacity: 0.35 },
   label: { flexShrink: 1 },
   box: {
     alignItems: 'center',

@@ -59,7 +59,7 @@ function PanelBar({ title, subtitle, actions, onBack }) {
  * A pushed page with a back bar, or a side panel with a close button. `header` stays fixed below
  * the bar. See PageLayout for other props.
  */
-export function DetailPage({ title, subtitle, actions, header, onBack, ...layoutProps }) {
+export function DetailPage({ title, subtitle, actions, header, ...layoutProps }) {
   const styles = useStyles();
   const page = usePageContext();
   const column = usePageColumn(layoutProps.width);
@@ -68,7 +68,7 @@ export function DetailPage({ title, subtitle, actions, header, onBack, ...layout
 
   const top = (
     <View style={[!page.isPanel && styles.top, { paddingTop: useSafeAreaInsets().top }]}>
-      <Bar title={title} subtitle={subtitle} actions={actions} onBack={onBack ?? page.onBack} />
+      <Bar title={title} subtitle={subtitle} actions={actions} onBack={page.onBack} />
       {header && (
         <View style={styles.header}>
           <View style={column}>{header}</View>

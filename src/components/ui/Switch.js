@@ -4,8 +4,8 @@ import { Switch as PaperSwitch } from 'react-native-paper';
 import { createStyles, useTheme } from '../../theme/index.js';
 import { Text } from './Text.js';
 
-/** A switch beside its label and hint; with `isLabelHidden`, the switch alone. */
-export function Switch({ label, isLabelHidden, hint, value, onChange, isDisabled, style }) {
+/** A switch beside its label; with `isLabelHidden`, the switch alone. */
+export function Switch({ label, isLabelHidden, value, onChange, style }) {
   const styles = useStyles();
   const { colors, tones } = useTheme();
   return (
@@ -13,14 +13,12 @@ export function Switch({ label, isLabelHidden, hint, value, onChange, isDisabled
       {!isLabelHidden && (
         <View style={styles.texts}>
           <Text variant="bodyStrong">{label}</Text>
-          {Boolean(hint) && <Text variant="secondary">{hint}</Text>}
         </View>
       )}
       <PaperSwitch
         aria-label={label}
         value={value}
         onValueChange={onChange}
-        disabled={isDisabled}
         color={colors.accent}
         trackColor={{ true: tones.accent.border, false: colors.inputBorder }}
       />

@@ -99,12 +99,3 @@ export function toRecurrence({ frequency, interval, weekdays, endsOn }) {
     endsOn: endsOn && toDateKey(endsOn),
   };
 }
-
-/** Returns the fields of `next` that differ from `previous`. */
-export function selectChanges(previous, next) {
-  return Object.fromEntries(
-    Object.entries(next).filter(
-      ([name, value]) => JSON.stringify(value) !== JSON.stringify(previous[name]),
-    ),
-  );
-}

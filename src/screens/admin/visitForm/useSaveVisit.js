@@ -3,7 +3,8 @@ import { useState } from 'react';
 import { useVisitCommands } from '../../../hooks/visits/visitCommands.js';
 import { formatCount } from '../../../utils/format.js';
 import { createId } from '../../../utils/ids.js';
-import { selectChanges, toPlan, toRecurrence } from './formValues.js';
+import { pickChanges } from '../../../utils/objects.js';
+import { toPlan, toRecurrence } from './formValues.js';
 
 const toVisitFields = (values) => ({ ...toPlan(values), siteId: values.sites[0].id });
 const toSeriesFields = (values) => ({ ...toPlan(values), recurrence: toRecurrence(values) });
@@ -29,11 +30,11 @@ export function useSaveVisit({ visit, initialValues, followUpOfId }) {
   // Only edited fields are sent, so that one visit's exceptions do not spread to its series.
   async function updateVisit(values) {
     if (values.scope === 'series') {
-      const changes = selectChanges(toSeriesFields(initialValues), toSeriesFields(values));
+      const changes = pickChanges(toSeriesFields(initialValues), toSeriesFields(values));
       await commands.updateSeriesFrom(visit, changes);
       return 'This and the following visits saved.';
     }
-    const changes = selectChanges(toVisitFields(initialValues), toVisitFields(values));
+    const changes = pickChanges(toVisitFields(initialValues), toVisitFields(values));
     await commands.updateVisit(visit, changes);
     return 'Visit saved.';
   }

@@ -11,14 +11,13 @@ export function useActivityDate() {
   return parseDateKey(useRoute().params?.date) ?? startOfDay(now);
 }
 
-export function ActivityDateStepper({ style }) {
+export function ActivityDateStepper() {
   const navigation = useNavigation();
   return (
     <DateStepper
       value={useActivityDate()}
       maximumDate={startOfDay(useNow())}
       onChange={(date) => navigation.setParams({ date: toDateKey(date) })}
-      style={style}
     />
   );
 }

@@ -1,6 +1,12 @@
 import { useState } from 'react';
 
-import { DetailPage, EmptyState, QueryView, showToast } from '../../../components/ui/index.js';
+import {
+  DetailPage,
+  EmptyState,
+  QueryView,
+  showErrorToast,
+  showToast,
+} from '../../../components/ui/index.js';
 import { ROUTES } from '../../../config/routes.js';
 import { validateAnswersSize } from '../../../domain/limits.js';
 import { getNextStep } from '../../../domain/visitStatus.js';
@@ -27,7 +33,7 @@ function ChecklistPage({ visit, navigation }) {
       await submitChecklist(visit, answers);
     } catch (error) {
       setIsSubmitting(false);
-      showToast({ message: error.message, tone: 'danger' });
+      showErrorToast(error);
       return false;
     }
     // Back from the completion screen leads to the tabs, not to the finished form.
@@ -52,7 +58,7 @@ function ChecklistPage({ visit, navigation }) {
   if (!templateQuery.data) {
     return (
       <DetailPage title={visit.templateName} subtitle={visit.site.name}>
-        <QueryView query={templateQuery}>{() => null}</QueryView>
+        <QueryView query={templateQuery} />
       </DetailPage>
     );
   }

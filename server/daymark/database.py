@@ -5,7 +5,7 @@ import uuid
 from collections.abc import Iterable, Mapping, Sequence
 from datetime import datetime
 from enum import StrEnum
-from typing import Any, ClassVar
+from typing import Any, ClassVar, TypeVar
 
 from flask_sqlalchemy import SQLAlchemy
 from sqlalchemy import (
@@ -29,6 +29,7 @@ from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
 from sqlalchemy.sql.selectable import TableValuedAlias
 
 from daymark.clock import get_current_time
+from daymark.errors import NotFoundError
 
 NAMING_CONVENTION = {
     "pk": "pk_%(table_name)s",
@@ -42,6 +43,9 @@ NAMING_CONVENTION = {
 class Base(DeclarativeBase):
     metadata = MetaData(naming_convention=NAMING_CONVENTION)
     type_annotation_map: ClassVar[dict[Any, Any]] = {datetime: DateTime(timezone=True), str: Text}
+
+
+Model = TypeVar("Model", bound=Base)
 
 
 class UuidPrimaryKey:
@@ -66,6 +70,13 @@ def match_any(column: Any, values: Iterable[Any]) -> ColumnElement[bool]:
 
 
 db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
+
+
+def get_record(model: type[Model], record_id: uuid.UUID, not_found_message: str) -> Model:
+    record = db.session.get(model, record_id)
+    if record is None:
+        raise NotFoundError(not_found_message)
+    return record
 
 
 def insert_rows(model: type[Base], rows: Sequence[Mapping[str, Any]]) -> None:

@@ -40,3 +40,7 @@ class ConflictError(ApiError):
 class InvalidInputError(ApiError):
     def __init__(self, message: str, fields: Mapping[str, str] | None = None) -> None:
         super().__init__(422, "invalid_input", message, fields)
+
+
+def create_field_error(field_name: str, message: str) -> InvalidInputError:
+    return InvalidInputError(message, {field_name: message})

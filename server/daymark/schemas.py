@@ -138,3 +138,9 @@ def create_list_schema(item_schema: type[Schema]) -> type[Schema]:
             "next_cursor": fields.String(required=True, allow_none=True, dump_default=None),
         },
     )
+
+
+def create_sort_field(*sort_keys: str) -> fields.String:
+    """Accept each of `sort_keys`, with `-` for descending order. The first is the default."""
+    choices = [prefix + key for key in sort_keys for prefix in ("", "-")]
+    return fields.String(load_default=sort_keys[0], validate=validate.OneOf(choices))

@@ -8,7 +8,7 @@ from daymark.auth.links.service import revoke_unused_links
 from daymark.auth.models import AuthSession
 from daymark.clock import get_current_time
 from daymark.database import db
-from daymark.errors import ApiError, InvalidInputError, UnauthorizedError
+from daymark.errors import ApiError, UnauthorizedError, create_field_error
 from daymark.locations.sharing import end_sharing
 from daymark.users.models import User
 from daymark.users.service import find_user_by_email, is_organization_address
@@ -89,6 +89,5 @@ def set_password(user: User, password: str, kept_session: AuthSession | None = N
 def change_password(session: AuthSession, current_password: str, new_password: str) -> None:
     if not check_password_hash(session.user.password_hash or DUMMY_PASSWORD_HASH, current_password):
         # Not 401, which would make the client refresh its token and repeat the request.
-        message = "This isn’t your current password."
-        raise InvalidInputError(message, {"currentPassword": message})
+        raise create_field_error("currentPassword", "This isn’t your current password.")
     set_password(session.user, new_password, kept_session=session)

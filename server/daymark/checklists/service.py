@@ -8,7 +8,7 @@ from sqlalchemy.dialects.postgresql import insert
 from daymark.checklists.models import ChecklistItem, ChecklistTemplate, ChecklistTemplateVersion
 from daymark.clock import get_current_time
 from daymark.concurrency import check_unchanged
-from daymark.database import db
+from daymark.database import db, get_record
 from daymark.errors import ConflictError, NotFoundError
 from daymark.organization.service import get_organization
 from daymark.pagination import Page, fetch_page
@@ -16,10 +16,7 @@ from daymark.push.events import notify_everyone
 
 
 def get_template(template_id: UUID) -> ChecklistTemplate:
-    template = db.session.get(ChecklistTemplate, template_id)
-    if template is None:
-        raise NotFoundError("This checklist does not exist.")
-    return template
+    return get_record(ChecklistTemplate, template_id, "This checklist does not exist.")
 
 
 def get_template_version(template_id: UUID, version: int) -> ChecklistTemplateVersion:

@@ -2,7 +2,7 @@
 
 from typing import Any
 
-from sqlalchemy import ColumnElement, RowMapping, String, func, or_, select
+from sqlalchemy import ColumnElement, RowMapping, func, or_, select
 
 from daymark.database import db
 from daymark.locations.models import DailyDistance, LocationPing
@@ -11,7 +11,7 @@ from daymark.organization.service import get_organization
 from daymark.organization.working_hours import Period, get_local_date
 from daymark.pagination import Page, fetch_page
 from daymark.search import match_search
-from daymark.users.models import Role, User
+from daymark.users.models import USER_NAME_ORDER, Role, User
 from daymark.visits.models import STEP_KINDS, VisitEvent
 
 
@@ -56,5 +56,4 @@ def list_active_staff(period: Period, query: dict[str, Any]) -> Page:
     statement = select(User).where(
         User.role == Role.EMPLOYEE, match_search(query["search"], User.name), match_activity(period)
     )
-    sort_columns = [func.lower(User.name, type_=String), User.id]
-    return fetch_page(statement, sort_columns, cursor=query["cursor"], limit=query["limit"])
+    return fetch_page(statement, USER_NAME_ORDER, cursor=query["cursor"], limit=query["limit"])

@@ -1,7 +1,7 @@
 """Reads a user's recorded pings, paths and daily distances."""
 
 from collections.abc import Collection, Sequence
-from datetime import UTC, date, datetime, time, timedelta
+from datetime import UTC, date, datetime, time
 from typing import Any
 from uuid import UUID
 
@@ -10,13 +10,12 @@ from sqlalchemy import ColumnElement, Row, select, update
 from daymark.database import db
 from daymark.locations.models import DailyDistance, LocationPing
 from daymark.locations.path import Path, Ping, build_path, measure_path_distance_m
+from daymark.organization.working_hours import ONE_DAY
 from daymark.pagination import Page, fetch_page
-
-ONE_DAY = timedelta(days=1)
 
 
 def list_pings(user_id: UUID, day: date, *, cursor: str | None, limit: int) -> Page:
-    statement = select(LocationPing).where(*_match_day(user_id, day))
+    statement = select(LocationPing).where(*match_day(user_id, day))
     return fetch_page(statement, [LocationPing.recorded_at], cursor=cursor, limit=limit)
 
 
@@ -24,7 +23,7 @@ def get_daily_path(user_id: UUID, day: date) -> Path:
     stored_day = db.session.get(DailyDistance, (user_id, day))
     if stored_day is not None and stored_day.is_purged:
         return Path(stored_day.distance_m, segments=[], stops=[], gaps=[], is_purged=True)
-    return build_path(_read_pings(user_id, day))
+    return build_path(read_pings(user_id, day))
 
 
 def list_daily_distances(
@@ -50,13 +49,13 @@ def measure_outdated_days(*conditions: ColumnElement[bool]) -> None:
         .where(~DailyDistance.is_purged, *conditions)
         .order_by(DailyDistance.user_id, DailyDistance.date)
     ).all()
-    measurements = [_measure_day(user_id, day) for user_id, day in outdated_days]
+    measurements = [measure_day(user_id, day) for user_id, day in outdated_days]
     if measurements:
         db.session.execute(update(DailyDistance), measurements)
 
 
-def _measure_day(user_id: UUID, day: date) -> dict[str, Any]:
-    pings = _read_pings(user_id, day)
+def measure_day(user_id: UUID, day: date) -> dict[str, Any]:
+    pings = read_pings(user_id, day)
     return {
         "user_id": user_id,
         "date": day,
@@ -65,14 +64,14 @@ def _measure_day(user_id: UUID, day: date) -> dict[str, Any]:
     }
 
 
-def _read_pings(user_id: UUID, day: date) -> list[Ping]:
+def read_pings(user_id: UUID, day: date) -> list[Ping]:
     statement = select(
         LocationPing.lat, LocationPing.lng, LocationPing.accuracy_m, LocationPing.recorded_at
-    ).where(*_match_day(user_id, day))
+    ).where(*match_day(user_id, day))
     return [Ping(*row) for row in db.session.execute(statement)]
 
 
-def _match_day(user_id: UUID, day: date) -> list[ColumnElement[bool]]:
+def match_day(user_id: UUID, day: date) -> list[ColumnElement[bool]]:
     # The range contains `day` in every time zone, and lets the query use the primary key.
     utc_midnight = datetime.combine(day, time.min, UTC)
     return [

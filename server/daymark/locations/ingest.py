@@ -39,7 +39,7 @@ def store_pings(
 ) -> PingReceipt:
     """Store the acceptable `pings` and count the others. No ping fails the batch."""
     organization = get_organization()
-    candidates, dropped = _filter_pings(organization, pings)
+    candidates, dropped = filter_pings(organization, pings)
     result = db.session.execute(
         STORE_PINGS,
         {
@@ -60,24 +60,24 @@ def store_pings(
     return PingReceipt(result.inserted_count, {reason: dropped[reason] for reason in DROP_REASONS})
 
 
-def _filter_pings(
+def filter_pings(
     organization: Organization, pings: Sequence[Ping]
 ) -> tuple[list[Ping], Counter[DropReason]]:
     accepted_period = Period(get_retention_start(organization), get_current_time() + MAX_CLOCK_LEAD)
     dropped: Counter[DropReason] = Counter()
     plausible_pings = []
     for ping in pings:
-        if reason := _find_drop_reason(ping, accepted_period):
+        if reason := find_drop_reason(ping, accepted_period):
             dropped[reason] += 1
         else:
             plausible_pings.append(ping)
 
-    candidates = _keep_working_hours(organization, plausible_pings)
+    candidates = keep_working_hours(organization, plausible_pings)
     dropped["outside_hours"] = len(plausible_pings) - len(candidates)
     return candidates, dropped
 
 
-def _find_drop_reason(ping: Ping, accepted_period: Period) -> DropReason | None:
+def find_drop_reason(ping: Ping, accepted_period: Period) -> DropReason | None:
     # NaN fails every comparison, so it counts as out of range.
     is_in_range = abs(ping.lat) <= 90 and abs(ping.lng) <= 180 and ping.accuracy_m >= 0
     if not is_in_range or (ping.lat, ping.lng) == (0, 0):
@@ -91,7 +91,7 @@ def _find_drop_reason(ping: Ping, accepted_period: Period) -> DropReason | None:
     return None
 
 
-def _keep_working_hours(organization: Organization, pings: list[Ping]) -> list[Ping]:
+def keep_working_hours(organization: Organization, pings: list[Ping]) -> list[Ping]:
     if not pings:
         return []
     times = [ping.recorded_at for ping in pings]

@@ -17,7 +17,7 @@ from daymark.locations.models import LiveLocation, SharingPeriod
 from daymark.organization.service import get_organization
 from daymark.organization.working_hours import get_local_date, list_working_periods
 from daymark.sites.models import Site
-from daymark.users.models import Role, User
+from daymark.users.models import USER_NAME_ORDER, Role, User
 from daymark.visits.models import Visit
 
 # A visit that was verified earlier than this and never finished is no longer where someone is.
@@ -52,17 +52,17 @@ def read_live_snapshot(*, is_admin: bool, user_ids: Collection[UUID] | None = No
     now = get_current_time()
     organization = get_organization()
     periods = list_working_periods(organization, now, now)
-    items = _list_positions(periods[0].start, user_ids) if periods else []
+    items = list_positions(periods[0].start, user_ids) if periods else []
     snapshot = LiveSnapshot(
         now, get_local_date(organization, now), bool(periods), items, not_sharing=[]
     )
     if not is_admin:
         return snapshot
-    return replace(snapshot, not_sharing=_list_not_sharing(snapshot, user_ids))
+    return replace(snapshot, not_sharing=list_not_sharing(snapshot, user_ids))
 
 
-def _list_positions(since: datetime, user_ids: Collection[UUID] | None) -> list[dict[str, Any]]:
-    visit = _select_current_visits(user_ids)
+def list_positions(since: datetime, user_ids: Collection[UUID] | None) -> list[dict[str, Any]]:
+    visit = select_current_visits(user_ids)
     state = case(
         (visit.c.id.is_not(None), "on_site"),
         (LiveLocation.is_office_work, "office_work"),
@@ -86,14 +86,14 @@ def _list_positions(since: datetime, user_ids: Collection[UUID] | None) -> list[
         .outerjoin(visit, visit.c.assignee_id == User.id)
         .where(LiveLocation.recorded_at >= since, SharingPeriod.ended_at.is_(None))
         .where(User.active, AuthSession.is_open)
-        .order_by(func.lower(User.name), User.id)
+        .order_by(*USER_NAME_ORDER)
     )
     if user_ids is not None:
         statement = statement.where(User.id.in_(user_ids))
     return fetch_json_rows(statement)
 
 
-def _select_current_visits(user_ids: Collection[UUID] | None) -> Subquery:
+def select_current_visits(user_ids: Collection[UUID] | None) -> Subquery:
     statement = (
         select(Visit.assignee_id, Visit.id, Visit.verified_at, Site.name.label("site_name"))
         .join(Visit.site)
@@ -107,7 +107,7 @@ def _select_current_visits(user_ids: Collection[UUID] | None) -> Subquery:
     return statement.subquery()
 
 
-def _list_not_sharing(
+def list_not_sharing(
     snapshot: LiveSnapshot, user_ids: Collection[UUID] | None
 ) -> list[NotSharingUser]:
     sharing_ids = (UUID(item["userId"]) for item in snapshot.items)
@@ -130,17 +130,17 @@ def _list_not_sharing(
         )
         .where(User.active, ~match_any(User.id, sharing_ids))
         .where(or_(User.role == Role.EMPLOYEE, latest_period.c.session_id.is_not(None)))
-        .order_by(func.lower(User.name), User.id)
+        .order_by(*USER_NAME_ORDER)
     )
     if user_ids is not None:
         statement = statement.where(User.id.in_(user_ids))
     return [
-        NotSharingUser(row.id, row.name, _get_reason(row, snapshot.is_working_time), row.ended_at)
+        NotSharingUser(row.id, row.name, get_reason(row, snapshot.is_working_time), row.ended_at)
         for row in db.session.execute(statement)
     ]
 
 
-def _get_reason(row: AnyRow, is_working_time: bool) -> NotSharingReason:
+def get_reason(row: AnyRow, is_working_time: bool) -> NotSharingReason:
     if row.session_id is None:
         return "not_started"
     if row.end_reason is not None:

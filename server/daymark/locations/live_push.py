@@ -53,7 +53,7 @@ class LivePublisher:
             user_ids, self._changed_user_ids = self._changed_user_ids, set()
         try:
             with self._app.app_context():
-                _emit_changes(user_ids)
+                emit_changes(user_ids)
         except Exception as error:
             # Clients also poll, so a lost event only delays the change.
             logger.warning("Live push failed with %s", type(error).__name__)
@@ -69,23 +69,23 @@ def announce_live_change(user_id: UUID) -> None:
     run_after_commit(lambda: publisher.add_change(user_id))
 
 
-def _emit_changes(user_ids: set[UUID]) -> None:
+def emit_changes(user_ids: set[UUID]) -> None:
     """An event is a `GET /live` response for `userIds`, and replaces what a client has of them."""
     snapshot = read_live_snapshot(is_admin=True, user_ids=user_ids)
     event = LiveSnapshotSchema().dump(snapshot) | {"userIds": list(map(str, user_ids))}
-    socketio.emit("live", event, to=_get_room(Role.ADMIN))
-    socketio.emit("live", event | {"notSharing": []}, to=_get_room(Role.EMPLOYEE))
+    socketio.emit("live", event, to=get_room(Role.ADMIN))
+    socketio.emit("live", event | {"notSharing": []}, to=get_room(Role.EMPLOYEE))
 
 
-def _get_room(role: Role) -> str:
+def get_room(role: Role) -> str:
     return f"live:{role}"
 
 
 @socketio.on("live:subscribe")
 def subscribe_to_live_changes() -> None:
-    join_room(_get_room(access_by_socket_id[get_socket_id()].role))
+    join_room(get_room(access_by_socket_id[get_socket_id()].role))
 
 
 @socketio.on("live:unsubscribe")
 def unsubscribe_from_live_changes() -> None:
-    leave_room(_get_room(access_by_socket_id[get_socket_id()].role))
+    leave_room(get_room(access_by_socket_id[get_socket_id()].role))

@@ -47,24 +47,24 @@ class Path:
 
 
 def build_path(pings: Iterable[Ping]) -> Path:
-    runs = _split_valid_pings(pings)
-    segments = [_remove_jitter(run) for run in runs]
-    stops = [stop for run in runs for stop in _find_stops(run)]
+    runs = split_valid_pings(pings)
+    segments = [remove_jitter(run) for run in runs]
+    stops = [stop for run in runs for stop in find_stops(run)]
     gaps = [Gap(before[-1].recorded_at, after[0].recorded_at) for before, after in pairwise(runs)]
-    return Path(_sum_distance_m(segments), segments, stops, gaps)
+    return Path(sum_distance_m(segments), segments, stops, gaps)
 
 
 def measure_path_distance_m(pings: Iterable[Ping]) -> int:
     """Return `build_path(pings).distance_m` without the cost of finding stops."""
-    return _sum_distance_m(_remove_jitter(run) for run in _split_valid_pings(pings))
+    return sum_distance_m(remove_jitter(run) for run in split_valid_pings(pings))
 
 
-def _split_valid_pings(pings: Iterable[Ping]) -> list[list[Ping]]:
+def split_valid_pings(pings: Iterable[Ping]) -> list[list[Ping]]:
     """Return the accurate, plausible pings in time order, split at gaps over MAX_GAP."""
     accurate_pings = [ping for ping in pings if ping.accuracy_m <= MAX_ACCURACY_M]
     accurate_pings.sort(key=lambda ping: ping.recorded_at)
     runs: list[list[Ping]] = []
-    for ping in _remove_outliers(accurate_pings):
+    for ping in remove_outliers(accurate_pings):
         if runs and ping.recorded_at - runs[-1][-1].recorded_at <= MAX_GAP:
             runs[-1].append(ping)
         else:
@@ -72,11 +72,11 @@ def _split_valid_pings(pings: Iterable[Ping]) -> list[list[Ping]]:
     return runs
 
 
-def _remove_outliers(pings: list[Ping]) -> list[Ping]:
+def remove_outliers(pings: list[Ping]) -> list[Ping]:
     """Drop each ping that needs more than MAX_SPEED_M_PER_S from every neighbour it has."""
     if len(pings) < 2:
         return pings
-    is_too_fast = [True, *(_exceeds_max_speed(*pair) for pair in pairwise(pings)), True]
+    is_too_fast = [True, *(exceeds_max_speed(*pair) for pair in pairwise(pings)), True]
     return [
         ping
         for ping, adjacent_steps in zip(pings, pairwise(is_too_fast), strict=True)
@@ -84,44 +84,44 @@ def _remove_outliers(pings: list[Ping]) -> list[Ping]:
     ]
 
 
-def _exceeds_max_speed(start: Ping, end: Ping) -> bool:
+def exceeds_max_speed(start: Ping, end: Ping) -> bool:
     elapsed_s = (end.recorded_at - start.recorded_at).total_seconds()
-    return _measure_step_m(start, end) > MAX_SPEED_M_PER_S * elapsed_s
+    return measure_step_m(start, end) > MAX_SPEED_M_PER_S * elapsed_s
 
 
-def _remove_jitter(run: list[Ping]) -> list[Ping]:
+def remove_jitter(run: list[Ping]) -> list[Ping]:
     """Keep the pings whose movement is larger than the error of the two fixes."""
     counted_pings = [run[0]]
     for ping in run[1:]:
         previous = counted_pings[-1]
         threshold_m = max(MIN_MOVEMENT_M, previous.accuracy_m + ping.accuracy_m)
-        if _measure_step_m(previous, ping) > threshold_m:
+        if measure_step_m(previous, ping) > threshold_m:
             counted_pings.append(ping)
     return counted_pings
 
 
-def _find_stops(run: list[Ping]) -> list[Stop]:
+def find_stops(run: list[Ping]) -> list[Stop]:
     clusters = [[run[0]]]
     for ping in run[1:]:
-        if _measure_step_m(clusters[-1][0], ping) <= STOP_RADIUS_M:
+        if measure_step_m(clusters[-1][0], ping) <= STOP_RADIUS_M:
             clusters[-1].append(ping)
         else:
             clusters.append([ping])
     return [
-        _create_stop(cluster)
+        create_stop(cluster)
         for cluster in clusters
         if cluster[-1].recorded_at - cluster[0].recorded_at >= MIN_STOP_DURATION
     ]
 
 
-def _create_stop(cluster: list[Ping]) -> Stop:
+def create_stop(cluster: list[Ping]) -> Stop:
     middle = cluster[len(cluster) // 2]
     return Stop(middle.lat, middle.lng, cluster[0].recorded_at, cluster[-1].recorded_at)
 
 
-def _sum_distance_m(segments: Iterable[Sequence[Ping]]) -> int:
-    return round(sum(_measure_step_m(*pair) for segment in segments for pair in pairwise(segment)))
+def sum_distance_m(segments: Iterable[Sequence[Ping]]) -> int:
+    return round(sum(measure_step_m(*pair) for segment in segments for pair in pairwise(segment)))
 
 
-def _measure_step_m(start: Ping, end: Ping) -> float:
+def measure_step_m(start: Ping, end: Ping) -> float:
     return calculate_distance_m(start.lat, start.lng, end.lat, end.lng)

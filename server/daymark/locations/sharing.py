@@ -39,7 +39,7 @@ def save_sharing_period(
     if ended_at is not None and (period.ended_at is None or ended_at < period.ended_at):
         period.ended_at, period.end_reason = ended_at, values["end_reason"]
     db.session.flush()
-    _remove_ended_position(user_id)
+    remove_ended_position(user_id)
     return period
 
 
@@ -56,7 +56,7 @@ def end_sharing(user_id: UUID, session_id: UUID | None = None) -> None:
     if session_id is not None:
         statement = statement.where(SharingPeriod.session_id == session_id)
     db.session.execute(statement)
-    _remove_ended_position(user_id)
+    remove_ended_position(user_id)
 
 
 def delete_location_data(user_id: UUID) -> None:
@@ -66,7 +66,7 @@ def delete_location_data(user_id: UUID) -> None:
     announce_live_change(user_id)
 
 
-def _remove_ended_position(user_id: UUID) -> None:
+def remove_ended_position(user_id: UUID) -> None:
     ended_period_ids = select(SharingPeriod.id).where(
         SharingPeriod.user_id == user_id, SharingPeriod.ended_at.is_not(None)
     )

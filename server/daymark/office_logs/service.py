@@ -6,7 +6,7 @@ from sqlalchemy import select
 
 from daymark import personal_records
 from daymark.clock import get_current_time
-from daymark.errors import ConflictError, InvalidInputError
+from daymark.errors import ConflictError, create_field_error
 from daymark.office_logs.models import OfficeLog
 from daymark.organization.service import get_organization
 from daymark.pagination import Page, fetch_page
@@ -60,8 +60,7 @@ def delete_office_log(log_id: UUID, edited_at: datetime | None, user_id: UUID) -
 def check_period(start: datetime, end: datetime) -> None:
     """A log must lie in one day, by the offsets that it came with or in the organization's zone."""
     if end <= start:
-        message = "The end must be after the start."
-        raise InvalidInputError(message, {"end": message})
+        raise create_field_error("end", "The end must be after the start.")
     # A log may end at midnight.
     last_instant = end - timedelta.resolution
     zone = get_organization().zone
@@ -70,8 +69,7 @@ def check_period(start: datetime, end: datetime) -> None:
         or start.astimezone(zone).date() == last_instant.astimezone(zone).date()
     )
     if not is_one_day or end - start > LONGEST_DAY:
-        message = "A log must end on the day that it starts."
-        raise InvalidInputError(message, {"end": message})
+        raise create_field_error("end", "A log must end on the day that it starts.")
 
 
 def check_editable(log: OfficeLog, edited_at: datetime | None) -> None:

@@ -4,16 +4,14 @@ from collections import defaultdict
 from collections.abc import Sequence
 from typing import Any
 
-from sqlalchemy import BigInteger, ColumnElement, Select, String, exists, func, select
+from sqlalchemy import BigInteger, ColumnElement, Select, exists, func, select
 
 from daymark.locations.history import list_daily_distances, measure_outdated_days
 from daymark.locations.models import DailyDistance
 from daymark.pagination import Page, fetch_page
 from daymark.reports.date_range import DateRange
 from daymark.search import match_search
-from daymark.users.models import User
-
-NAME_ORDER = (func.lower(User.name, type_=String), User.id)
+from daymark.users.models import USER_NAME_ORDER, User
 
 
 def select_people(date_range: DateRange) -> Select[User]:
@@ -30,7 +28,7 @@ def match_days(date_range: DateRange) -> ColumnElement[bool]:
 def list_person_distances(query: dict[str, Any]) -> Page:
     date_range = query["date_range"]
     statement = select_people(date_range).where(match_search(query["search"], User.name))
-    sort_columns: list[Any] = [*NAME_ORDER]
+    sort_columns: list[Any] = [*USER_NAME_ORDER]
     if query["sort"].removeprefix("-") == "distanceM":
         # Only this order needs everyone measured. The name order measures one page.
         measure_outdated_days(match_days(date_range))

@@ -4,14 +4,9 @@ from marshmallow import ValidationError, fields, post_load, validate, validates_
 
 from daymark.pagination import PageQuerySchema
 from daymark.reports.date_range import DateRange
-from daymark.schemas import BaseSchema, CalendarDate, Text
+from daymark.schemas import BaseSchema, CalendarDate, Text, create_sort_field
 
 MAX_DAY_COUNT = 366
-
-
-def create_sort_field(*sort_keys: str) -> fields.String:
-    choices = [prefix + key for key in sort_keys for prefix in ("", "-")]
-    return fields.String(load_default=sort_keys[0], validate=validate.OneOf(choices))
 
 
 class DateRangeQuerySchema(BaseSchema):

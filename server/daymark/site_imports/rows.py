@@ -66,7 +66,7 @@ class ImportRow:
         self.messages.append(message)
 
     def parse_cell(self, parse: Callable[..., Parsed], *arguments: object) -> Parsed | None:
-        """Return `parse(*arguments)`, or records its error so that a row lists all of them."""
+        """Return `parse(*arguments)`, or record its error so that a row lists all of them."""
         try:
             return parse(*arguments)
         except CellError as error:

@@ -15,13 +15,14 @@ from zipfile import BadZipFile, ZipFile
 import chardet
 from openpyxl import load_workbook
 
+from daymark.config import MEGABYTE
 from daymark.errors import InvalidInputError
 from daymark.site_imports.columns import count_known_headers
 
-MAX_FILE_BYTES = 10 * 1024 * 1024
+MAX_FILE_BYTES = 10 * MEGABYTE
 MAX_ROW_COUNT = 50_000
 MAX_COLUMN_COUNT = 200
-MAX_UNPACKED_BYTES = 100 * 1024 * 1024
+MAX_UNPACKED_BYTES = 100 * MEGABYTE
 # The last row of an Excel worksheet.
 MAX_ROW_NUMBER = 1_048_576
 # Titles and notes may precede the header, which is searched for in this many rows.

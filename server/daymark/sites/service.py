@@ -7,8 +7,8 @@ from sqlalchemy.exc import IntegrityError
 
 from daymark.clock import get_current_time
 from daymark.concurrency import check_unchanged
-from daymark.database import db, match_any
-from daymark.errors import ConflictError, InvalidInputError, NotFoundError
+from daymark.database import db, get_record, match_any
+from daymark.errors import ConflictError, create_field_error
 from daymark.pagination import Page, fetch_page
 from daymark.push.events import notify_change, notify_everyone
 from daymark.search import match_search
@@ -20,10 +20,7 @@ EXTERNAL_ID_MESSAGE = "Another site already has this ID."
 
 
 def get_site(site_id: UUID) -> Site:
-    site = db.session.get(Site, site_id)
-    if site is None:
-        raise NotFoundError("This site does not exist.")
-    return site
+    return get_record(Site, site_id, "This site does not exist.")
 
 
 def match_sites(query: dict[str, Any]) -> ColumnElement[bool]:
@@ -50,7 +47,7 @@ def create_site(values: dict[str, Any], created_by: UUID) -> Site:
     )
     site = db.session.get(Site, values["id"])
     if site is None:
-        raise InvalidInputError(EXTERNAL_ID_MESSAGE, {"externalId": EXTERNAL_ID_MESSAGE})
+        raise create_field_error("externalId", EXTERNAL_ID_MESSAGE)
     if any(getattr(site, name) != value for name, value in values.items()):
         raise ConflictError("id_in_use", "This site was already saved with other details.")
     record_site_versions([site.id])
@@ -71,7 +68,7 @@ def update_site(site: Site, changes: dict[str, Any]) -> Site:
         db.session.flush()
     except IntegrityError as error:
         # The schema enforces every other constraint of the table.
-        raise InvalidInputError(EXTERNAL_ID_MESSAGE, {"externalId": EXTERNAL_ID_MESSAGE}) from error
+        raise create_field_error("externalId", EXTERNAL_ID_MESSAGE) from error
     record_site_versions([site.id])
     notify_site_changes([site.id])
     return site

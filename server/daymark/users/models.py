@@ -1,7 +1,7 @@
 from datetime import datetime
 from enum import StrEnum
 
-from sqlalchemy import CheckConstraint, ColumnElement, Index, case, func
+from sqlalchemy import CheckConstraint, ColumnElement, Index, Text, case, func
 from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -60,3 +60,7 @@ class User(UuidPrimaryKey, UpdatedAt, Base):
 
 
 Index("ix_users_name_id", func.lower(User.name), User.id)
+
+
+# The sort columns of every list of users.
+USER_NAME_ORDER = (func.lower(User.name, type_=Text), User.id)

@@ -2,13 +2,12 @@ import uuid
 from typing import Any
 
 from flask import current_app
-from sqlalchemy import ColumnElement, Text, and_, func, select
+from sqlalchemy import ColumnElement, and_, select
 
-from daymark.database import db
-from daymark.errors import NotFoundError
+from daymark.database import db, get_record
 from daymark.pagination import Page, fetch_page
 from daymark.search import match_search
-from daymark.users.models import User
+from daymark.users.models import USER_NAME_ORDER, User
 
 
 def is_organization_address(email: str) -> bool:
@@ -16,10 +15,7 @@ def is_organization_address(email: str) -> bool:
 
 
 def get_user(user_id: uuid.UUID) -> User:
-    user = db.session.get(User, user_id)
-    if user is None:
-        raise NotFoundError("This person no longer exists.")
-    return user
+    return get_record(User, user_id, "This person no longer exists.")
 
 
 def find_user_by_email(email: str) -> User | None:
@@ -37,5 +33,4 @@ def match_users(query: dict[str, Any], *filter_names: str) -> ColumnElement[bool
 
 def list_users(query: dict[str, Any]) -> Page:
     statement = select(User).where(match_users(query, "role", "active", "state"))
-    sort_columns = [func.lower(User.name, type_=Text), User.id]
-    return fetch_page(statement, sort_columns, cursor=query["cursor"], limit=query["limit"])
+    return fetch_page(statement, USER_NAME_ORDER, cursor=query["cursor"], limit=query["limit"])

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from daymark.database import db
+from daymark.database import db, get_record
 from daymark.errors import ForbiddenError, NotFoundError
 from daymark.users.models import User
 from daymark.visits.models import Visit
@@ -13,10 +13,7 @@ ROW_LOCK = {"key_share": True}
 
 
 def get_visit(visit_id: UUID) -> Visit:
-    visit = db.session.get(Visit, visit_id)
-    if visit is None:
-        raise NotFoundError(NOT_FOUND_MESSAGE)
-    return visit
+    return get_record(Visit, visit_id, NOT_FOUND_MESSAGE)
 
 
 def lock_visit(visit_id: UUID) -> Visit:

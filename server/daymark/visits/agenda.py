@@ -9,11 +9,9 @@ from daymark.json_rows import aggregate_rows
 from daymark.pagination import Page, fetch_page
 from daymark.search import match_search
 from daymark.sites.models import Site
-from daymark.users.models import Role, User
+from daymark.users.models import USER_NAME_ORDER, Role, User
 from daymark.visits.filters import match_site_or_assignee, match_status, match_statuses
 from daymark.visits.models import Visit
-
-PERSON_ORDER = (func.lower(User.name, type_=Text), User.id)
 
 
 def render_agenda(query: dict[str, Any]) -> str:
@@ -28,7 +26,7 @@ def render_agenda(query: dict[str, Any]) -> str:
     person_ids = db.session.scalars(select(User.id).where(match_people(query, is_shown))).all()
     page = fetch_page(
         select(User.id).where(match_any(User.id, person_ids)),
-        PERSON_ORDER,
+        USER_NAME_ORDER,
         cursor=query["cursor"],
         limit=query["limit"],
     )
@@ -72,7 +70,7 @@ def render_page(page: Page, person_count: int, is_shown: ColumnElement[bool]) ->
     people = (
         select(User.id, User.name, User.active, select(aggregate_rows(visits)).label("visits"))
         .where(match_any(User.id, page.items))
-        .order_by(*PERSON_ORDER)
+        .order_by(*USER_NAME_ORDER)
         .subquery()
     )
     agenda = select(

@@ -7,11 +7,11 @@ from uuid import UUID, uuid4
 from sqlalchemy.dialects.postgresql import insert
 
 from daymark.database import db
-from daymark.errors import ConflictError, ForbiddenError
+from daymark.errors import ConflictError, ForbiddenError, create_field_error
 from daymark.push.events import notify_change
 from daymark.users.models import User
 from daymark.visits.models import Visit
-from daymark.visits.references import check_assignee, check_sites, create_field_error, get_template
+from daymark.visits.references import check_assignee, check_sites, resolve_template
 from daymark.visits.replays import (
     calculate_request_digest,
     derive_record_ids,
@@ -77,7 +77,7 @@ def resolve_plan(
     """Return the columns of a new visit except its site, with the defaults filled in."""
     assignee_id = values.get("assignee_id", author.id)
     check_assignee(assignee_id)
-    template = get_template(values.get("template_id"), allows_archived)
+    template = resolve_template(values.get("template_id"), allows_archived)
     template_version = values.get("template_version", template.version)
     if template_version > template.version:
         raise create_field_error("templateVersion", "This checklist has no such version.")

@@ -13,7 +13,7 @@ from daymark.push.events import notify_change
 from daymark.users.models import User
 from daymark.visits.history import TRACKED_FIELDS, record_changes, record_event
 from daymark.visits.models import Visit
-from daymark.visits.references import check_changed_references, get_template, select_changes
+from daymark.visits.references import check_changed_references, resolve_template, select_changes
 from daymark.visits.steps.progress import adopt_conflicting_work
 
 # A device judges and answers by these, so they never change on an existing visit.
@@ -97,7 +97,7 @@ def replace_visit(visit: Visit, changes: dict[str, Any], admin: User) -> Visit:
     """Cancel `visit` and create a planned copy with `changes`, so that no status moves back."""
     values = {name: getattr(visit, name) for name in INHERITED_FIELDS} | changes
     if "template_id" in changes:
-        values["template_version"] = get_template(changes["template_id"]).version
+        values["template_version"] = resolve_template(changes["template_id"]).version
     visit.status = "cancelled"
     visit.series_date = None
     db.session.flush()

@@ -4,7 +4,7 @@ from typing import Any, get_args
 from marshmallow import ValidationError, fields, validate, validates_schema
 
 from daymark.pagination import PageQuerySchema
-from daymark.schemas import BaseSchema, BoundedList, Text, Timestamp
+from daymark.schemas import BaseSchema, BoundedList, Text, Timestamp, create_sort_field
 from daymark.visits.models import (
     DEFAULT_DURATION_MINUTES,
     MAX_DURATION_MINUTES,
@@ -133,7 +133,4 @@ class VisitQuerySchema(VisitFilterSchema):
     assignee_id = fields.UUID()
     site_id = fields.UUID()
     mismatch = fields.Boolean()
-    sort = fields.String(
-        load_default="scheduledStart",
-        validate=validate.OneOf([prefix + key for key in SORT_KEYS for prefix in ("", "-")]),
-    )
+    sort = create_sort_field(*SORT_KEYS)

@@ -9,7 +9,7 @@ from daymark.clock import get_current_time
 from daymark.database import db
 from daymark.pagination import Page, fetch_page
 from daymark.sites.models import Site
-from daymark.users.models import User
+from daymark.users.models import USER_NAME_ORDER, User
 from daymark.visits.filters import match_site_or_assignee, match_statuses
 from daymark.visits.models import Visit
 from daymark.visits.steps.models import IncompleteReport, VisitConflict
@@ -20,7 +20,7 @@ MAX_EARLIER_VISIT_COUNT = 200
 SORT_COLUMNS: dict[str, list[Any]] = {
     "scheduledStart": [],
     "siteName": [func.lower(Site.name, type_=String), Site.id],
-    "assigneeName": [func.lower(User.name, type_=String), User.id],
+    "assigneeName": [*USER_NAME_ORDER],
     "status": [Visit.status],
 }
 

@@ -8,16 +8,12 @@ from sqlalchemy import select
 
 from daymark.checklists.models import ChecklistTemplate
 from daymark.database import db
-from daymark.errors import InvalidInputError
+from daymark.errors import create_field_error
 from daymark.organization.service import get_organization
 from daymark.sites.models import Site
 from daymark.users.models import User
 
 INACTIVE_ASSIGNEE_MESSAGE = "Choose a person with an active account."
-
-
-def create_field_error(field_name: str, message: str) -> InvalidInputError:
-    return InvalidInputError(message, {field_name: message})
 
 
 def check_sites(site_ids: Collection[UUID], field_name: str, allows_archived: bool = False) -> None:
@@ -38,7 +34,7 @@ def check_assignee(user_id: UUID) -> None:
         raise create_field_error("assigneeId", INACTIVE_ASSIGNEE_MESSAGE)
 
 
-def get_template(template_id: UUID | None, allows_archived: bool = False) -> ChecklistTemplate:
+def resolve_template(template_id: UUID | None, allows_archived: bool = False) -> ChecklistTemplate:
     """Return the template, or the organization's default when `template_id` is None."""
     template_id = template_id or get_organization().default_template_id
     if template_id is None:
@@ -62,4 +58,4 @@ def check_changed_references(changes: dict[str, Any]) -> None:
     if "assignee_id" in changes:
         check_assignee(changes["assignee_id"])
     if "template_id" in changes:
-        get_template(changes["template_id"])
+        resolve_template(changes["template_id"])

@@ -15,7 +15,7 @@ from daymark.visits.steps.models import Answer, IncompleteReport, Submission, Ve
 
 
 @dataclass(frozen=True)
-class Notice:
+class Callout:
     tone: Tone
     title: str
     text: str
@@ -32,7 +32,7 @@ class VisitReport:
     is_completed: bool
     # Values by label.
     details: dict[str, str]
-    notices: list[Notice]
+    callouts: list[Callout]
     incomplete_photo_keys: list[str]
     checklist_name: str
     answers: list[tuple[ChecklistItem, Answer | None]]
@@ -67,13 +67,13 @@ def format_duration(start: datetime, end: datetime) -> str:
 
 
 def join_lines(text: str) -> str:
-    """Keep the text of a notice short enough for one page."""
+    """Keep the text of a callout short enough for one page."""
     return " ".join(text.split())
 
 
-def describe_verification(verification: Verification | None) -> Notice:
+def describe_verification(verification: Verification | None) -> Callout:
     if verification is None:
-        return Notice(WARNING, "Location not verified", "No position was recorded for this visit.")
+        return Callout(WARNING, "Location not verified", "No position was recorded for this visit.")
     if verification.distance_m is None or verification.accuracy_m is None:
         title, lines = "Location unavailable", ["The device couldn't find its location."]
     else:
@@ -89,12 +89,12 @@ def describe_verification(verification: Verification | None) -> Notice:
     if verification.mismatch_remark:
         lines.append(f"Remark: {join_lines(verification.mismatch_remark)}")
     is_doubtful = verification.mismatch or verification.is_mocked
-    return Notice(WARNING if is_doubtful else SUCCESS, title, "\n".join(lines))
+    return Callout(WARNING if is_doubtful else SUCCESS, title, "\n".join(lines))
 
 
-def describe_incomplete_report(report: IncompleteReport) -> Notice:
+def describe_incomplete_report(report: IncompleteReport) -> Callout:
     title = f"Not completed: {INCOMPLETE_REASON_LABELS[report.reason]}"
-    return Notice(DANGER, title, join_lines(report.note or ""))
+    return Callout(DANGER, title, join_lines(report.note or ""))
 
 
 def pair_answers(
@@ -131,9 +131,9 @@ def load_visit_report(visit: Visit, clock_hours: int) -> VisitReport:
     if verification and ended_at >= verification.verified_at:
         details["Time on site"] = format_duration(verification.verified_at, ended_at)
 
-    notices = [describe_verification(verification)]
+    callouts = [describe_verification(verification)]
     if incomplete_report:
-        notices.append(describe_incomplete_report(incomplete_report))
+        callouts.append(describe_incomplete_report(incomplete_report))
     photo_key = incomplete_report and incomplete_report.photo_key
     return VisitReport(
         visit_id=visit.id,
@@ -144,7 +144,7 @@ def load_visit_report(visit: Visit, clock_hours: int) -> VisitReport:
         date_text=details["Date"],
         is_completed=submission is not None,
         details=details,
-        notices=notices,
+        callouts=callouts,
         incomplete_photo_keys=[str(photo_key)] if photo_key else [],
         checklist_name=visit.template.name,
         answers=pair_answers(visit.template.items, submission) if submission else [],

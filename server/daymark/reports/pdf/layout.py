@@ -5,7 +5,7 @@ from flask import current_app
 from fpdf.enums import Align
 
 from daymark.reports.pdf.checklist import draw_checklist
-from daymark.reports.pdf.content import Notice, VisitReport
+from daymark.reports.pdf.content import Callout, VisitReport
 from daymark.reports.pdf.document import (
     ACCENT_COLOR,
     BODY,
@@ -89,27 +89,27 @@ def draw_details(document: Document, details: dict[str, str]) -> None:
     document.set_y(top + CARD_PADDING)
 
 
-def draw_notice(document: Document, notice: Notice) -> None:
+def draw_callout(document: Document, callout: Callout) -> None:
     x, width = PAGE_MARGIN + CARD_PADDING, document.epw - 2 * CARD_PADDING
-    text_height = document.measure_height(notice.text, BODY, width) if notice.text else 0
+    text_height = document.measure_height(callout.text, BODY, width) if callout.text else 0
     height = STRONG.line_height + text_height + 2 * CARD_GAP
     document.reserve_height(height)
-    document.draw_box(PAGE_MARGIN, document.epw, height, notice.tone.background_color)
+    document.draw_box(PAGE_MARGIN, document.epw, height, callout.tone.background_color)
     document.ln(CARD_GAP)
-    document.draw_text(notice.title, replace(STRONG, color=notice.tone.text_color), x=x)
-    if notice.text:
-        document.draw_text(notice.text, BODY, x=x, width=width)
+    document.draw_text(callout.title, replace(STRONG, color=callout.tone.text_color), x=x)
+    if callout.text:
+        document.draw_text(callout.text, BODY, x=x, width=width)
     document.ln(2 * CARD_GAP)
 
 
-def draw_missing_font_notice(document: Document) -> None:
+def draw_missing_font_callout(document: Document) -> None:
     script_names = ", ".join(sorted(document.missing_scripts))
     logger.warning("FONT_DIRECTORY has no font for characters of these scripts: %s", script_names)
     text = (
         f"Each {MISSING_GLYPH} stands for a character that the server has no font for. "
         "The full text is in Daymark."
     )
-    draw_notice(document, Notice(WARNING, "Some characters couldn't be shown", text))
+    draw_callout(document, Callout(WARNING, "Some characters couldn't be shown", text))
 
 
 def render_visit_report(report: VisitReport) -> bytes:
@@ -123,8 +123,8 @@ def render_visit_report(report: VisitReport) -> bytes:
     draw_letterhead(document, report)
     draw_title(document, report)
     draw_details(document, report.details)
-    for notice in report.notices:
-        draw_notice(document, notice)
+    for callout in report.callouts:
+        draw_callout(document, callout)
     if report.incomplete_photo_keys:
         draw_photos(document, report.incomplete_photo_keys)
     if report.answers:
@@ -132,6 +132,6 @@ def render_visit_report(report: VisitReport) -> bytes:
         draw_checklist(document, report.checklist_name, report.answers)
     document.ln(CARD_GAP)
     if document.missing_scripts:
-        draw_missing_font_notice(document)
+        draw_missing_font_callout(document)
     document.draw_text(f"Time zone: {report.time_zone} · Reference: {report.visit_id}", CAPTION)
     return bytes(document.output())

@@ -5,8 +5,8 @@ from uuid import UUID
 from sqlalchemy import select
 
 from daymark.concurrency import check_unchanged
-from daymark.database import db
-from daymark.errors import NotFoundError
+from daymark.database import db, get_record
+from daymark.errors import create_field_error
 from daymark.organization.service import get_organization
 from daymark.organization.working_hours import ONE_DAY
 from daymark.pagination import Page, fetch_page
@@ -16,12 +16,7 @@ from daymark.visits.access import lock_visit
 from daymark.visits.creation import resolve_plan, schedule_sites
 from daymark.visits.editing import apply_changes, mark_series_exceptions
 from daymark.visits.models import Visit
-from daymark.visits.references import (
-    check_changed_references,
-    check_sites,
-    create_field_error,
-    select_changes,
-)
+from daymark.visits.references import check_changed_references, check_sites, select_changes
 from daymark.visits.replays import (
     calculate_request_digest,
     derive_record_ids,
@@ -34,10 +29,7 @@ SHARED_FIELDS = ("assignee_id", "template_id", "duration_minutes", "notes")
 
 
 def get_series(series_id: UUID) -> VisitSeries:
-    series = db.session.get(VisitSeries, series_id)
-    if series is None:
-        raise NotFoundError("This recurring visit does not exist.")
-    return series
+    return get_record(VisitSeries, series_id, "This recurring visit does not exist.")
 
 
 def list_series(query: dict[str, Any]) -> Page:
@@ -96,7 +88,7 @@ def change_series(series: VisitSeries, values: dict[str, Any], admin: User) -> N
     first_date = series_date
     if values.get("scheduled_start", visit.scheduled_start) != visit.scheduled_start:
         plan["scheduled_start"] = values["scheduled_start"]
-        first_date, schedule = reschedule(series, series_date, values["scheduled_start"])
+        first_date, schedule = move_schedule(series, series_date, values["scheduled_start"])
         changes |= schedule
     if "recurrence" in values:
         changes |= select_changes(series, resolve_rule(values["recurrence"], first_date))
@@ -134,7 +126,7 @@ def lock_occurrence(series: VisitSeries, visit_id: UUID) -> tuple[Visit, date]:
     return visit, visit.series_date
 
 
-def reschedule(
+def move_schedule(
     series: VisitSeries, series_date: date, start: datetime
 ) -> tuple[date, dict[str, Any]]:
     """Return the local date of `start`, and the columns that move `series_date` to `start`."""

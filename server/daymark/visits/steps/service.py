@@ -7,8 +7,8 @@ from uuid import UUID, uuid4
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
-from daymark.database import db
-from daymark.errors import ConflictError, NotFoundError
+from daymark.database import db, get_record
+from daymark.errors import ConflictError
 from daymark.pagination import Page, fetch_page
 from daymark.photos.service import reference_photos
 from daymark.push.events import notify_change
@@ -124,10 +124,7 @@ def list_submissions(query: dict[str, Any]) -> Page:
 
 
 def get_submission(submission_id: UUID) -> Submission:
-    submission = db.session.get(Submission, submission_id)
-    if submission is None:
-        raise NotFoundError("This submission does not exist.")
-    return submission
+    return get_record(Submission, submission_id, "This submission does not exist.")
 
 
 def is_report_photo_visible(photo_key: UUID, user: User) -> bool:

@@ -3,10 +3,10 @@
 from typing import Any
 
 from daymark.database import db
+from daymark.errors import create_field_error
 from daymark.geo import calculate_distance_m
 from daymark.sites.models import SiteVersion
 from daymark.visits.models import Visit
-from daymark.visits.references import create_field_error
 
 # Without this cap a coarse fix would verify from any distance that its accuracy covers.
 MAX_ACCURACY_ALLOWANCE_M = 100

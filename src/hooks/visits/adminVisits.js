@@ -5,7 +5,7 @@ import { useApi } from '../../context/ApiContext.js';
 import { addAgendaEntries } from '../../domain/agenda.js';
 import { useTeamOfficeLogs } from '../officeLogs.js';
 import { useRecordWithOperations } from '../operations.js';
-import { usePagedList } from '../records.js';
+import { keepDataOfRange, usePagedList } from '../records.js';
 
 // Push events deliver changes sooner. Polling covers a lost event.
 const POLL_INTERVAL_MS = 60_000;
@@ -41,10 +41,7 @@ export function useAgenda({ from, to, search, status, hasOfficeLogs }) {
     '/agenda',
     { from, to, search, status },
     {
-      placeholderData: (data, previousQuery) => {
-        const previous = previousQuery?.queryKey[2];
-        return previous?.from === from && previous?.to === to ? data : undefined;
-      },
+      placeholderData: keepDataOfRange({ from, to }),
     },
   );
   const officeLogsQuery = useTeamOfficeLogs({ from, to, isEnabled: hasOfficeLogs });

@@ -13,8 +13,8 @@ const MAP_RENDER_MS = 1500;
  * @typedef {object} Scene
  * @property {string} name
  * @property {'admin'|'employee'|null} role Null captures a signed-out page.
- * @property {string|function({admin: object, employee: object}): Promise<string>} url A function
- *   receives an API client for each role.
+ * @property {string|function(object): Promise<string>} url A function receives `admin` and
+ *   `employee`, which are API clients, and the `server`.
  * @property {string[]} [states] Keys of `STATES`; `default` when omitted.
  * @property {Array<function(import('@playwright/test').Page): Promise>} [steps]
  * @property {number[]} [widths] Limits the scene to these widths.
@@ -33,7 +33,7 @@ async function waitForData(page, state) {
 async function waitForRender(page, state) {
   await waitForData(page, state);
   if (!state.lacksData && (await page.getByTestId('map-frame').first().isVisible())) {
-    await page.waitForFunction(() => window.isMapLoaded);
+    await page.waitForFunction(() => window.isMapSettled);
     await page.waitForTimeout(MAP_RENDER_MS);
   }
 }

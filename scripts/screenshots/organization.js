@@ -47,6 +47,7 @@ async function startOrganization({ browser, port, webDirectory, isEmpty, errors 
   const contexts = {};
   return {
     clients: {
+      server,
       admin: await createSignedInClient(ADMIN),
       employee: await createSignedInClient(EMPLOYEE),
     },

@@ -6,6 +6,7 @@ const { chromium } = require('@playwright/test');
 
 const { getLaunchOptions } = require('../../e2e/support/browser.js');
 const { ROOT_DIRECTORY } = require('../../e2e/support/webBuild.js');
+const { ACCOUNT_SCENES } = require('./accountScenes.js');
 const { ADMIN_SCENES } = require('./adminScenes.js');
 const { captureScene, WIDTHS } = require('./capture.js');
 const { EMPLOYEE_SCENES } = require('./employeeScenes.js');
@@ -16,7 +17,7 @@ const { STATES } = require('./states.js');
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'build/screenshots');
 const WEB_DIRECTORY = path.join(ROOT_DIRECTORY, 'build/screenshots-app');
 
-const SCENES = [...ADMIN_SCENES, ...EMPLOYEE_SCENES];
+const SCENES = [...ACCOUNT_SCENES, ...ADMIN_SCENES, ...EMPLOYEE_SCENES];
 
 const OPTIONS = {
   scene: { type: 'string', default: '' },

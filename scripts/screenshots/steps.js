@@ -20,4 +20,8 @@ function chooseFile(buttonName, fileName, text) {
   };
 }
 
-module.exports = { chooseFile, click, fill };
+function waitForText(text) {
+  return (page) => page.getByText(text).first().waitFor();
+}
+
+module.exports = { chooseFile, click, fill, waitForText };

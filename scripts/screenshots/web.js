@@ -9,14 +9,16 @@ async function clearUserStorage(storage) {
   await storage.removeMany(keys.filter((key) => key.startsWith('user/')));
 }
 
-/** Returns a map that sets `window.isMapLoaded`, for which capture.js waits. */
+/** Returns a map that sets `window.isMapSettled`, for which capture.js waits, on load or error. */
 function reportMapLoad(PlatformMap) {
-  return function ReportingMap({ onLoad, ...props }) {
-    function handleLoad() {
-      window.isMapLoaded = true;
-      onLoad();
-    }
-    return <PlatformMap {...props} onLoad={handleLoad} />;
+  const createListener = (callback) => () => {
+    window.isMapSettled = true;
+    callback();
+  };
+  return function ReportingMap({ onLoad, onError, ...props }) {
+    return (
+      <PlatformMap {...props} onLoad={createListener(onLoad)} onError={createListener(onError)} />
+    );
   };
 }
 

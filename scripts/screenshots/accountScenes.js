@@ -1,0 +1,65 @@
+const { APPEARANCE_STATES } = require('./states.js');
+const { click, fill, waitForText } = require('./steps.js');
+
+const EMAIL_LABEL = 'Company e-mail';
+
+/** Resolves to the link in the mail that `sendMail(clients)` causes. */
+function createMailUrl(sendMail) {
+  return async (clients) => {
+    await sendMail(clients);
+    return /href="(http[^"]+)"/.exec((await clients.server.listMail()).at(-1).html)[1];
+  };
+}
+
+const RESET_URL = createMailUrl(({ admin }) =>
+  admin.post('/auth/forgot', { email: 'jonas.berg@example.com' }),
+);
+
+const INVITATION_URL = createMailUrl(({ admin }) =>
+  admin.post('/auth/invite', { invitees: [{ email: 'ada.moss@example.com', name: 'Ada Moss' }] }),
+);
+
+const SIGNED_OUT_SCENES = [
+  { name: 'login', url: '/login', states: ['default', 'dark', 'large-text'] },
+  { name: 'login-errors', url: '/login', steps: [click('Sign in')] },
+  {
+    name: 'login-refused',
+    url: '/login',
+    steps: [
+      fill(EMAIL_LABEL, 'nobody@example.com'),
+      fill('Password', 'incorrect'),
+      click('Sign in'),
+      (page) => page.getByRole('alert').first().waitFor(),
+    ],
+  },
+  { name: 'forgot-password', url: '/forgot-password', states: ['default', 'large-text'] },
+  {
+    name: 'forgot-password-sent',
+    url: '/forgot-password',
+    steps: [
+      fill(EMAIL_LABEL, 'nobody@example.com'),
+      click('Send reset link'),
+      waitForText('Check your e-mail'),
+    ],
+  },
+  { name: 'reset-password', url: RESET_URL },
+  { name: 'reset-password-expired', url: '/reset-password?code=expired' },
+  { name: 'invitation', url: INVITATION_URL },
+  { name: 'invitation-expired', url: '/accept-invitation?code=expired' },
+];
+
+const SIGNED_IN_SCENES = [
+  { name: 'profile', url: '/profile', states: APPEARANCE_STATES },
+  { name: 'deletion-request', url: '/profile', steps: [click('Request deletion of my data')] },
+  { name: 'password-errors', url: '/profile/password', steps: [click('Save password')] },
+  { name: 'privacy', url: '/privacy', states: APPEARANCE_STATES },
+  { name: 'not-found', url: '/no-such-page' },
+];
+
+/** @type {import('./capture.js').Scene[]} */
+const ACCOUNT_SCENES = [
+  ...SIGNED_OUT_SCENES.map((scene) => ({ ...scene, role: null })),
+  ...SIGNED_IN_SCENES.map((scene) => ({ ...scene, role: 'employee' })),
+].map((scene) => ({ ...scene, name: `account-${scene.name}` }));
+
+module.exports = { ACCOUNT_SCENES };

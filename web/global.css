@@ -44,6 +44,12 @@ body {
   scrollbar-width: thin;
 }
 
+/* These handle touches themselves, so the browser must not scroll or zoom the page. */
+#signature-pad,
+#zoom-viewport {
+  touch-action: none;
+}
+
 /* Drawn inside the element, because lists and scroll views clip anything outside it. */
 :focus-visible {
   outline: 2px solid var(--focus-color);

@@ -42,6 +42,7 @@ export function AnswerInput({ item, answer, onChange, onBlur, isPreview }) {
           isLabelHidden
           multiline
           label={label}
+          placeholder="Your answer"
           value={valueProps.value}
           onChangeText={valueProps.onChange}
           onBlur={onBlur}

@@ -7,7 +7,16 @@ import {
   validateAnswer,
 } from '../../domain/checklistAnswers.js';
 import { createStyles } from '../../theme/index.js';
-import { Banner, Card, FieldError, Inline, Stack, Text, TextField } from '../ui/index.js';
+import {
+  Banner,
+  Card,
+  FieldError,
+  Inline,
+  Stack,
+  Text,
+  TextField,
+  useIsNarrow,
+} from '../ui/index.js';
 import { AnswerInput } from './AnswerInput.js';
 
 /**
@@ -28,6 +37,7 @@ export const ChecklistItemCard = memo(function ChecklistItemCard({
   isPreview = false,
 }) {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const [wasBlurred, setWasBlurred] = useState(false);
   const isErrorVisible = shouldShowError || (wasBlurred && isAnswered(answer));
   const error = isErrorVisible ? validateAnswer(item, answer) : undefined;
@@ -37,7 +47,7 @@ export const ChecklistItemCard = memo(function ChecklistItemCard({
   return (
     <Card style={[styles.card, error && styles.invalid]}>
       <Stack gap="xs">
-        <Inline gap="md" style={styles.heading}>
+        <Inline shouldWrap={isNarrow} style={styles.heading}>
           <Text weight="semibold" style={styles.label}>
             {item.label}
           </Text>
@@ -68,6 +78,6 @@ export const ChecklistItemCard = memo(function ChecklistItemCard({
 const useStyles = createStyles(({ tones, spacing }) => ({
   card: { gap: spacing.md },
   invalid: { borderColor: tones.danger.dot },
-  heading: { alignItems: 'baseline' },
-  label: { flex: 1, fontSize: 16 },
+  heading: { alignItems: 'baseline', justifyContent: 'space-between', rowGap: 0 },
+  label: { flexShrink: 1, fontSize: 16 },
 }));

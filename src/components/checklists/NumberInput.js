@@ -2,13 +2,15 @@ import { formatRange } from '../../domain/checklistAnswers.js';
 import { parseNumberInput } from '../../domain/numberInput.js';
 import { createStyles } from '../../theme/index.js';
 import { joinDetails } from '../../utils/format.js';
-import { Button, Inline, Stack, Text, TextField, Touchable } from '../ui/index.js';
+import { Button, Inline, Stack, Text, TextField, Touchable, useIsNarrow } from '../ui/index.js';
 
 /** `value` is the text as typed. An ambiguous comma offers both of its readings. */
 export function NumberInput({ item, value, onChange, onBlur }) {
   const styles = useStyles();
   const text = value ?? '';
   const range = formatRange(item);
+  // Inside a narrow field, the range would leave no room for the value.
+  const isRangeBelow = useIsNarrow();
   const { candidates } = parseNumberInput(text);
 
   // The decimal keypad of iOS has no minus key.
@@ -18,7 +20,9 @@ export function NumberInput({ item, value, onChange, onBlur }) {
       onPress={() => onChange(text.startsWith('-') ? text.slice(1) : `-${text}`)}
       style={styles.signButton}
     >
-      <Text variant="label">+/−</Text>
+      <Text variant="label" maxFontSizeMultiplier={1.4}>
+        +/−
+      </Text>
     </Touchable>
   );
 
@@ -30,13 +34,14 @@ export function NumberInput({ item, value, onChange, onBlur }) {
         value={text}
         inputMode="decimal"
         autoComplete="off"
-        suffix={joinDetails(item.unit, range && `expected ${range}`)}
+        suffix={joinDetails(item.unit, range && !isRangeBelow && `expected ${range}`)}
+        hint={range && isRangeBelow ? `Expected ${range}` : undefined}
         action={signButton}
         onChangeText={onChange}
         onBlur={onBlur}
       />
       {candidates && (
-        <Inline>
+        <Inline shouldWrap>
           {candidates.map((candidate) => (
             <Button
               key={candidate}

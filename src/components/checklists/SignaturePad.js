@@ -36,6 +36,7 @@ export function SignaturePad({ path, onChange }) {
 
   return (
     <View
+      id="signature-pad"
       testID="signature-pad"
       style={styles.pad}
       onLayout={({ nativeEvent }) => {

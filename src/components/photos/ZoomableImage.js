@@ -40,6 +40,7 @@ export function ZoomableImage({ uri, label }) {
   return (
     <View style={styles.fill}>
       <View
+        id="zoom-viewport"
         style={styles.viewport}
         onLayout={({ nativeEvent }) => {
           viewportRef.current = nativeEvent.layout;

@@ -98,7 +98,7 @@ export function SharingCard({ isCompact = false, header, style }) {
     <Card isPadded={false} style={style}>
       {header}
       {header && <Divider />}
-      <Inline gap={isCompact ? 'sm' : 'md'} style={[styles.row, isCompact && styles.compactRow]}>
+      <Inline gap={isCompact ? 'sm' : 'md'} style={styles.row}>
         {isCompact ? (
           <Icon name={icon} size={14} color={tone} />
         ) : (
@@ -134,8 +134,7 @@ export function SharingCard({ isCompact = false, header, style }) {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  row: { paddingVertical: 10, paddingHorizontal: spacing.lg },
-  compactRow: { paddingVertical: 2 },
-  texts: { flex: 1 },
+  row: { paddingHorizontal: spacing.lg },
+  texts: { flex: 1, paddingVertical: 10 },
   remedy: { margin: spacing.md, marginTop: 0 },
 }));

@@ -8,7 +8,7 @@ import { Overlay } from './Overlay.js';
 import { SlideIn } from './SlideIn.js';
 import { Inline } from './Stack.js';
 import { Text } from './Text.js';
-import { useIsWide } from './useIsWide.js';
+import { useIsNarrow, useIsWide } from './useIsWide.js';
 
 /**
  * A bottom sheet on phones; on wide windows a centred dialog or a side panel (`variant`).
@@ -37,6 +37,7 @@ export function Sheet({
   const styles = useStyles();
   const { spacing } = useTheme();
   const insets = useSafeAreaInsets();
+  const isNarrow = useIsNarrow();
   const layout = useIsWide() ? variant : 'bottom';
   if (!isOpen) {
     return null;
@@ -64,7 +65,7 @@ export function Sheet({
         ]}
       >
         <Inline gap="md" style={styles.header}>
-          {icon && <IconBadge icon={icon} tone={tone} />}
+          {icon && !isNarrow && <IconBadge icon={icon} tone={tone} />}
           <View style={styles.titles}>
             <Text variant="heading" headingLevel={2}>
               {title}

@@ -16,8 +16,8 @@ import {
   Text,
   useIsWide,
 } from '../../../components/ui/index.js';
+import { NavigateButton } from '../../../components/visits/NavigateButton.js';
 import { TimeLabel } from '../../../components/visits/TimeLabel.js';
-import { useDeviceLinks } from '../../../components/visits/useDeviceLinks.js';
 import { ROUTES } from '../../../config/routes.js';
 import { collectPhotoKeys } from '../../../domain/checklistAnswers.js';
 import { selectDayVisits, selectNextVisit } from '../../../domain/schedule.js';
@@ -49,7 +49,6 @@ function VisitNumbers({ visit }) {
 
 function NextVisit() {
   const navigation = useNavigation();
-  const { openDirections } = useDeviceLinks();
   const visit = selectNextVisit(selectDayVisits(useMyVisits().visits, useNow()));
   if (!visit) {
     return null;
@@ -63,15 +62,7 @@ function NextVisit() {
           subtitle={visit.site.address}
           leading={<TimeLabel time={visit.scheduledStart} />}
           onPress={() => navigation.replace(ROUTES.Visit, { visitId: visit.id })}
-          action={
-            <Button
-              label="Navigate"
-              icon="navigation"
-              variant="secondary"
-              size="small"
-              onPress={() => openDirections(visit.site)}
-            />
-          }
+          action={<NavigateButton site={visit.site} />}
         />
       </GroupedList>
     </Section>
@@ -91,7 +82,7 @@ function CompletionPage({ visit, onDone }) {
         <View style={styles.ring}>
           <IconBadge icon="check" tone="success" size={88} />
         </View>
-        <Text variant="largeTitle" headingLevel={1} align="center">
+        <Text variant="largeTitle" headingLevel={1} maxFontSizeMultiplier={1.5} align="center">
           {visit.conflict ? 'Checklist submitted' : 'Visit completed'}
         </Text>
         <Text color="textSecondary" align="center">

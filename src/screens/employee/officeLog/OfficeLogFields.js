@@ -2,7 +2,13 @@ import { startOfMinute } from 'date-fns';
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
-import { Banner, FormTextField, Inline, TimeField } from '../../../components/ui/index.js';
+import {
+  Banner,
+  FormTextField,
+  Inline,
+  TimeField,
+  useFontScale,
+} from '../../../components/ui/index.js';
 import { TEXT_LIMITS, validateLength } from '../../../domain/limits.js';
 import {
   findOverlappingLogs,
@@ -15,6 +21,8 @@ import { useMyOfficeLogs } from '../../../hooks/officeLogs.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { formatDuration, formatTimeRange } from '../../../utils/format.js';
 import { trimToNull } from '../../../utils/text.js';
+
+const MIN_TIME_FIELD_WIDTH = 140;
 
 /** Converts the form's values, whose `end` is null until it is chosen, to the API's fields. */
 export function readLogFields({ title, description, start, end }) {
@@ -55,12 +63,13 @@ function PeriodFields({ control, logId }) {
   const start = startField.value;
   const end = resolveEnd(start, endField.value, now);
   const isValid = !validateEnd(start, end);
+  const timeStyle = { flexGrow: 1, flexBasis: MIN_TIME_FIELD_WIDTH * useFontScale() };
   const duration = isValid ? formatDuration(getLogMinutes({ start, end })) : undefined;
 
   return (
     <>
       <Inline shouldWrap gap="md" style={styles.period}>
-        <TimeField label="Start" value={start} onChange={startField.onChange} style={styles.time} />
+        <TimeField label="Start" value={start} onChange={startField.onChange} style={timeStyle} />
         <TimeField
           label="End"
           // A value that changed every second would reset an open picker.
@@ -68,7 +77,7 @@ function PeriodFields({ control, logId }) {
           hint={duration && endField.value === null ? `Now · ${duration}` : duration}
           error={fieldState.error?.message}
           onChange={endField.onChange}
-          style={styles.time}
+          style={timeStyle}
         />
       </Inline>
       {isValid && <OverlapWarning period={{ id: logId, start, end }} />}
@@ -104,5 +113,4 @@ export function OfficeLogFields({ control, logId }) {
 
 const styles = StyleSheet.create({
   period: { alignItems: 'flex-start' },
-  time: { flexGrow: 1, flexBasis: 140 },
 });

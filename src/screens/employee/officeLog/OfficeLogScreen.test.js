@@ -59,7 +59,7 @@ test('running office work survives a restart and ends when it is saved', async (
 
   const [[start, end]] = readStoredPeriods(server);
   expect([start.getMinutes(), end.getMinutes()]).toEqual([0, 45]);
-  expect(screen.getByRole('button', { name: /Stocktake/ })).toHaveTextContent(
+  expect(await screen.findByRole('button', { name: /Stocktake/ })).toHaveTextContent(
     /Office work · 45 min/,
   );
   expect(screen.getByRole('button', { name: 'Start office work' })).toBeOnTheScreen();

@@ -12,7 +12,8 @@ import { RouteMap } from './RouteMap.js';
 import { RouteSummary } from './RouteSummary.js';
 import { StopRow } from './StopRow.js';
 
-const SHEET_RATIOS = { collapsed: 0.44, expanded: 0.9 };
+// Percentages give the sheet its height in the first frame, before the layout is measured.
+const SHEET_PERCENTAGES = { collapsed: 44, expanded: 90 };
 
 /** The stops beside the map, in a sheet over it on phones, or alone while offline. */
 export function RoutePlan({ visits, now, onVisitPress }) {
@@ -49,12 +50,12 @@ export function RoutePlan({ visits, now, onVisitPress }) {
       </View>
     );
   }
-  const collapsedHeight = Math.round(height * SHEET_RATIOS.collapsed);
+  const collapsedHeight = Math.round((height * SHEET_PERCENTAGES.collapsed) / 100);
   return (
     <View style={styles.fill} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
       <RouteMap {...mapProps} padding={{ bottom: collapsedHeight }} />
       <MapSheet
-        height={isExpanded ? height * SHEET_RATIOS.expanded : collapsedHeight}
+        height={`${SHEET_PERCENTAGES[isExpanded ? 'expanded' : 'collapsed']}%`}
         isExpanded={isExpanded}
         onExpandedChange={setIsExpanded}
         header={summary}

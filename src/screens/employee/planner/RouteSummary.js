@@ -4,6 +4,9 @@ import { sumLegs } from '../../../domain/route.js';
 import { formatCount, joinDetails } from '../../../utils/format.js';
 import { formatLeg } from './formatLeg.js';
 
+// The summary does not scroll, so it must leave room for the stops.
+const MAX_FONT_SCALE = 1.3;
+
 function describeRoute(route, stops) {
   const method = route.isEstimate ? 'Estimated' : 'By road';
   const origin = stops[0].leg ? 'your position' : 'the first visit';
@@ -14,7 +17,11 @@ function describeRoute(route, stops) {
 function RouteStatus({ route, stops, query }) {
   const isOnline = useIsOnline();
   if (route) {
-    return <Text variant="secondary">{describeRoute(route, stops)}</Text>;
+    return (
+      <Text variant="secondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        {describeRoute(route, stops)}
+      </Text>
+    );
   }
   if (!isOnline || query.error?.code === 'network_error') {
     return <Banner tone="warning" icon="wifi-off" title="Routes unavailable offline" />;
@@ -36,7 +43,7 @@ export function RouteSummary({ route, stops, query, style }) {
   const totals = route?.legs.length > 0 && formatLeg(sumLegs(route.legs));
   return (
     <Stack gap="xs" style={style}>
-      <Text variant="heading" headingLevel={2}>
+      <Text variant="heading" headingLevel={2} maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {joinDetails(formatCount(stops.length, 'stop'), totals)}
       </Text>
       <RouteStatus route={route} stops={stops} query={query} />

@@ -1,14 +1,13 @@
 import { View } from 'react-native';
 
-import { Button, Icon, Inline, ListRow, Text } from '../../../components/ui/index.js';
-import { useDeviceLinks } from '../../../components/visits/useDeviceLinks.js';
+import { Icon, Inline, ListRow, Text } from '../../../components/ui/index.js';
+import { NavigateButton } from '../../../components/visits/NavigateButton.js';
 import { createStyles } from '../../../theme/index.js';
 import { formatDuration, formatTime, joinDetails } from '../../../utils/format.js';
 import { formatLeg } from './formatLeg.js';
 
 export function StopRow({ stop, number, onPress }) {
   const styles = useStyles();
-  const { openDirections } = useDeviceLinks();
   const { visit, leg, minutesLate } = stop;
 
   return (
@@ -20,21 +19,12 @@ export function StopRow({ stop, number, onPress }) {
       )}
       leading={
         <View style={styles.number}>
-          <Text variant="label" weight="semibold" color="onAccent">
+          <Text variant="label" weight="semibold" color="onAccent" maxFontSizeMultiplier={1.3}>
             {number}
           </Text>
         </View>
       }
-      action={
-        <Button
-          label="Navigate"
-          aria-label={`Navigate to ${visit.site.name}`}
-          icon="navigation"
-          variant="secondary"
-          size="small"
-          onPress={() => openDirections(visit.site)}
-        />
-      }
+      action={<NavigateButton site={visit.site} />}
       hasChevron={false}
       onPress={onPress}
     >

@@ -24,7 +24,11 @@ export function StepIndicator({ step }) {
             <View
               style={[styles.bar, index < currentIndex && styles.done, isCurrent && styles.current]}
             />
-            <Text variant="caption" {...(isCurrent && { color: 'text', weight: 'semibold' })}>
+            <Text
+              variant="caption"
+              maxFontSizeMultiplier={1.4}
+              {...(isCurrent && { color: 'text', weight: 'semibold' })}
+            >
               {label}
             </Text>
           </View>

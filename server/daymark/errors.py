@@ -23,7 +23,7 @@ class UnauthorizedError(ApiError):
 
 
 class ForbiddenError(ApiError):
-    def __init__(self, message: str = "You don't have access to this.") -> None:
+    def __init__(self, message: str = "You don’t have access to this.") -> None:
         super().__init__(403, "forbidden", message)
 
 

@@ -1,7 +1,7 @@
 /** A write to device storage failed. `message` is safe to show to the user. */
 class StorageError extends Error {
   constructor(cause) {
-    super("This couldn't be saved on your device. Free up some space and try again.", { cause });
+    super('This couldn’t be saved on your device. Free up some space and try again.', { cause });
     this.name = 'StorageError';
   }
 }

@@ -49,7 +49,7 @@ class ChecklistItemSchema(BaseSchema):
         if item["type"] != "number" and (bounds or item["unit"]):
             raise ValidationError("Only a number has a unit and a range.", "type")
         if bounds != sorted(bounds):
-            raise ValidationError("The highest value can't be below the lowest.", "max")
+            raise ValidationError("The highest value can’t be below the lowest.", "max")
 
 
 def check_item_ids(items: list[dict[str, Any]]) -> None:

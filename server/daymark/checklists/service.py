@@ -72,7 +72,7 @@ def update_template(template: ChecklistTemplate, changes: dict[str, Any]) -> Che
     if is_archived and changes.get("is_default", template.is_default):
         raise ConflictError(
             "default_template",
-            "The default checklist can't be archived. Make another checklist the default first.",
+            "The default checklist can’t be archived. Make another checklist the default first.",
         )
     template.archived_at = (template.archived_at or get_current_time()) if is_archived else None
 

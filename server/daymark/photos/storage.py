@@ -30,7 +30,7 @@ def write_files(photo_key: UUID, renditions: dict[str, bytes]) -> None:
             write_atomically(get_photo_path(photo_key, size), content)
     except OSError as error:
         logger.error("Cannot write to PHOTO_DIRECTORY: %s", error.strerror)
-        message = "The server can't store photos right now. This will be tried again."
+        message = "The server can’t store photos right now. This will be tried again."
         raise ApiError(503, "storage_unavailable", message) from error
 
 

@@ -17,7 +17,7 @@ class DateRangeQuerySchema(BaseSchema):
     def check_day_count(self, values: dict[str, Any], **_: Any) -> None:
         day_count = (values["last_day"] - values["first_day"]).days + 1
         if day_count < 1:
-            raise ValidationError("The last day can't be before the first.", "to")
+            raise ValidationError("The last day can’t be before the first.", "to")
         if day_count > MAX_DAY_COUNT:
             raise ValidationError(f"A report covers at most {MAX_DAY_COUNT} days.", "to")
 

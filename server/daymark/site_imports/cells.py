@@ -130,4 +130,4 @@ def find_weekday_index(abbreviation: str, cell_text: str) -> int:
     for index, names in enumerate(WEEKDAY_NAMES):
         if len(abbreviation) >= 2 and any(name.startswith(abbreviation) for name in names):
             return index
-    raise CellError(f"Weekday {quote_cell(cell_text)} is not a day's name. Write it like Mon, Thu.")
+    raise CellError(f"Weekday {quote_cell(cell_text)} is not a day’s name. Write it like Mon, Thu.")

@@ -24,7 +24,7 @@ TEXT_FIELDS = {
     "name": ("name", "The name"),
     "address": ("address", "The address"),
     "externalId": ("external_id", "The ID"),
-    "contactName": ("contact_name", "The contact's name"),
+    "contactName": ("contact_name", "The contact’s name"),
     "contactPhone": ("contact_phone", "The phone number"),
     "accessNotes": ("access_notes", "The access note"),
 }
@@ -146,7 +146,7 @@ def parse_position(row: ImportRow, texts: dict[str, str], *, has_own_columns: bo
     lat = row.parse_cell(cells.parse_latitude, pair[0])
     lng = row.parse_cell(cells.parse_longitude, pair[1])
     if lat == 0 and lng == 0:
-        row.add_error("The position 0, 0 is in the ocean. Enter the site's coordinates.")
+        row.add_error("The position 0, 0 is in the ocean. Enter the site’s coordinates.")
     elif lat is not None and lng is not None:
         row.values.update(lat=lat, lng=lng)
 

@@ -65,7 +65,7 @@ class ImportPlan:
 def plan_import(sheet: Sheet, options: dict[str, Any]) -> ImportPlan:
     column_fields = options.get("column_fields") or guess_column_fields(sheet.headers)
     if len(column_fields) != len(sheet.headers):
-        raise InvalidInputError("The file's columns have changed. Choose the file again.")
+        raise InvalidInputError("The file’s columns have changed. Choose the file again.")
     if missing_fields := find_missing_fields(column_fields):
         return ImportPlan(sheet, column_fields, missing_fields, rows=[], stored_sites={})
     directory = Directory(options.get("template_id"))

@@ -30,7 +30,7 @@ HEADER_SEARCH_ROW_COUNT = 30
 
 DELIMITERS = ",;\t|"
 ZIP_SIGNATURE = b"PK\x03\x04"
-UNSUPPORTED_FILE_MESSAGE = "This file can't be read. Save it as CSV or .xlsx and try again."
+UNSUPPORTED_FILE_MESSAGE = "This file can’t be read. Save it as CSV or .xlsx and try again."
 # Control characters other than tab and line feed, zero-width spaces and stray byte order marks.
 INVISIBLE_CHARACTERS = re.compile("[\x00-\x08\x0b-\x1f\x7f\u200b\ufeff\ud800-\udfff]")
 DECIMAL_NUMBER = re.compile(r"-?\d+[.,]\d+")

@@ -85,7 +85,7 @@ def test_days_follow_the_organization_time_zone(admin_client):
 @pytest.mark.parametrize(
     ("last_day", "message"),
     [
-        ("2027-01-10", "The last day can't be before the first."),
+        ("2027-01-10", "The last day can’t be before the first."),
         ("2028-01-12", "A report covers at most 366 days."),
     ],
 )

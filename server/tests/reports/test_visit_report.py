@@ -82,11 +82,11 @@ def test_the_report_names_the_people_the_site_and_local_times(
         ({}, "Location verified On arrival the device was 80 m from the site, accurate to 12 m."),
         (
             {"distance_m": 2000, "mismatchRemark": "Wrong pin"},
-            "Location didn't match On arrival the device was 2.0 km from the site",
+            "Location didn’t match On arrival the device was 2.0 km from the site",
         ),
         (
             {"lat": None, "lng": None, "accuracyM": None, "mismatchRemark": "Basement"},
-            "Location unavailable The device couldn't find its location. Remark: Basement",
+            "Location unavailable The device couldn’t find its location. Remark: Basement",
         ),
         ({"isMocked": True}, "Simulated location"),
     ],
@@ -200,5 +200,5 @@ def test_characters_without_a_font_are_marked_and_explained(render_answers, capl
     text = extract_text(render_text_answer(render_answers, "Café 東京"))
 
     assert "Café □□" in text
-    assert "Some characters couldn't be shown" in text
+    assert "Some characters couldn’t be shown" in text
     assert "no font for characters of these scripts: Han" in caplog.text

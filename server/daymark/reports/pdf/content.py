@@ -75,9 +75,9 @@ def describe_verification(verification: Verification | None) -> Callout:
     if verification is None:
         return Callout(WARNING, "Location not verified", "No position was recorded for this visit.")
     if verification.distance_m is None or verification.accuracy_m is None:
-        title, lines = "Location unavailable", ["The device couldn't find its location."]
+        title, lines = "Location unavailable", ["The device couldn’t find its location."]
     else:
-        title = "Location didn't match" if verification.mismatch else "Location verified"
+        title = "Location didn’t match" if verification.mismatch else "Location verified"
         lines = [
             f"On arrival the device was {format_distance(verification.distance_m)} from the site, "
             f"accurate to {format_distance(verification.accuracy_m)}. "

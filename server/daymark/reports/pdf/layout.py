@@ -109,7 +109,7 @@ def draw_missing_font_callout(document: Document) -> None:
         f"Each {MISSING_GLYPH} stands for a character that the server has no font for. "
         "The full text is in Daymark."
     )
-    draw_callout(document, Callout(WARNING, "Some characters couldn't be shown", text))
+    draw_callout(document, Callout(WARNING, "Some characters couldn’t be shown", text))
 
 
 def render_visit_report(report: VisitReport) -> bytes:

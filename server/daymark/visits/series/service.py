@@ -140,6 +140,6 @@ def move_schedule(
 
 def resolve_rule(recurrence: dict[str, Any], first_date: date) -> dict[str, Any]:
     if recurrence["ends_on"] and recurrence["ends_on"] < first_date:
-        raise create_field_error("recurrence.endsOn", "The end can't be before the first visit.")
+        raise create_field_error("recurrence.endsOn", "The end can’t be before the first visit.")
     weekdays = sorted(set(recurrence["weekdays"])) or [first_date.isoweekday()]
     return recurrence | {"weekdays": weekdays if recurrence["frequency"] == "weekly" else []}

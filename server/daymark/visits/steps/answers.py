@@ -30,7 +30,7 @@ def parse_answers(
     for answer_input in inputs:
         item_id = answer_input["item_id"]
         if item_id not in item_ids:
-            errors[item_id] = "This question is not on the visit's checklist."
+            errors[item_id] = "This question is not on the visit’s checklist."
         elif item_id in inputs_by_id:
             errors[item_id] = "This question was answered twice."
         inputs_by_id[item_id] = answer_input

@@ -32,7 +32,7 @@ def judge_fix(visit: Visit, values: dict[str, Any]) -> dict[str, Any]:
     if mismatch and len(values["mismatch_remark"] or "") < MIN_REMARK_LENGTH:
         raise create_field_error(
             "mismatchRemark",
-            f"The location doesn't match. Add a remark of at least {MIN_REMARK_LENGTH} characters.",
+            f"The location doesn’t match. Add a remark of at least {MIN_REMARK_LENGTH} characters.",
         )
     return {
         "distance_m": None if distance_m is None else round(distance_m),

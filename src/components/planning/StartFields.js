@@ -1,10 +1,13 @@
 import { StyleSheet } from 'react-native';
 
-import { DateField, Inline, TimeField } from '../ui/index.js';
+import { DateField, Inline, TimeField, useFontScale } from '../ui/index.js';
+
+const MIN_FIELD_WIDTH = 150;
 
 /** Edits the date and the time of one `value`. */
 export function StartFields({ value, onChange, error, isDisabled }) {
-  const fieldProps = { value, onChange, isDisabled, style: styles.field };
+  const style = { flexGrow: 1, flexShrink: 1, flexBasis: MIN_FIELD_WIDTH * useFontScale() };
+  const fieldProps = { value, onChange, isDisabled, style };
   return (
     <Inline shouldWrap gap="md" style={styles.row}>
       <DateField label="Date" error={error} {...fieldProps} />
@@ -15,5 +18,4 @@ export function StartFields({ value, onChange, error, isDisabled }) {
 
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-start' },
-  field: { flexGrow: 1, flexBasis: 150 },
 });

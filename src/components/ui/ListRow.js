@@ -8,6 +8,8 @@ import { useFontScale } from './useIsWide.js';
 
 // `trailing` moves under the texts when it would leave them less than this width.
 const MIN_TEXT_WIDTH = 124;
+// With enlarged text only an icon or a checkbox stays beside them.
+const ENLARGED_TEXT_WIDTH = '72%';
 
 /**
  * @param {object} props
@@ -39,7 +41,7 @@ export function ListRow({
   ...bodyProps
 }) {
   const styles = useStyles();
-  const flexBasis = MIN_TEXT_WIDTH * useFontScale();
+  const flexBasis = useFontScale() >= 1.5 ? ENLARGED_TEXT_WIDTH : MIN_TEXT_WIDTH;
   const Body = onPress ? Touchable : View;
   return (
     <View style={[styles.row, isSelected && styles.selected, style]}>

@@ -12,7 +12,13 @@ export function StatusChip({ label, tone = 'neutral', icon, style }) {
   return (
     <View style={[styles.chip, { backgroundColor }, style]}>
       {icon ? <Icon name={icon} size={12} color={tone} /> : <StatusDot tone={tone} size={6} />}
-      <Text variant="caption" weight="medium" color={tone} maxFontSizeMultiplier={1.5}>
+      <Text
+        variant="caption"
+        weight="medium"
+        color={tone}
+        maxFontSizeMultiplier={1.5}
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>
@@ -24,8 +30,10 @@ const useStyles = createStyles(({ radius }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
+    maxWidth: '100%',
     paddingHorizontal: 9,
     paddingVertical: 3,
     borderRadius: radius.round,
   },
+  label: { flexShrink: 1 },
 }));

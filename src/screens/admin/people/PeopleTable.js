@@ -46,7 +46,7 @@ function getRowProps(user) {
     children: (
       <Inline shouldWrap style={styles.details}>
         {(user.state !== 'active' || Boolean(user.deletionRequestedAt)) && renderState(user)}
-        <Text variant="caption" color="caption">
+        <Text variant="caption" color="caption" style={styles.summary}>
           {joinDetails(ROLES[user.role].label, user.lastSeenAt && formatLastSeen(user))}
         </Text>
       </Inline>
@@ -71,5 +71,6 @@ export function PeopleTable({ query, emptyState, onPersonPress }) {
 const styles = StyleSheet.create({
   identity: { flex: 1 },
   chip: { alignSelf: 'flex-start' },
+  summary: { flexShrink: 1 },
   details: { marginTop: 2 },
 });

@@ -13,6 +13,7 @@ import {
   Section,
   Text,
   TimeField,
+  useFontScale,
 } from '../../../components/ui/index.js';
 import { TEXT_LIMITS, validateLength } from '../../../domain/limits.js';
 import { describeOvernightHours, validateRetentionDays } from '../../../domain/organizationForm.js';
@@ -20,6 +21,7 @@ import { useTimeZones } from '../../../hooks/organization.js';
 import { createStyles } from '../../../theme/index.js';
 import { matchesSearch } from '../../../utils/search.js';
 
+const MIN_TIME_WIDTH = 130;
 const WALL_TIME_PATTERN = 'HH:mm';
 // A day without a daylight-saving change, on which every wall time exists.
 const REFERENCE_DAY = new Date(2001, 0, 15);
@@ -66,11 +68,12 @@ function WallTimeField({ value, onChange, ...fieldProps }) {
 export function SettingsFields({ control, onSubmit }) {
   const styles = useStyles();
   const [workStart, workEnd] = useWatch({ control, name: ['workStart', 'workEnd'] });
+  const fontScale = useFontScale();
   const timeProps = {
     component: WallTimeField,
     control,
     rules: { required: 'Choose a time' },
-    style: styles.time,
+    style: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TIME_WIDTH * fontScale },
   };
 
   return (
@@ -99,7 +102,7 @@ export function SettingsFields({ control, onSubmit }) {
             name="workingDays"
             rules={{ required: 'Choose at least one day' }}
           />
-          <Inline gap="md" style={styles.times}>
+          <Inline gap="md" shouldWrap style={styles.times}>
             <FormField {...timeProps} name="workStart" label="Start" />
             <FormField {...timeProps} name="workEnd" label="End" />
           </Inline>
@@ -130,5 +133,4 @@ export function SettingsFields({ control, onSubmit }) {
 const useStyles = createStyles(({ spacing }) => ({
   fields: { gap: spacing.lg },
   times: { alignItems: 'flex-start' },
-  time: { flex: 1 },
 }));

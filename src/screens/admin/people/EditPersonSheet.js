@@ -13,6 +13,7 @@ export function EditPersonSheet({ account, onClose }) {
   const saveUser = useSaveRecord('users');
   const form = useForm({ defaultValues: { name: account.name, role: account.role } });
   const role = useWatch({ control: form.control, name: 'role' });
+  const hasVisits = account.openVisitCount > 0 || account.seriesCount > 0;
 
   const submitForm = createSubmitHandler(form, async (values) => {
     // Only edited fields are sent, so that another admin's change to the other one is kept.
@@ -36,6 +37,12 @@ export function EditPersonSheet({ account, onClose }) {
       <FormField component={RoleField} control={form.control} name="role" />
       {isOwnAccount && role === 'employee' && (
         <Banner tone="warning" message="You’ll lose access to the admin screens straight away." />
+      )}
+      {hasVisits && role === 'admin' && (
+        <Banner
+          tone="warning"
+          message="Admins can’t carry out visits. Reassign this person’s open and recurring visits."
+        />
       )}
     </FormSheet>
   );

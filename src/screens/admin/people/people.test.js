@@ -78,6 +78,15 @@ test('a role change sends only the role', async () => {
   expect(body).toEqual({ updatedAt: jonas.updatedAt, role: 'admin' });
 });
 
+test('making someone an admin warns about their open visits', async () => {
+  await openPeople(`/${jonas.id}`, { records: { visits: [visit] } });
+  await pressButton('Name and role');
+
+  await pressButton('Admin', 'radio');
+
+  expect(screen.getByText(/^Admins can’t carry out visits/)).toBeOnTheScreen();
+});
+
 test('deactivation waits for a choice about the open visits', async () => {
   const { server } = await openPeople(`/${jonas.id}`, { records: { visits: [visit] } });
   await chooseAction('Deactivate');

@@ -81,7 +81,6 @@ module.exports = {
   expectAccessible,
   offsetPosition,
   PHOTO_PATH,
-  signIn,
   SITE_POSITION,
   submitLogin,
   test,

@@ -12,7 +12,7 @@ import {
   Icon,
   IconBadge,
   Inline,
-  showToast,
+  showErrorToast,
   Switch,
   Text,
 } from '../ui/index.js';
@@ -20,8 +20,6 @@ import { SharingExplanation } from './SharingExplanation.js';
 import { describeSharing } from './sharingLabels.js';
 
 const SWITCHED_OFF_KINDS = ['off', 'paused'];
-
-const showError = (error) => showToast({ tone: 'danger', message: error.message });
 
 /** Says how to resolve what stops sharing, if anything does. */
 function Remedy({ sharing }) {
@@ -45,7 +43,7 @@ function Remedy({ sharing }) {
             : 'Allow location for this site in your browser, then try again.'
         }
         actionLabel={openSettings ? 'Allow' : 'Try again'}
-        onAction={() => requestPermission().catch(showError)}
+        onAction={() => requestPermission().catch(showErrorToast)}
         style={styles.remedy}
       />
     );
@@ -57,7 +55,7 @@ function Remedy({ sharing }) {
         icon="settings"
         message="Turn on location to share your position."
         actionLabel="Open settings"
-        onAction={() => openSettings('servicesOff').catch(showError)}
+        onAction={() => openSettings('servicesOff').catch(showErrorToast)}
         style={styles.remedy}
       />
     );
@@ -85,13 +83,13 @@ export function SharingCard({ isCompact = false, header, style }) {
     if (status.kind === 'off') {
       setIsExplanationOpen(true);
     } else {
-      (isOn ? sharing.startSharing() : sharing.pauseSharing()).catch(showError);
+      (isOn ? sharing.startSharing() : sharing.pauseSharing()).catch(showErrorToast);
     }
   }
 
   function acceptExplanation() {
     setIsExplanationOpen(false);
-    sharing.startSharing().catch(showError);
+    sharing.startSharing().catch(showErrorToast);
   }
 
   return (

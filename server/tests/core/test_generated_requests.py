@@ -15,6 +15,7 @@ from schemathesis.specs.openapi.checks import content_type_conformance, response
 from daymark.clock import get_current_time
 from daymark.database import Base, db
 from daymark.extensions import limiter
+from tests.factories.photos import build_image
 from tests.support.records import create_records
 
 EXAMPLE_COUNT = int(os.environ.get("SCHEMATHESIS_EXAMPLE_COUNT", "12"))
@@ -51,19 +52,23 @@ def read_updated_at(case):
 def build_references(case, records):
     """Return by JSON key the values that random generation would never find."""
     now = get_current_time()
-    period = (now - timedelta(days=1), now + timedelta(days=6))
+    period = (now - timedelta(hours=1), now + timedelta(hours=46))
     is_report = case.path.startswith(("/api/reports", "/api/exports"))
     start, end = (str(instant.date()) if is_report else instant.isoformat() for instant in period)
     return {
         "assigneeId": records["user_id"],
         "cursor": "",
         "defaultTemplateId": records["template_id"],
+        "email": "someone@example.com",
+        "end": "2027-01-11T10:00:00-05:00",
+        "file": build_image() if case.path == "/api/photos" else b"Name,Lat,Lng\nA,1.5,2.5",
         "followUpOfId": records["completed_visit_id"],
         "from": start,
         "fromVisitId": records["visit_id"],
         "photoKey": records["photo_key"],
         "siteId": records["site_id"],
         "siteIds": [records["site_id"]],
+        "start": "2027-01-11T09:00:00-05:00",
         "templateId": records["template_id"],
         "to": end,
         "updatedAt": read_updated_at(case),
@@ -77,6 +82,8 @@ def insert_references(case, records):
     case.path_parameters = {
         name: records.get(name, value) for name, value in case.path_parameters.items()
     }
+    if case.path.endswith("/report"):
+        case.path_parameters["visit_id"] = records["completed_visit_id"]
     references = build_references(case, records)
     for values in (case.query, case.body):
         if isinstance(values, dict):

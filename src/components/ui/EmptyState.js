@@ -43,14 +43,14 @@ export function EmptyState({
   );
 }
 
-export function NoResults({ search, onClear }) {
+export function NoResults({ search, hasFilters = true, onClear }) {
   return (
     <EmptyState
       icon="search"
       tone="neutral"
       title={search ? `No results for “${search}”` : 'No results'}
-      message="Try another search or fewer filters."
-      actionLabel="Clear filters"
+      message={hasFilters ? 'Try another search or fewer filters.' : 'Try another search.'}
+      actionLabel={hasFilters ? 'Clear filters' : 'Show all'}
       actionVariant="secondary"
       onAction={onClear}
     />

@@ -47,7 +47,11 @@ export function TeamMapScreen() {
           onSelect={setSelectedId}
           emptyState={
             teammates.length > 0 ? (
-              <NoResults search={search} onClear={() => fieldProps.onChangeText('')} />
+              <NoResults
+                search={search}
+                hasFilters={false}
+                onClear={() => fieldProps.onChangeText('')}
+              />
             ) : (
               <NobodySharing isWorkingTime={live?.isWorkingTime} />
             )

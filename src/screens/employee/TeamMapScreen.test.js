@@ -98,6 +98,16 @@ test('search narrows the list', async () => {
   expect(screen.getByText('Priya Nair')).toBeOnTheScreen();
 });
 
+test('a search without results offers to show everyone', async () => {
+  await openTeamMap([jonas]);
+  await screen.findByText('Jonas Berg');
+  await enterText('Find a teammate', 'zzz');
+
+  await pressButton('Show all');
+
+  expect(await screen.findByText('Jonas Berg')).toBeOnTheScreen();
+});
+
 test('selecting a teammate shows their visit and requests no path', async () => {
   const { server } = await openTeamMap([jonas]);
 

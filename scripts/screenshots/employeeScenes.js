@@ -87,7 +87,7 @@ const DAY_SCENES = [
 // Each of these plans a visit, so they follow the scenes that list the day.
 const VISIT_SCENES = [
   { name: 'visit', url: VISIT_URLS.planned, states: RECORD_STATES },
-  { name: 'visit-locating', url: VISIT_URLS.planned, position: 'noFix', steps: [VERIFY] },
+  { name: 'visit-no-fix', url: VISIT_URLS.planned, position: 'noFix', steps: [VERIFY] },
   {
     name: 'visit-verified',
     url: VISIT_URLS.planned,

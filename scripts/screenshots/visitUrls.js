@@ -17,8 +17,7 @@ const MANY_ITEMS = Array.from({ length: 45 }, (_, index) => ({
 }));
 
 async function createVisit({ admin, employee }, items) {
-  const name = `Shop audit ${(await admin.get('/templates')).items.length}`;
-  const template = await admin.post('/templates', { name, items });
+  const template = await admin.post('/templates', { name: 'Shop audit', items });
   return admin.post('/visits', {
     id: randomUUID(),
     assigneeId: (await employee.get('/users/me')).id,

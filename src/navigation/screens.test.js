@@ -1,3 +1,4 @@
+import { QueryClientProvider } from '@tanstack/react-query';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildLiveLocation, buildPath } from '../../test/factories/locations.js';
@@ -10,6 +11,7 @@ import { buildVisit } from '../../test/factories/visits.js';
 import { listNativeViolations } from '../../test/nativeViolations.js';
 import { PHONE_WIDTH, renderApp } from '../../test/renderApp.js';
 import { buildStartedFields, EMPLOYEE } from '../../test/renderVisit.js';
+import { Skeleton } from '../components/ui/Skeleton.js';
 import { ROUTE_PATHS, ROUTES } from '../config/routes.js';
 import { toDateKey } from '../utils/dates.js';
 import { ADMIN_SCREENS } from './adminScreens.js';
@@ -62,6 +64,14 @@ function createUrl(name) {
   return LINK_SCREENS.some((entry) => entry.name === name) ? `/${path}?code=code` : `/${path}`;
 }
 
+function waitUntilLoaded(component) {
+  return waitFor(() => {
+    const openScreen = screen.UNSAFE_getByType(component);
+    expect(screen.UNSAFE_getByType(QueryClientProvider).props.client.isFetching()).toBe(0);
+    expect(openScreen.findAllByType(Skeleton).length).toBe(0);
+  });
+}
+
 describe.each([PHONE_WIDTH, TABLET_WIDTH])('at a width of %i', (width) => {
   describe.each(ACCOUNTS)('the $account screen', ({ user, isSignedIn, screens }) => {
     const cases = screens.filter(({ isPhoneOnly }) => width === PHONE_WIDTH || !isPhoneOnly);
@@ -69,12 +79,9 @@ describe.each([PHONE_WIDTH, TABLET_WIDTH])('at a width of %i', (width) => {
     test.each(cases)('$name loads, and renders what phones accept', async ({ name, component }) => {
       await renderApp({ user, isSignedIn, width, url: createUrl(name), records: RECORDS });
 
-      await waitFor(() => {
-        expect(screen.UNSAFE_getByType(component)).toBeDefined();
-        expect(screen.queryAllByLabelText('Loading')).toHaveLength(0);
-      });
+      await waitUntilLoaded(component);
 
-      expect(screen.queryAllByText(/^(Something went wrong|This didn’t load)$/)).toHaveLength(0);
+      expect(screen.queryByText(/^(Something went wrong|This didn’t load)$/)).not.toBeOnTheScreen();
       expect(listNativeViolations(screen.toJSON())).toEqual([]);
     });
   });

@@ -90,6 +90,17 @@ test('signing out clears the read cache and the token, and revokes the session',
   expect(server.db.sessions.list()).toEqual([]);
 });
 
+test('a cache write that is pending at sign-out is not stored', async () => {
+  const services = await startServices(adapters, session);
+  services.queryClient.setQueryData(['tasks', 'mine'], []);
+
+  await session.signOut();
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(listStoredKeys()).not.toMatch(/queries/);
+  services.stop();
+});
+
 test('an offline sign-out survives a restart and is revoked before the next sign-in', async () => {
   adapters.network.setOnline(false);
   await session.signOut();

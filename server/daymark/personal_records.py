@@ -71,7 +71,7 @@ def create_record(
     record = get_own_record(model, row["id"], user_id)
     is_original = not (record.is_edited or record.is_deleted)
     if is_original and any(getattr(record, name) != value for name, value in values.items()):
-        raise ConflictError("id_in_use", "Something different was already saved under this ID.")
+        raise ConflictError("id_conflict", "Something different was already saved under this ID.")
     return record
 
 

@@ -57,7 +57,7 @@ def create_template(values: dict[str, Any]) -> ChecklistTemplate:
     )
     first_version = get_template_version(template_id, 1)
     if (first_version.name, first_version.items) != (values["name"], items):
-        raise ConflictError("id_in_use", "This checklist was already saved with other details.")
+        raise ConflictError("id_conflict", "This checklist was already saved with other details.")
 
     template = get_template(template_id)
     if get_organization().default_template_id is None:

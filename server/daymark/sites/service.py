@@ -49,7 +49,7 @@ def create_site(values: dict[str, Any], created_by: UUID) -> Site:
     if site is None:
         raise create_field_error("externalId", EXTERNAL_ID_MESSAGE)
     if any(getattr(site, name) != value for name, value in values.items()):
-        raise ConflictError("id_in_use", "This site was already saved with other details.")
+        raise ConflictError("id_conflict", "This site was already saved with other details.")
     record_site_versions([site.id])
     notify_everyone("sites")
     return site

@@ -32,7 +32,7 @@ async function waitForData(page, state) {
 
 async function waitForRender(page, state) {
   await waitForData(page, state);
-  if (!state.lacksData && (await page.getByTestId('map-frame').first().isVisible())) {
+  if (!state.lacksData && (await page.getByTestId('map-frame').filter({ visible: true }).count())) {
     await page.waitForFunction(() => window.isMapSettled);
     await page.waitForTimeout(MAP_RENDER_MS);
   }

@@ -72,9 +72,20 @@ export default [
     // Packages are not parsed: some of them contain Flow syntax.
     settings: { 'import/ignore': ['node_modules'] },
     rules: {
+      'import/extensions': ['error', 'ignorePackages'],
       'import/named': 'error',
+      'import/order': [
+        'error',
+        {
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          groups: ['builtin', 'external', ['parent', 'sibling', 'index']],
+          'newlines-between': 'always',
+        },
+      ],
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-duplicates': 'error',
+      // React Navigation and lists take render functions as props.
+      'react/no-unstable-nested-components': ['error', { allowAsProps: true }],
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       // Styles that depend on the theme or on data are computed inline.
       'react-native/no-inline-styles': 'off',

@@ -12,7 +12,7 @@ const TRANSFORMED_PACKAGES = [
 ];
 
 // Nothing in these directories imports React Native, so one preset is enough for their tests.
-const PLATFORM_INDEPENDENT_PATTERN = '<rootDir>/src/(domain|services|utils|adapters/(shared|web))/';
+const PLATFORM_INDEPENDENT_PATTERN = '<rootDir>/src/(domain|services|utils|adapters/(common|web))/';
 
 function createProject(platform, overrides) {
   return {

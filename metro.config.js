@@ -1,4 +1,5 @@
 const path = require('node:path');
+
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
 // They contain no app code, and the virtual environment alone has thousands of files to watch.

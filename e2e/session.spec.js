@@ -35,8 +35,7 @@ test('a wrong password is reported', async ({ page, employee }) => {
 test('an expired session returns to the same unfinished work', async ({ employee, openPage }) => {
   const page = await openPage(employee, { url: '/office-log' });
   await page.getByLabel('Title').fill('Stocktake');
-  await page.context().clearCookies();
-  await page.reload();
+  await page.request.post('/api/auth/logout', { data: {} });
   await expect(page.getByText('Your session ended.')).toBeVisible();
 
   await submitLogin(page, employee);

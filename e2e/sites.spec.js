@@ -16,7 +16,7 @@ test('a site is added at the current position, edited and archived', async ({
   await expect(page.getByText('No sites yet')).toBeVisible();
   await expectAccessible(page);
 
-  await getButton(page, 'Add site').click();
+  await getButton(page, 'New site').click();
   await getField(page, 'Name').fill('Harbour Clinic');
   await getButton(page, 'Use my current position').click();
   await expect(getField(page, 'Position')).toHaveValue('52.24, -0.9');

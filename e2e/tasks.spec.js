@@ -39,11 +39,7 @@ test('acceptance check 9: a ticked task moves under today, and unticking returns
 });
 
 test('a change from another device appears without a reload', async ({ employee, openPage }) => {
-  const page = await openPage(employee);
-  const socketPromise = page.waitForEvent('websocket');
-  await page.goto('/tasks');
-  // Socket.IO acknowledges the connection with a packet of type 40.
-  await (await socketPromise).waitForEvent('framereceived', ({ payload }) => /^40/.test(payload));
+  const page = await openPage(employee, { url: '/tasks' });
   await expect(page.getByText('No tasks yet')).toBeVisible();
 
   await employee.api.post('/tasks', { title: 'Task A' });

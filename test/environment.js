@@ -1,9 +1,9 @@
-import { createMemoryServer } from '../dev/memoryServer/index.js';
-import { createSessionRecord } from '../dev/memoryServer/routes/auth.js';
-import { createSessionStorage } from '../src/services/session/sessionStorage.js';
 import { createTestAdapters } from './adapters/index.js';
 import { buildOrganization } from './factories/organization.js';
 import { buildUser } from './factories/users.js';
+import { createMemoryServer } from '../dev/memoryServer/index.js';
+import { createSessionRecord } from '../dev/memoryServer/routes/auth.js';
+import { createSessionStorage } from '../src/services/session/sessionStorage.js';
 
 const servers = [];
 

@@ -1,12 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { addDays, set, startOfToday } from 'date-fns';
 
-import { toDateKey } from '../src/utils/dates.js';
 import { buildSite } from './factories/sites.js';
 import { buildTemplate } from './factories/templates.js';
 import { buildUser } from './factories/users.js';
 import { buildVisit } from './factories/visits.js';
 import { renderApp } from './renderApp.js';
+import { toDateKey } from '../src/utils/dates.js';
 
 // Tomorrow's visits are never late, whenever the tests run.
 const PLAN_DAY = addDays(startOfToday(), 1);

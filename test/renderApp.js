@@ -1,8 +1,8 @@
 import { act, render } from '@testing-library/react-native';
 import { Dimensions, Linking } from 'react-native';
 
-import { App } from '../src/App.js';
 import { createEnvironment } from './environment.js';
+import { App } from '../src/App.js';
 
 export const PHONE_WIDTH = 390;
 export const DESKTOP_WIDTH = 1440;

@@ -1,7 +1,7 @@
-import { buildTemplate } from './factories/templates';
-import { buildUser } from './factories/users';
-import { buildVisit } from './factories/visits';
-import { renderApp } from './renderApp';
+import { buildTemplate } from './factories/templates.js';
+import { buildUser } from './factories/users.js';
+import { buildVisit } from './factories/visits.js';
+import { renderApp } from './renderApp.js';
 
 const METRES_PER_DEGREE = 111_195;
 

@@ -1,8 +1,8 @@
-import { createApi } from '../src/services/api/api';
-import { createPingQueue } from '../src/services/tracking/pingQueue';
-import { createTracker } from '../src/services/tracking/tracker';
-import { createEnvironment } from './environment';
-import { startSession } from './startServices';
+import { createEnvironment } from './environment.js';
+import { startSession } from './startServices.js';
+import { createApi } from '../src/services/api/api.js';
+import { createPingQueue } from '../src/services/tracking/pingQueue.js';
+import { createTracker } from '../src/services/tracking/tracker.js';
 
 const METRES_PER_DEGREE = 111_195;
 const FIX_INTERVAL_MS = 10_000;

@@ -1,4 +1,4 @@
-import { HttpError } from './HttpError';
+import { HttpError } from './HttpError.js';
 
 /** Applies an admin's edit, which carries the record's `updatedAt` and may archive it. */
 export function patchRecord(collection, id, { updatedAt, isArchived, ...changes }) {

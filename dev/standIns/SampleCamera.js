@@ -1,7 +1,7 @@
 import { Image, StyleSheet } from 'react-native';
 
-import { Button, Sheet } from '../../src/components/ui/index.js';
 import samplePhoto from './samplePhoto.json';
+import { Button, Sheet } from '../../src/components/ui/index.js';
 
 /** @param {import('../../src/adapters/contract.js').CameraProps} props */
 export function SampleCamera({ title, onCapture, onClose }) {

@@ -1,8 +1,8 @@
 import { render, screen } from '@testing-library/react-native';
 
+import { applyStandIns } from './index.js';
 import { pressButton } from '../../test/actions.js';
 import { createEnvironment } from '../../test/environment.js';
-import { applyStandIns } from './index.js';
 
 const NOTIFICATION_TEXT = { title: 'Sharing', body: 'Your team can see you.' };
 

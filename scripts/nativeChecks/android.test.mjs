@@ -2,7 +2,9 @@ import assert from 'node:assert/strict';
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
+
 import { XMLParser, XMLValidator } from 'fast-xml-parser';
+
 import { readText, resolvePath } from './project.mjs';
 
 const MAIN_DIRECTORY = 'android/app/src/main';

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { statSync } from 'node:fs';
 import path from 'node:path';
 import { before, describe, test } from 'node:test';
+
 import {
   createOutputDirectory,
   PLATFORMS,

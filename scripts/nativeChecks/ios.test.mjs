@@ -2,8 +2,10 @@ import assert from 'node:assert/strict';
 import { existsSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
+
 import plist from 'plist';
 import xcode from 'xcode';
+
 import { readJson, readText, resolvePath } from './project.mjs';
 
 const ASSETS_DIRECTORY = 'ios/Daymark/Images.xcassets';

@@ -1,7 +1,7 @@
 const path = require('node:path');
 
-const { listViolations } = require('../../e2e/support/browser.js');
 const { STATES } = require('./states.js');
+const { listViolations } = require('../../e2e/support/browser.js');
 
 const HEIGHTS = { 320: 640, 390: 844, 820: 1180, 1440: 900 };
 const WIDE_LAYOUT_WIDTH = 900;

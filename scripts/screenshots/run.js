@@ -4,8 +4,6 @@ const { parseArgs } = require('node:util');
 
 const { chromium } = require('@playwright/test');
 
-const { getLaunchOptions } = require('../../e2e/support/browser.js');
-const { ROOT_DIRECTORY } = require('../../e2e/support/webBuild.js');
 const { ACCOUNT_SCENES } = require('./accountScenes.js');
 const { ADMIN_SCENES } = require('./adminScenes.js');
 const { captureScene, WIDTHS } = require('./capture.js');
@@ -13,6 +11,8 @@ const { EMPLOYEE_SCENES } = require('./employeeScenes.js');
 const { startOrganization } = require('./organization.js');
 const { README_WIDTHS, saveReadmeImages } = require('./readme.js');
 const { STATES } = require('./states.js');
+const { getLaunchOptions } = require('../../e2e/support/browser.js');
+const { ROOT_DIRECTORY } = require('../../e2e/support/webBuild.js');
 
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'build/screenshots');
 const WEB_DIRECTORY = path.join(ROOT_DIRECTORY, 'build/screenshots-app');

@@ -1,7 +1,7 @@
+import { emulateFontScale } from './emulateFontScale.js';
+import { applyStandIns } from '../../dev/standIns/index.js';
 import { createWebAdapters } from '../../src/adapters/web/index.js';
 import { startWebApp } from '../../web/startWebApp.js';
-import { applyStandIns } from '../../dev/standIns/index.js';
-import { emulateFontScale } from './emulateFontScale.js';
 
 /** Deletes cached queries, drafts and queued operations, so that no scene inherits another's. */
 async function clearUserStorage(storage) {

@@ -2,13 +2,13 @@ import { focusManager, onlineManager, QueryClientProvider } from '@tanstack/reac
 import { useEffect, useMemo, useState } from 'react';
 import { AppState } from 'react-native';
 
+import { AdaptersContext } from './AdaptersContext.js';
+import { SessionContext, useAuth } from './AuthContext.js';
+import { ServicesContext } from './ServicesContext.js';
 import { createApi } from '../services/api/api.js';
 import { createQueryClient } from '../services/cache/queryClient.js';
 import { createSession } from '../services/session/session.js';
 import { createUserServices } from '../services/userServices.js';
-import { AdaptersContext } from './AdaptersContext.js';
-import { SessionContext, useAuth } from './AuthContext.js';
-import { ServicesContext } from './ServicesContext.js';
 
 /** Returns the user's services, or null while their stored state is loading. */
 function useUserServices(adapters, session, userId, onRejected) {

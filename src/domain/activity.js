@@ -1,4 +1,4 @@
-import { MINUTE_MS, toDateKey } from '../utils/dates';
+import { MINUTE_MS, toDateKey } from '../utils/dates.js';
 
 /**
  * Returns the visits completed on the day `dateKey`, in order of completion: the server's rows

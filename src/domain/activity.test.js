@@ -1,5 +1,5 @@
-import { buildVisit } from '../../test/factories/visits';
-import { getMinutesOnSite, isStopAtVisit, listCompletedVisits } from './activity';
+import { getMinutesOnSite, isStopAtVisit, listCompletedVisits } from './activity.js';
+import { buildVisit } from '../../test/factories/visits.js';
 
 const completeAt = (localTime) => buildVisit({ completedAt: new Date(localTime).toJSON() });
 

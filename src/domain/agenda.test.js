@@ -1,6 +1,6 @@
+import { addAgendaEntries, assignLanes, getDraggedStart, getTimeAxis } from './agenda.js';
 import { buildVisit } from '../../test/factories/visits.js';
 import { MINUTE_MS } from '../utils/dates.js';
-import { addAgendaEntries, assignLanes, getDraggedStart, getTimeAxis } from './agenda.js';
 
 const getTime = (hour, minute = 0) => new Date(2027, 0, 12, hour, minute).getTime();
 const toTimestamp = (hour, minute) => new Date(getTime(hour, minute)).toISOString();

@@ -1,6 +1,6 @@
-import { trimToNull } from '../utils/text';
-import { TEXT_LIMITS, validateLength } from './limits';
-import { parseNumberInput } from './numberInput';
+import { TEXT_LIMITS, validateLength } from './limits.js';
+import { parseNumberInput } from './numberInput.js';
+import { trimToNull } from '../utils/text.js';
 
 /**
  * An answer while it is edited. A number item's `value` is the text as typed.

@@ -4,7 +4,7 @@ import {
   isAnswered,
   isUnexpectedValue,
   validateAnswer,
-} from './checklistAnswers';
+} from './checklistAnswers.js';
 
 const STOCKED = { id: 'stocked', type: 'bool', required: true, expectedAnswer: true };
 const FRIDGE = { id: 'fridge', type: 'number', required: false, min: 0, max: 8 };

@@ -1,5 +1,5 @@
-import specification from '../../server/openapi.json';
 import { TEXT_LIMITS, validateAnswersSize, validateLength } from './limits.js';
+import specification from '../../server/openapi.json';
 
 describe('validateLength', () => {
   test('counts an emoji as one character', () => {

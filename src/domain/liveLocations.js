@@ -1,4 +1,4 @@
-import { matchesSearch } from '../utils/search';
+import { matchesSearch } from '../utils/search.js';
 
 const NO_CONTACT_AFTER_MS = 15 * 60_000;
 const nameCollator = new Intl.Collator(undefined, { sensitivity: 'base' });

@@ -1,5 +1,5 @@
-import { buildLiveLocation, buildNotSharingUser } from '../../test/factories/locations';
-import { addLiveEvent, applyLiveChanges, getLiveState } from './liveLocations';
+import { addLiveEvent, applyLiveChanges, getLiveState } from './liveLocations.js';
+import { buildLiveLocation, buildNotSharingUser } from '../../test/factories/locations.js';
 
 const position = buildLiveLocation({ lat: 1, recordedAt: '2027-01-11T10:00:00Z' });
 const snapshot = { serverTime: '2027-01-11T10:00:10Z', items: [position], notSharing: [] };

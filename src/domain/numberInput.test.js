@@ -1,4 +1,4 @@
-import { parseNumberInput } from './numberInput';
+import { parseNumberInput } from './numberInput.js';
 
 test.each([
   ['12.5', 12.5],

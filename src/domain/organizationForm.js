@@ -1,6 +1,6 @@
-import { pickChanges } from '../utils/objects.js';
 import { PING_RETENTION_DAYS } from './limits.js';
 import { parseNumberInput } from './numberInput.js';
+import { pickChanges } from '../utils/objects.js';
 
 export function createOrganizationValues(organization) {
   const { name, timeZone, workingDays, workStart, workEnd, pingRetentionDays } = organization;

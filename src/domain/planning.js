@@ -1,8 +1,8 @@
 import { addDays, addMinutes, differenceInCalendarDays } from 'date-fns';
-import { DAY_MS, MINUTE_MS } from '../utils/dates.js';
 
-import { formatCount, formatTime } from '../utils/format.js';
 import { isOpenVisit } from './visitStatus.js';
+import { DAY_MS, MINUTE_MS } from '../utils/dates.js';
+import { formatCount, formatTime } from '../utils/format.js';
 
 /** The most visits that one request may create or change. */
 export const MAX_BULK_SIZE = 500;

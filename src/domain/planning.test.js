@@ -1,4 +1,3 @@
-import { buildVisit } from '../../test/factories/visits.js';
 import {
   countOverlappingVisits,
   isChangeableVisit,
@@ -6,6 +5,7 @@ import {
   listPlanWarnings,
   shiftVisits,
 } from './planning.js';
+import { buildVisit } from '../../test/factories/visits.js';
 
 const createTime = (hour, minute = 0, day = 12) => new Date(2027, 0, day, hour, minute);
 const buildVisitAt = (start, overrides) =>

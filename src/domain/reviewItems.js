@@ -1,3 +1,5 @@
+import { formatAnswerValue, formatExpectation } from './checklistAnswers.js';
+import { DISPLAY_STATUSES, INCOMPLETE_REASONS } from './visitStatus.js';
 import { MINUTE_MS } from '../utils/dates.js';
 import {
   formatAge,
@@ -7,8 +9,6 @@ import {
   formatTime,
   joinDetails,
 } from '../utils/format.js';
-import { formatAnswerValue, formatExpectation } from './checklistAnswers.js';
-import { DISPLAY_STATUSES, INCOMPLETE_REASONS } from './visitStatus.js';
 
 /** The label and the status tone of each of the API's review kinds. */
 export const REVIEW_KINDS = {

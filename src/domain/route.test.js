@@ -1,5 +1,5 @@
-import { buildVisit } from '../../test/factories/visits.js';
 import { listStops, selectRouteVisits } from './route.js';
+import { buildVisit } from '../../test/factories/visits.js';
 
 const getTimestamp = (time) => `2027-01-12T${time}:00Z`;
 const NOW = Date.parse(getTimestamp('10:00'));

@@ -1,7 +1,7 @@
 import { addDays, isSameDay, startOfDay } from 'date-fns';
 
+import { isOpenVisit } from './visitStatus.js';
 import { formatCount } from '../utils/format.js';
-import { isOpenVisit } from './visitStatus';
 
 export const UPCOMING_DAY_COUNT = 14;
 

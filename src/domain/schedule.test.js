@@ -6,7 +6,7 @@ import {
   selectDayVisits,
   selectEarlierOpenVisits,
   selectNextVisit,
-} from './schedule';
+} from './schedule.js';
 
 const NOW = new Date(2027, 0, 12, 10);
 

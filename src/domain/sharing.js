@@ -1,4 +1,4 @@
-import { calculateDistanceM } from './distance';
+import { calculateDistanceM } from './distance.js';
 
 const PING_INTERVAL_MS = 60_000;
 const PING_DISTANCE_M = 50;

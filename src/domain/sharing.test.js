@@ -1,4 +1,4 @@
-import { getSharingStatus, mergeWorkingPeriods } from './sharing';
+import { getSharingStatus, mergeWorkingPeriods } from './sharing.js';
 
 const monday = { start: '2027-01-11T00:00:00Z', end: '2027-01-12T00:00:00Z' };
 const tuesday = { start: '2027-01-12T00:00:00Z', end: '2027-01-13T00:00:00Z' };

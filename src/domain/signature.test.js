@@ -1,4 +1,4 @@
-import { appendSignaturePoint } from './signature';
+import { appendSignaturePoint } from './signature.js';
 
 test('starts a stroke with a dot', () => {
   expect(appendSignaturePoint('', { x: 10.4, y: 20.6 }, true)).toBe('M10 21L10 21');

@@ -1,7 +1,7 @@
-import { trimToNull } from '../utils/text.js';
 import { SITE_RADIUS_M } from './limits.js';
 import { parseNumberInput } from './numberInput.js';
 import { formatPosition, parsePosition } from './positionInput.js';
+import { trimToNull } from '../utils/text.js';
 
 const OPTIONAL_TEXT_FIELDS = ['contactName', 'contactPhone', 'accessNotes', 'externalId'];
 

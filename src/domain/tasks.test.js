@@ -1,5 +1,5 @@
-import { buildTask } from '../../test/factories/tasks.js';
 import { describeDueDate, groupTasks } from './tasks.js';
+import { buildTask } from '../../test/factories/tasks.js';
 
 const listTitles = (tasks) => tasks.map(({ title }) => title);
 

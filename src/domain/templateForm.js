@@ -1,8 +1,8 @@
-import { createId } from '../utils/ids.js';
-import { trimToNull } from '../utils/text.js';
 import { validateAnswer } from './checklistAnswers.js';
 import { MAX_ITEM_OPTIONS, TEXT_LIMITS, validateLength } from './limits.js';
 import { parseNumberInput } from './numberInput.js';
+import { createId } from '../utils/ids.js';
+import { trimToNull } from '../utils/text.js';
 
 /**
  * A checklist item while it is edited. `options` has one option a line, and `min` and `max` are the

@@ -1,10 +1,10 @@
-import { buildItem as buildApiItem } from '../../test/factories/templates.js';
 import {
   buildItem,
   createItemValues,
   listTemplateErrors,
   listVersionChanges,
 } from './templateForm.js';
+import { buildItem as buildApiItem } from '../../test/factories/templates.js';
 
 const buildValues = (overrides) => ({
   ...createItemValues({ type: 'bool', label: 'Stocked?' }),

@@ -1,4 +1,4 @@
-import { calculateDistanceM } from './distance';
+import { calculateDistanceM } from './distance.js';
 
 /** How long verification waits for a fix that decides the outcome. */
 export const FIX_TIMEOUT_MS = 15_000;

@@ -1,5 +1,5 @@
+import { evaluateFix, isFreshFix, selectBetterFix } from './verification.js';
 import vectors from '../../test/vectors/verification.json';
-import { evaluateFix, isFreshFix, selectBetterFix } from './verification';
 
 const SITE = { lat: 0, lng: 0, radiusM: 150 };
 const METRES_PER_DEGREE = 111_195;

@@ -1,8 +1,8 @@
 import { isSameDay } from 'date-fns';
 
-import { formatDateTime, formatDuration, formatTime } from '../utils/format.js';
 import { REVIEW_KINDS } from './reviewItems.js';
 import { INCOMPLETE_REASONS } from './visitStatus.js';
+import { formatDateTime, formatDuration, formatTime } from '../utils/format.js';
 
 const OFFLINE_THRESHOLD_MS = 2 * 60_000;
 const FIELD_LABELS = { durationMinutes: 'duration', notes: 'notes' };

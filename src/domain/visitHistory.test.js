@@ -1,4 +1,4 @@
-import { describeClockDifference, describeEvent, describeReceipt } from './visitHistory';
+import { describeClockDifference, describeEvent, describeReceipt } from './visitHistory.js';
 
 const createTimestamp = (hour, minute) => new Date(2026, 2, 3, hour, minute).toJSON();
 

@@ -1,4 +1,4 @@
-import { getDisplayStatus, getLocationFlag, getNextStep, isOpenVisit } from './visitStatus';
+import { getDisplayStatus, getLocationFlag, getNextStep, isOpenVisit } from './visitStatus.js';
 
 const NOW = new Date('2027-01-12T10:15:00Z');
 const CLOSED_AFTER_START = {

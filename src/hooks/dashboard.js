@@ -2,8 +2,8 @@ import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
-import { useApi } from '../context/ApiContext.js';
 import { usePagedList } from './records.js';
+import { useApi } from '../context/ApiContext.js';
 
 // The keys begin with `visits`, so a visit's change refetches them. Polling covers what has no
 // such event: pings, office logs, and visits that become late.

@@ -2,10 +2,10 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 
-import { useApi } from '../context/ApiContext';
-import { addLiveEvent, applyLiveChanges } from '../domain/liveLocations';
-import { usePushEvent, usePushTopic } from './push';
-import { useNow } from './useNow';
+import { usePushEvent, usePushTopic } from './push.js';
+import { useNow } from './useNow.js';
+import { useApi } from '../context/ApiContext.js';
+import { addLiveEvent, applyLiveChanges } from '../domain/liveLocations.js';
 
 const POLL_INTERVAL_MS = 30_000;
 

@@ -2,14 +2,14 @@ import { useQuery } from '@tanstack/react-query';
 import { isToday, subDays } from 'date-fns';
 import { useMemo } from 'react';
 
+import { useDraft } from './drafts.js';
+import { useRecordsWithOperations } from './operations.js';
 import { useApi } from '../context/ApiContext.js';
 import { useServices } from '../context/ServicesContext.js';
 import { toLocalTimestamp } from '../domain/officeLogs.js';
 import { fetchAllPages } from '../services/api/fetchAllPages.js';
 import { getDayRange, toDateKey } from '../utils/dates.js';
 import { createId } from '../utils/ids.js';
-import { useDraft } from './drafts.js';
-import { useRecordsWithOperations } from './operations.js';
 
 /** Returns the signed-in user's `logs` of today or yesterday in time order, and their `query`. */
 export function useMyOfficeLogs(day) {

@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 
-import { useApi } from '../context/ApiContext';
-import { useAuth } from '../context/AuthContext';
+import { useApi } from '../context/ApiContext.js';
+import { useAuth } from '../context/AuthContext.js';
 
 /** Returns a query of one user's path on the day `dateKey` (`yyyy-MM-dd`). */
 export function usePath(userId, dateKey) {

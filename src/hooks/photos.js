@@ -1,11 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { useAdapters } from '../context/AdaptersContext';
-import { useServices } from '../context/ServicesContext';
-import { TRANSFER_TIMEOUT_MS } from '../services/api/httpClient';
-import { ignoreError } from '../utils/async';
-import { createId } from '../utils/ids';
+import { useAdapters } from '../context/AdaptersContext.js';
+import { useServices } from '../context/ServicesContext.js';
+import { TRANSFER_TIMEOUT_MS } from '../services/api/httpClient.js';
+import { ignoreError } from '../utils/async.js';
+import { createId } from '../utils/ids.js';
 
 const DOWNLOAD_CACHE_TIME_MS = 5 * 60_000;
 

@@ -1,6 +1,6 @@
 import { useInfiniteQuery, useMutation, useQueryClient } from '@tanstack/react-query';
 
-import { useApi } from '../context/ApiContext';
+import { useApi } from '../context/ApiContext.js';
 
 /** An infinite query of the list at `path`. Its `data` is the first page with every loaded item. */
 export function usePagedList(path, params, options) {

@@ -1,11 +1,11 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
+import { keepDataOfRange, usePagedList } from './records.js';
 import { useAdapters } from '../context/AdaptersContext.js';
 import { useApi } from '../context/ApiContext.js';
 import { TRANSFER_TIMEOUT_MS } from '../services/api/httpClient.js';
 import { toDateKey } from '../utils/dates.js';
-import { keepDataOfRange, usePagedList } from './records.js';
 
 // The keys are outside `visits`: every visit step of the team would otherwise recompute a report.
 const QUERY_OPTIONS = { staleTime: 0, gcTime: 5 * 60_000, meta: { persist: false } };

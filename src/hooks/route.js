@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { useCurrentPosition } from './useCurrentPosition.js';
 import { useApi } from '../context/ApiContext.js';
 import { useIsOnline } from '../context/SyncContext.js';
-import { useCurrentPosition } from './useCurrentPosition.js';
 
 const REROUTE_DISTANCE_M = 100;
 

@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 
-import { useAdapters } from '../context/AdaptersContext';
-import { useServices } from '../context/ServicesContext';
+import { useAdapters } from '../context/AdaptersContext.js';
+import { useServices } from '../context/ServicesContext.js';
 
 /** Returns the tracker's state (see `TrackerState`) and the actions that change it. */
 export function useSharing() {

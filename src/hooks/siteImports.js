@@ -1,13 +1,13 @@
 import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { useAdapters } from '../context/AdaptersContext';
-import { useApi } from '../context/ApiContext';
-import { TRANSFER_TIMEOUT_MS } from '../services/api/httpClient';
+import { useAdapters } from '../context/AdaptersContext.js';
+import { useApi } from '../context/ApiContext.js';
+import { TRANSFER_TIMEOUT_MS } from '../services/api/httpClient.js';
 
 /**
  * @typedef {object} ImportRequest
- * @property {{id: string, formPart: import('../adapters/contract').FormPart}} file
+ * @property {{id: string, formPart: import('../adapters/contract.js').FormPart}} file
  * @property {(string | null)[]} [columnFields] The server guesses them when omitted.
  * @property {string} [templateId]
  */

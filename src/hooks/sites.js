@@ -1,7 +1,7 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
-import { useApi } from '../context/ApiContext';
-import { usePagedList, useSaveRecord } from './records';
+import { usePagedList, useSaveRecord } from './records.js';
+import { useApi } from '../context/ApiContext.js';
 
 /** @typedef {import('../services/api/schema').components['schemas']['Site']} Site */
 

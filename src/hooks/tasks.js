@@ -1,12 +1,12 @@
 import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 
+import { useRecordsWithOperations } from './operations.js';
 import { useApi } from '../context/ApiContext.js';
 import { useServices } from '../context/ServicesContext.js';
 import { groupTasks } from '../domain/tasks.js';
 import { fetchAllPages } from '../services/api/fetchAllPages.js';
 import { createId } from '../utils/ids.js';
-import { useRecordsWithOperations } from './operations.js';
 
 const createPendingQuery = (api) => ({
   queryKey: ['tasks', 'mine', 'pending'],

@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
-import { useAdapters } from '../context/AdaptersContext';
-import { calculateDistanceM } from '../domain/distance';
-import { useSharing } from './sharing';
+import { useSharing } from './sharing.js';
+import { useAdapters } from '../context/AdaptersContext.js';
+import { calculateDistanceM } from '../domain/distance.js';
 
 const MAX_FIX_AGE_MS = 5 * 60_000;
 
@@ -13,7 +13,7 @@ const MAX_FIX_AGE_MS = 5 * 60_000;
  *
  * @param {object} [options]
  * @param {number} [options.minDistanceM] Smaller movements keep the previous fix.
- * @returns {import('../adapters/contract').Fix | null}
+ * @returns {import('../adapters/contract.js').Fix | null}
  */
 export function useCurrentPosition({ minDistanceM = 10 } = {}) {
   const { location } = useAdapters();

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { useAdapters } from '../context/AdaptersContext';
-import { readPosition } from '../services/location/readPosition';
+import { useAdapters } from '../context/AdaptersContext.js';
+import { readPosition } from '../services/location/readPosition.js';
 
 const SUFFICIENT_ACCURACY_M = 50;
 

@@ -1,7 +1,7 @@
 import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { useApi } from '../context/ApiContext.js';
 import { usePagedList } from './records.js';
+import { useApi } from '../context/ApiContext.js';
 
 const OPEN_VISIT_PAGE_SIZE = 20;
 // Last seen and devices change without a `users` event, and an event can be lost.

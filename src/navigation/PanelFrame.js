@@ -2,9 +2,9 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 import { View } from 'react-native';
 
+import { ScreenFrame } from './ScreenFrame.js';
 import { Backdrop, SlideIn, useIsWide, useOverlays } from '../components/ui/index.js';
 import { createStyles } from '../theme/index.js';
-import { ScreenFrame } from './ScreenFrame.js';
 
 /** Shows a screen as a side panel on wide windows, and as a full page on narrow ones. */
 export function PanelFrame({ title, onBack, children }) {

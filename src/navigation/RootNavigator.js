@@ -6,11 +6,6 @@ import {
 } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 
-import { TrackerUpdates } from '../components/sharing/TrackerUpdates.js';
-import { ROUTES } from '../config/routes.js';
-import { useAuth } from '../context/AuthContext.js';
-import { useOwnUserUpdates } from '../hooks/users.js';
-import { createNavigationTheme, useTheme } from '../theme/index.js';
 import { ADMIN_SCREENS } from './adminScreens.js';
 import { AUTH_SCREENS, LINK_SCREENS } from './authScreens.js';
 import { COMMON_SCREENS } from './commonScreens.js';
@@ -18,6 +13,11 @@ import { EMPLOYEE_SCREENS } from './employeeScreens.js';
 import { createDefaultState, createLinkingConfig, LINK_PREFIXES, parsePath } from './linking.js';
 import { isTabScreen } from './screenList.js';
 import { StackNavigator } from './StackNavigator.js';
+import { TrackerUpdates } from '../components/sharing/TrackerUpdates.js';
+import { ROUTES } from '../config/routes.js';
+import { useAuth } from '../context/AuthContext.js';
+import { useOwnUserUpdates } from '../hooks/users.js';
+import { createNavigationTheme, useTheme } from '../theme/index.js';
 
 const SCREENS_BY_ROLE = {
   signedOut: [...AUTH_SCREENS, ...LINK_SCREENS],

@@ -3,11 +3,11 @@ import { Fragment, useCallback, useSyncExternalStore } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { AppUpdateBanner } from './AppUpdateBanner.js';
 import { Avatar, Icon, Inline, ListRow, Logo, Text, Touchable } from '../components/ui/index.js';
 import { ROUTES } from '../config/routes.js';
 import { useAuth } from '../context/AuthContext.js';
 import { createStyles } from '../theme/index.js';
-import { AppUpdateBanner } from './AppUpdateBanner.js';
 
 /** Returns the name of the tab that is open, or that lies beneath the pushed screens. */
 function useCurrentTabName(navigation) {

@@ -2,14 +2,14 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useIsWide } from '../components/ui/index.js';
-import { ROUTES } from '../config/routes.js';
-import { createStyles } from '../theme/index.js';
 import { PanelFrame } from './PanelFrame.js';
 import { ScreenFrame } from './ScreenFrame.js';
 import { isTabScreen } from './screenList.js';
 import { Sidebar } from './Sidebar.js';
 import { TabNavigator } from './TabNavigator.js';
+import { useIsWide } from '../components/ui/index.js';
+import { ROUTES } from '../config/routes.js';
+import { createStyles } from '../theme/index.js';
 
 const Stack = createNativeStackNavigator();
 

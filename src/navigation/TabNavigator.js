@@ -2,12 +2,12 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { memo, useEffect, useRef } from 'react';
 
-import { useIsWide } from '../components/ui/index.js';
-import { ROUTES } from '../config/routes.js';
-import { useAuth } from '../context/AuthContext.js';
 import { AppUpdateBanner } from './AppUpdateBanner.js';
 import { ScreenFrame } from './ScreenFrame.js';
 import { TabBar } from './TabBar.js';
+import { useIsWide } from '../components/ui/index.js';
+import { ROUTES } from '../config/routes.js';
+import { useAuth } from '../context/AuthContext.js';
 
 const Tab = createBottomTabNavigator();
 

@@ -1,6 +1,6 @@
+import { createLazyScreen } from './screenList.js';
 import { ROUTES } from '../config/routes.js';
 import { MoreScreen } from '../screens/admin/MoreScreen.js';
-import { createLazyScreen } from './screenList.js';
 
 function MoreRoute(props) {
   return <MoreScreen {...props} screens={ADMIN_SCREENS.filter((screen) => screen.isUnderMore)} />;

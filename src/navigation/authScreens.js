@@ -1,6 +1,6 @@
+import { createLazyScreen } from './screenList.js';
 import { ROUTES } from '../config/routes.js';
 import { LoginScreen } from '../screens/auth/LoginScreen.js';
-import { createLazyScreen } from './screenList.js';
 
 /**
  * The screens of a signed-out user; the first is the default.

@@ -1,8 +1,8 @@
+import { createLazyScreen } from './screenList.js';
 import { ROUTES } from '../config/routes.js';
 import { NotFoundScreen } from '../screens/common/NotFoundScreen.js';
 import { ProfileScreen } from '../screens/common/ProfileScreen.js';
 import { SyncScreen } from '../screens/common/SyncScreen.js';
-import { createLazyScreen } from './screenList.js';
 
 /**
  * The screens of every signed-in user.

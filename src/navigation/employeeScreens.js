@@ -1,3 +1,4 @@
+import { createLazyScreen } from './screenList.js';
 import { ROUTES } from '../config/routes.js';
 import { ChecklistScreen } from '../screens/employee/checklist/ChecklistScreen.js';
 import { VisitCompletedScreen } from '../screens/employee/checklist/VisitCompletedScreen.js';
@@ -8,7 +9,6 @@ import { TodayScreen } from '../screens/employee/today/TodayScreen.js';
 import { VisitScreen } from '../screens/employee/visit/VisitScreen.js';
 import { PlanVisitScreen } from '../screens/employee/visits/PlanVisitScreen.js';
 import { VisitsScreen } from '../screens/employee/visits/VisitsScreen.js';
-import { createLazyScreen } from './screenList.js';
 
 /**
  * The screens of field work load with the app, so that they work offline from the first page load.

@@ -1,7 +1,7 @@
 import { getStateFromPath } from '@react-navigation/native';
 
-import { ROUTE_PATHS, ROUTES } from '../config/routes.js';
 import { isTabScreen } from './screenList.js';
+import { ROUTE_PATHS, ROUTES } from '../config/routes.js';
 
 export const LINK_PREFIXES = ['daymark://'];
 

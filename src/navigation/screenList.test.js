@@ -1,10 +1,10 @@
-import { render, screen } from '@testing-library/react-native';
 import { NavigationContainer } from '@react-navigation/native';
+import { render, screen } from '@testing-library/react-native';
 
-import { pressButton } from '../../test/actions.js';
-import { Text } from '../components/ui/index.js';
 import { createLazyScreen } from './screenList.js';
 import { StackNavigator } from './StackNavigator.js';
+import { pressButton } from '../../test/actions.js';
+import { Text } from '../components/ui/index.js';
 
 afterEach(() => jest.restoreAllMocks());
 

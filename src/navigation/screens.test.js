@@ -1,6 +1,10 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { ADMIN_SCREENS } from './adminScreens.js';
+import { AUTH_SCREENS, LINK_SCREENS } from './authScreens.js';
+import { COMMON_SCREENS } from './commonScreens.js';
+import { EMPLOYEE_SCREENS } from './employeeScreens.js';
 import { buildLiveLocation, buildPath } from '../../test/factories/locations.js';
 import { buildOfficeLog } from '../../test/factories/officeLogs.js';
 import { buildNamedRates, buildReportSummary } from '../../test/factories/reports.js';
@@ -14,10 +18,6 @@ import { buildStartedFields, EMPLOYEE } from '../../test/renderVisit.js';
 import { Skeleton } from '../components/ui/Skeleton.js';
 import { ROUTE_PATHS, ROUTES } from '../config/routes.js';
 import { toDateKey } from '../utils/dates.js';
-import { ADMIN_SCREENS } from './adminScreens.js';
-import { AUTH_SCREENS, LINK_SCREENS } from './authScreens.js';
-import { COMMON_SCREENS } from './commonScreens.js';
-import { EMPLOYEE_SCREENS } from './employeeScreens.js';
 
 // An iPad in landscape. In portrait, a tablet has the phone's layout.
 const TABLET_WIDTH = 1180;

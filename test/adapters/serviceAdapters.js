@@ -1,6 +1,6 @@
-import { createLocks } from '../../src/adapters/native/locks.js';
 import { createMemoryNetwork } from './network.js';
 import { createMemoryCredentials, createMemoryPhotos, createMemoryStorage } from './storage.js';
+import { createLocks } from '../../src/adapters/native/locks.js';
 
 /** Returns the in-memory adapters that `src/services` needs. Requests go to `transport`. */
 export function createServiceAdapters({ apiBaseUrl, transport, openSocket }) {

@@ -1,4 +1,4 @@
-import { createId } from '../../src/utils/ids';
+import { createId } from '../../src/utils/ids.js';
 
 /** Returns a `liveLocations` record of someone who is travelling and has just sent a ping. */
 export function buildLiveLocation({ userId = createId(), ...overrides } = {}) {

@@ -1,6 +1,6 @@
+import { buildOfficeLog } from './officeLogs.js';
 import { createId } from '../../src/utils/ids.js';
 import { SAMPLE_IMAGE } from '../adapters/sampleImage.js';
-import { buildOfficeLog } from './officeLogs.js';
 
 export function buildLogPayload(overrides) {
   const { id, title, description, start, end } = buildOfficeLog(overrides);

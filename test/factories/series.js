@@ -1,5 +1,5 @@
-import { createId } from '../../src/utils/ids';
-import { buildVisit } from './visits';
+import { buildVisit } from './visits.js';
+import { createId } from '../../src/utils/ids.js';
 
 /** Returns a visit of a series that repeats every Tuesday. */
 export function buildRecurringVisit(overrides) {

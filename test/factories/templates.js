@@ -1,4 +1,4 @@
-import { createId } from '../../src/utils/ids';
+import { createId } from '../../src/utils/ids.js';
 
 export function buildItem(overrides = {}) {
   return {

@@ -1,5 +1,5 @@
-import { createId } from '../../src/utils/ids.js';
 import { buildSite } from './sites.js';
+import { createId } from '../../src/utils/ids.js';
 
 /** Returns a planned visit that starts now. */
 export function buildVisit({ site = buildSite(), ...overrides } = {}) {

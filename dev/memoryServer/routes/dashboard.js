@@ -1,5 +1,5 @@
-import { buildDashboard } from '../../../test/factories/dashboard';
-import { createPage } from '../collection';
+import { buildDashboard } from '../../../test/factories/dashboard.js';
+import { createPage } from '../collection.js';
 
 function listDeletionRequests(db) {
   return db.users

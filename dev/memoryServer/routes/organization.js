@@ -1,4 +1,4 @@
-import { patchRecord } from '../patchRecord';
+import { patchRecord } from '../patchRecord.js';
 
 export const routes = {
   'GET /organization': ({ db }) => db.organization.list()[0],

@@ -1,6 +1,6 @@
-import { buildVisit } from '../../../test/factories/visits';
-import { createPage, isInRange } from '../collection';
-import { selectSchemaFields } from '../openApi';
+import { buildVisit } from '../../../test/factories/visits.js';
+import { createPage, isInRange } from '../collection.js';
+import { selectSchemaFields } from '../openApi.js';
 
 function changeVisit(db, id, changes) {
   return db.visits.update(id, { ...changes, updatedAt: new Date().toJSON() });

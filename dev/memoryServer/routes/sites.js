@@ -1,5 +1,5 @@
-import { createPage } from '../collection';
-import { patchRecord } from '../patchRecord';
+import { createPage } from '../collection.js';
+import { patchRecord } from '../patchRecord.js';
 
 function listSites(db, { search = '', isArchived = false }) {
   return db.sites.list(

@@ -1,5 +1,5 @@
-import { createPage } from '../collection';
-import { patchRecord } from '../patchRecord';
+import { createPage } from '../collection.js';
+import { patchRecord } from '../patchRecord.js';
 
 export const routes = {
   'GET /templates': ({ db, query }) =>

@@ -1,6 +1,8 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
+
+import { device } from './device.js';
 import {
   Button,
   Icon,
@@ -11,8 +13,7 @@ import {
 } from '../../components/ui/index.js';
 import { createStyles, useTheme } from '../../theme/index.js';
 import { formatShortDate, formatTime } from '../../utils/format.js';
-import { mergeDateTime } from '../shared/mergeDateTime.js';
-import { device } from './device.js';
+import { mergeDateTime } from '../common/mergeDateTime.js';
 
 const MODES = {
   date: { icon: 'calendar', placeholder: 'Choose a date', format: formatShortDate },

@@ -1,8 +1,9 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { OverlayProvider } from '../../components/ui/index.js';
+
 import { NativeDateTimeInput } from './NativeDateTimeInput.js';
+import { OverlayProvider } from '../../components/ui/index.js';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,

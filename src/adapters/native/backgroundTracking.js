@@ -1,5 +1,5 @@
 import { AppState } from 'react-native';
-import { createSerialRunner } from '../../utils/async.js';
+
 import { hasPermission } from './locationPermission.js';
 import {
   hideSharingNotification,
@@ -7,6 +7,7 @@ import {
   requestNotificationPermission,
   showSharingNotification,
 } from './notifications.js';
+import { createSerialRunner } from '../../utils/async.js';
 
 // Android crashes an app that starts a location service without both conditions.
 async function checkCanStart() {

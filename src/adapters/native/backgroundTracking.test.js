@@ -1,4 +1,5 @@
 import { NativeModules, Platform } from 'react-native';
+
 import { resetAppState, setAppState } from '../../../test/appState.js';
 import { HOUR_MS } from '../../utils/dates.js';
 

@@ -1,4 +1,5 @@
 import Config from 'react-native-config';
+
 import { getConfiguredApiBaseUrl } from './config.js';
 
 jest.mock('react-native-config', () => ({}));

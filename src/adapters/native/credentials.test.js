@@ -1,4 +1,5 @@
 import { getGenericPassword, setGenericPassword } from 'react-native-keychain';
+
 import { credentials } from './credentials.js';
 
 jest.mock('react-native-keychain', () => ({

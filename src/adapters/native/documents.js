@@ -1,8 +1,9 @@
 import { errorCodes, pick, types } from '@react-native-documents/picker';
 import ReactNativeBlobUtil from 'react-native-blob-util';
 import Share from 'react-native-share';
-import { convertToUri } from '../shared/convertToUri.js';
+
 import { convertPathToUri, storeUri } from './files.js';
+import { convertToUri } from '../common/convertToUri.js';
 
 /** @type {import('../contract.js').Documents} */
 export const documents = {

@@ -1,6 +1,7 @@
 import { pick } from '@react-native-documents/picker';
 import ReactNativeBlobUtil from 'react-native-blob-util';
 import Share from 'react-native-share';
+
 import { documents } from './documents.js';
 
 jest.mock('@react-native-documents/picker', () => ({
@@ -12,7 +13,7 @@ jest.mock('react-native-blob-util', () => ({
   fs: { dirs: { CacheDir: '/cache' }, writeFile: jest.fn() },
 }));
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
-jest.mock('../shared/convertToUri.js', () => ({
+jest.mock('../common/convertToUri.js', () => ({
   convertToUri: async () => 'data:text/csv;base64,AAAA',
 }));
 

@@ -1,6 +1,6 @@
 import 'react-native-get-random-values';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import { noAppUpdates } from '../shared/noAppUpdates.js';
+
 import { createBackgroundTracking } from './backgroundTracking.js';
 import { NativeCamera } from './camera/NativeCamera.js';
 import { credentials } from './credentials.js';
@@ -15,6 +15,7 @@ import { NativeDateTimeInput } from './NativeDateTimeInput.js';
 import { createNetwork } from './network.js';
 import { registerNotificationHandlers } from './notifications.js';
 import { photos } from './photos.js';
+import { noAppUpdates } from '../common/noAppUpdates.js';
 
 /**
  * Call it once, while the entry module loads.

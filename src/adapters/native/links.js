@@ -1,6 +1,7 @@
 import { Linking, Platform } from 'react-native';
-import { createDialerUrl } from '../shared/dialer.js';
-import { createAppleMapsUrl, createGoogleMapsUrl } from '../shared/directionsUrls.js';
+
+import { createDialerUrl } from '../common/dialer.js';
+import { createAppleMapsUrl, createGoogleMapsUrl } from '../common/directionsUrls.js';
 
 // The label of a `geo:` URL ends at the first parenthesis, which encodeURIComponent leaves as is.
 function encodeLabel(name) {

@@ -1,4 +1,5 @@
 import { Linking, Platform } from 'react-native';
+
 import { links } from './links.js';
 
 const DESTINATION = { lat: 40.7, lng: -74.01, name: 'Café (rear) & yard' };

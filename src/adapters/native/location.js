@@ -1,4 +1,5 @@
 import { Linking, Platform } from 'react-native';
+
 import { getPermission, requestPermission } from './locationPermission.js';
 
 function openSettings(reason) {

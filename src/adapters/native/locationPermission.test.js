@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 import * as permissions from 'react-native-permissions';
+
 import { getPermission, requestPermission } from './locationPermission.js';
 
 jest.mock('react-native-permissions', () => require('react-native-permissions/mock'));

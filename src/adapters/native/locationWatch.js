@@ -1,8 +1,9 @@
 import Geolocation from '@react-native-community/geolocation';
 import { AppState } from 'react-native';
 import { isLocationEnabled } from 'react-native-device-info';
-import { createWatchSubscribers, FIX_INTERVAL_MS } from '../shared/positions.js';
+
 import { hasPermission } from './locationPermission.js';
+import { createWatchSubscribers, FIX_INTERVAL_MS } from '../common/positions.js';
 
 // No distance filter: it would suppress the fixes of a stationary phone, and lets iOS suspend the
 // app. iOS ignores the intervals and reports about once a second.

@@ -1,8 +1,9 @@
 import Geolocation from '@react-native-community/geolocation';
 import { isLocationEnabled } from 'react-native-device-info';
-import { resetAppState, setAppState } from '../../../test/appState.js';
+
 import { hasPermission } from './locationPermission.js';
 import { createLocationWatch } from './locationWatch.js';
+import { resetAppState, setAppState } from '../../../test/appState.js';
 
 jest.mock('@react-native-community/geolocation', () => ({
   setRNConfiguration: jest.fn(),

@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+
 import { createNetwork } from './network.js';
 
 jest.mock('@react-native-community/netinfo', () => ({

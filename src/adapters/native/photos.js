@@ -1,8 +1,9 @@
 import { Platform } from 'react-native';
 import ReactNativeBlobUtil from 'react-native-blob-util';
-import { shareConcurrentCalls } from '../../utils/async.js';
-import { convertToUri } from '../shared/convertToUri.js';
+
 import { convertPathToUri, storeUri } from './files.js';
+import { shareConcurrentCalls } from '../../utils/async.js';
+import { convertToUri } from '../common/convertToUri.js';
 
 // The system may purge its cache directory, but never this one. On iOS the path changes when the
 // app is updated, so it is resolved on every use.

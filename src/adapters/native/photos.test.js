@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 import ReactNativeBlobUtil from 'react-native-blob-util';
+
 import { photos } from './photos.js';
 
 const mockFiles = new Map();

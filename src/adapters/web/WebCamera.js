@@ -1,7 +1,8 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { showToast } from '../../components/ui/index.js';
+
 import { pickFile } from './pickFile.js';
 import { resizePhoto } from './resizePhoto.js';
+import { showToast } from '../../components/ui/index.js';
 
 /**
  * Opens the camera on a phone's browser and the file chooser on a desktop. It renders nothing.

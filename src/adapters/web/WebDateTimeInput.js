@@ -1,9 +1,10 @@
 import { format, isValid, parseISO } from 'date-fns';
 import { useState } from 'react';
 import { View } from 'react-native';
+
 import { Icon, useInputBoxStyles } from '../../components/ui/index.js';
 import { useTheme } from '../../theme/index.js';
-import { mergeDateTime } from '../shared/mergeDateTime.js';
+import { mergeDateTime } from '../common/mergeDateTime.js';
 import './dateTimeInput.css';
 
 const VALUE_FORMATS = { date: 'yyyy-MM-dd', time: 'HH:mm' };

@@ -1,5 +1,5 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import { noAppUpdates } from '../shared/noAppUpdates.js';
+
 import { createDevice } from './device.js';
 import { documents } from './documents.js';
 import { links } from './links.js';
@@ -10,6 +10,7 @@ import { network } from './network.js';
 import { createPhotos } from './photos.js';
 import { WebCamera } from './WebCamera.js';
 import { WebDateTimeInput } from './WebDateTimeInput.js';
+import { noAppUpdates } from '../common/noAppUpdates.js';
 
 const doNothing = async () => {};
 

@@ -1,5 +1,5 @@
-import { createDialerUrl } from '../shared/dialer.js';
-import { createAppleMapsUrl, createGoogleMapsUrl } from '../shared/directionsUrls.js';
+import { createDialerUrl } from '../common/dialer.js';
+import { createAppleMapsUrl, createGoogleMapsUrl } from '../common/directionsUrls.js';
 
 /** Browsers cannot tell whether `geo:` has a handler; these HTTPS links open the app or a page. */
 function createDirectionsUrl(destination) {

@@ -1,4 +1,4 @@
-import { createWatchSubscribers, FIX_INTERVAL_MS } from '../shared/positions.js';
+import { createWatchSubscribers, FIX_INTERVAL_MS } from '../common/positions.js';
 
 const WATCH_OPTIONS = { enableHighAccuracy: true, maximumAge: 0 };
 const PERMISSIONS_BY_STATE = { granted: 'granted', prompt: 'undetermined', denied: 'denied' };

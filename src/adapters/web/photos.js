@@ -1,6 +1,7 @@
 import { createStore, del, get, set } from 'idb-keyval';
+
 import { ignoreError } from '../../utils/async.js';
-import { convertToUri } from '../shared/convertToUri.js';
+import { convertToUri } from '../common/convertToUri.js';
 
 // Decoded by hand because the Content Security Policy does not let fetch() read `data:` URIs.
 function decodeDataUri(uri) {

@@ -1,4 +1,4 @@
-import { calculatePhotoSize, JPEG_QUALITY_PERCENT } from '../shared/photoSize.js';
+import { calculatePhotoSize, JPEG_QUALITY_PERCENT } from '../common/photoSize.js';
 
 /**
  * Decodes `file`, applying its EXIF orientation, and encodes it again without metadata.

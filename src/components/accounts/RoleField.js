@@ -1,5 +1,5 @@
-import { Field, SegmentedControl } from '../ui/index.js';
 import { ROLE_OPTIONS, ROLES } from './roles.js';
+import { Field, SegmentedControl } from '../ui/index.js';
 
 export function RoleField({ value, onChange, error }) {
   return (

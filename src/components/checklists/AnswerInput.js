@@ -1,9 +1,9 @@
-import { MAX_PHOTOS_PER_ITEM } from '../../domain/limits.js';
-import { PhotoInput } from '../photos/PhotoInput.js';
-import { TextField } from '../ui/index.js';
 import { NumberInput } from './NumberInput.js';
 import { OptionInput } from './OptionInput.js';
 import { SignatureInput } from './SignatureInput.js';
+import { MAX_PHOTOS_PER_ITEM } from '../../domain/limits.js';
+import { PhotoInput } from '../photos/PhotoInput.js';
+import { TextField } from '../ui/index.js';
 
 const YES_NO_OPTIONS = [
   { value: true, label: 'Yes' },

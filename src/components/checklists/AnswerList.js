@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { SignatureImage } from './SignatureImage.js';
 import {
   formatAnswerValue,
   formatExpectation,
@@ -9,7 +10,6 @@ import {
 import { createStyles } from '../../theme/index.js';
 import { PhotoGallery } from '../photos/PhotoGallery.js';
 import { GroupedList, Icon, Inline, Text } from '../ui/index.js';
-import { SignatureImage } from './SignatureImage.js';
 
 function AnswerValue({ item, answer, isUnexpected }) {
   const styles = useStyles();

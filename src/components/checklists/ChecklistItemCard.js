@@ -1,5 +1,6 @@
 import { memo, useState } from 'react';
 
+import { AnswerInput } from './AnswerInput.js';
 import {
   isAnswered,
   isUnexpectedValue,
@@ -17,7 +18,6 @@ import {
   TextField,
   useIsNarrow,
 } from '../ui/index.js';
-import { AnswerInput } from './AnswerInput.js';
 
 /**
  * One checklist item with its input.

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
-import { createStyles } from '../../theme/index.js';
-import { Button, Icon, Inline, Sheet, Text, Touchable } from '../ui/index.js';
 import { SignatureImage } from './SignatureImage.js';
 import { SignaturePad } from './SignaturePad.js';
+import { createStyles } from '../../theme/index.js';
+import { Button, Icon, Inline, Sheet, Text, Touchable } from '../ui/index.js';
 
 /** The pad opens in a sheet, so that scrolling the checklist never draws on it. */
 export function SignatureInput({ item, value, onChange }) {

@@ -1,9 +1,9 @@
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
 
+import { SignatureImage } from './SignatureImage.js';
 import { appendSignaturePoint, SIGNATURE_WIDTH } from '../../domain/signature.js';
 import { createStyles } from '../../theme/index.js';
-import { SignatureImage } from './SignatureImage.js';
 
 /** A surface to sign on. `onChange` receives the whole SVG path after each stroke. */
 export function SignaturePad({ path, onChange }) {

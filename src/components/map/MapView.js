@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useAdapters } from '../../context/AdaptersContext.js';
-import { useOrganization } from '../../hooks/organization.js';
-import { createStyles, useTheme } from '../../theme/index.js';
-import { getMapColors } from '../../theme/mapColors.js';
 import { MapControls } from './MapControls.js';
 import { MapPlaceholder } from './MapPlaceholder.js';
 import { useBasemapStatus } from './useBasemapStatus.js';
 import { useMapCamera } from './useMapCamera.js';
 import { useMapSources } from './useMapSources.js';
+import { useAdapters } from '../../context/AdaptersContext.js';
+import { useOrganization } from '../../hooks/organization.js';
+import { createStyles, useTheme } from '../../theme/index.js';
+import { getMapColors } from '../../theme/mapColors.js';
 
 const NO_ITEMS = [];
 const CLUSTER_ZOOM_STEP = 2;

@@ -1,8 +1,8 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
+import { MapView } from './MapView.js';
 import { createEnvironment } from '../../../test/environment.js';
 import { AppProviders } from '../../context/AppProviders.js';
-import { MapView } from './MapView.js';
 
 const MAYA = { id: 'maya', kind: 'person', label: 'MO', lat: 52.24, lng: -0.9 };
 const JONAS = { id: 'jonas', kind: 'person', label: 'JB', lat: 52.25, lng: -0.88 };

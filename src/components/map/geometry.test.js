@@ -1,5 +1,5 @@
-import { calculateDistanceM } from '../../domain/distance.js';
 import { createCircleRing, fitCamera } from './geometry.js';
+import { calculateDistanceM } from '../../domain/distance.js';
 
 const SIZE = { width: 568, height: 400 };
 

@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
-import { MAX_ZOOM, MIN_ZOOM } from '../../config/map.js';
 import { listContentPositions } from './features.js';
 import { fitCamera } from './geometry.js';
+import { MAX_ZOOM, MIN_ZOOM } from '../../config/map.js';
 
 const WORLD_CAMERA = { center: { lat: 25, lng: 0 }, zoom: MIN_ZOOM };
 const TRANSITION_MS = 350;

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { Button, FieldError, Inline, Stack, Text } from '../ui/index.js';
 import { usePhotoCapture } from './usePhotoCapture.js';
+import { Button, FieldError, Inline, Stack, Text } from '../ui/index.js';
 
 /** Retake and Remove. It confirms inline, because iOS shows no sibling modal over the viewer. */
 export function PhotoEditActions({ title, onReplace, onRemove }) {

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import { Inline } from '../ui/index.js';
 import { PhotoThumbnail } from './PhotoThumbnail.js';
 import { PhotoViewer } from './PhotoViewer.js';
+import { Inline } from '../ui/index.js';
 
 /**
  * Thumbnails of local or server photos, each opening the full-screen viewer.

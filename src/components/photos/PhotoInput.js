@@ -1,9 +1,9 @@
-import { usePhotoFiles } from '../../hooks/photos.js';
-import { createStyles } from '../../theme/index.js';
-import { FieldError, Icon, Stack, Text, Touchable } from '../ui/index.js';
 import { PhotoEditActions } from './PhotoEditActions.js';
 import { PhotoGallery } from './PhotoGallery.js';
 import { usePhotoCapture } from './usePhotoCapture.js';
+import { usePhotoFiles } from '../../hooks/photos.js';
+import { createStyles } from '../../theme/index.js';
+import { FieldError, Icon, Stack, Text, Touchable } from '../ui/index.js';
 
 const TILE_SIZE = 72;
 

@@ -1,10 +1,10 @@
 import { Modal, View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
+import { ZoomableImage } from './ZoomableImage.js';
 import { usePhotoUri } from '../../hooks/photos.js';
 import { createStyles } from '../../theme/index.js';
 import { ErrorState, IconButton, Inline, Spinner, Text } from '../ui/index.js';
-import { ZoomableImage } from './ZoomableImage.js';
 
 function FullPhoto({ photoKey, label }) {
   const { uri, hasFailed, retry } = usePhotoUri(photoKey, 'full');

@@ -1,9 +1,9 @@
 import { useRef, useState } from 'react';
 import { Image, View } from 'react-native';
 
+import { applyTouchMove, measureTouches, NO_ZOOM } from './zoom.js';
 import { createStyles } from '../../theme/index.js';
 import { IconButton } from '../ui/index.js';
-import { applyTouchMove, measureTouches, NO_ZOOM } from './zoom.js';
 
 const BUTTON_ZOOM = { ...NO_ZOOM, scale: 2.5 };
 

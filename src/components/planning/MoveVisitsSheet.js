@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
-import { getSpanningInterval, shiftVisits } from '../../domain/planning.js';
-import { Button, Sheet, Text, useIsWide } from '../ui/index.js';
 import { PlanWarnings } from './PlanWarnings.js';
 import { StartFields } from './StartFields.js';
+import { getSpanningInterval, shiftVisits } from '../../domain/planning.js';
+import { Button, Sheet, Text, useIsWide } from '../ui/index.js';
 
 /** Asks for a new start. `onMove` receives the visits with their new times, and that start. */
 export function MoveVisitsSheet({ title, visits, onMove, onClose }) {

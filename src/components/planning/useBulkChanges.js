@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
+import { BulkFailuresSheet } from './BulkFailuresSheet.js';
 import { useFetchPlanWarnings } from '../../hooks/visits/planWarnings.js';
 import { useVisitCommands } from '../../hooks/visits/visitCommands.js';
 import { formatCount } from '../../utils/format.js';
 import { showErrorToast, showToast, useConfirm } from '../ui/index.js';
-import { BulkFailuresSheet } from './BulkFailuresSheet.js';
 
 /** Returns the site's name for one visit, otherwise "3 visits". */
 export function describeVisits(visits) {

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
+import { MoveVisitsSheet } from './MoveVisitsSheet.js';
+import { useAssigneeItems } from './pickerSources.js';
+import { describeVisits, useBulkChanges } from './useBulkChanges.js';
 import { ROUTES } from '../../config/routes.js';
 import { isChangeableVisit, MAX_BULK_SIZE } from '../../domain/planning.js';
 import { formatDateTime } from '../../utils/format.js';
 import { Menu, PickerSheet, showToast, useConfirm } from '../ui/index.js';
-import { MoveVisitsSheet } from './MoveVisitsSheet.js';
-import { useAssigneeItems } from './pickerSources.js';
-import { describeVisits, useBulkChanges } from './useBulkChanges.js';
 
 /**
  * An admin's actions on one visit or many, with their dialogs, Undo and failure reports. Render

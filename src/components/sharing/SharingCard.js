@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { SharingExplanation } from './SharingExplanation.js';
+import { describeSharing } from './sharingLabels.js';
 import { useOrganization } from '../../hooks/organization.js';
 import { useSharing } from '../../hooks/sharing.js';
 import { useNow } from '../../hooks/useNow.js';
@@ -16,8 +18,6 @@ import {
   Switch,
   Text,
 } from '../ui/index.js';
-import { SharingExplanation } from './SharingExplanation.js';
-import { describeSharing } from './sharingLabels.js';
 
 const SWITCHED_OFF_KINDS = ['off', 'paused'];
 

@@ -1,11 +1,11 @@
 import { memo } from 'react';
 import { FlatList, Keyboard, View } from 'react-native';
 
+import { describeNotSharing, describePosition } from './liveLabels.js';
 import { getLiveState } from '../../domain/liveLocations.js';
 import { createStyles } from '../../theme/index.js';
 import { formatAge } from '../../utils/format.js';
 import { Avatar, Divider, ListRow, SectionHeader, Text } from '../ui/index.js';
-import { describeNotSharing, describePosition } from './liveLabels.js';
 
 const NO_PEOPLE = [];
 const NOT_SHARING_HEADER = { userId: 'notSharingHeader' };

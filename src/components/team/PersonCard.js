@@ -1,11 +1,11 @@
 import { differenceInMinutes } from 'date-fns';
 import { View } from 'react-native';
 
+import { describeNotSharing, describePosition, LIVE_STATES } from './liveLabels.js';
 import { getLiveState } from '../../domain/liveLocations.js';
 import { createStyles } from '../../theme/index.js';
 import { formatAge, formatDuration } from '../../utils/format.js';
 import { Avatar, IconButton, Inline, StatusChip, Text } from '../ui/index.js';
-import { describeNotSharing, describePosition, LIVE_STATES } from './liveLabels.js';
 
 const NOT_SHARING_STATE = { label: 'Not sharing', tone: 'neutral' };
 

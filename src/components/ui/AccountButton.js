@@ -1,7 +1,7 @@
-import { createStyles } from '../../theme/index.js';
 import { Avatar } from './Avatar.js';
 import { usePageContext } from './PageContext.js';
 import { Touchable } from './Touchable.js';
+import { createStyles } from '../../theme/index.js';
 
 /** The avatar that opens Profile. It renders nothing where the sidebar has that link. */
 export function AccountButton() {

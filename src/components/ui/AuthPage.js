@@ -1,12 +1,12 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStyles } from '../../theme/index.js';
 import { Logo } from './Logo.js';
 import { PageLayout } from './PageLayout.js';
 import { Stack } from './Stack.js';
 import { Text } from './Text.js';
 import { useIsWide } from './useIsWide.js';
+import { createStyles } from '../../theme/index.js';
 
 /** A page outside the signed-in app: the logo, a title and a form; a centred card when wide. */
 export function AuthPage({ title, subtitle, note, children }) {

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
+import { Text } from './Text.js';
 import { createStyles, useTheme } from '../../theme/index.js';
 import { formatInitials } from '../../utils/format.js';
-import { Text } from './Text.js';
 
 function hashName(name) {
   return [...name].reduce((hash, character) => (hash * 37 + character.codePointAt(0)) % 9973, 0);

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
-import { createStyles, useTheme } from '../../theme/index.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { TextLink } from './TextLink.js';
+import { createStyles, useTheme } from '../../theme/index.js';
 
 const DEFAULT_ICONS = {
   success: 'check-circle',

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { createStyles, useTheme } from '../../theme/index.js';
-import { formatNumber } from '../../utils/format.js';
 import { Inline } from './Stack.js';
 import { Text } from './Text.js';
+import { createStyles, useTheme } from '../../theme/index.js';
+import { formatNumber } from '../../utils/format.js';
 
 const MIN_LABEL_WIDTH = 48;
 const MIN_TOTAL_WIDTH = 22;

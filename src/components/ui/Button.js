@@ -1,9 +1,9 @@
-import { createStyles } from '../../theme/index.js';
 import { Icon } from './Icon.js';
 import { Spinner } from './Spinner.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 import { useIsWide } from './useIsWide.js';
+import { createStyles } from '../../theme/index.js';
 
 const LABEL_COLORS = {
   primary: 'onAccent',

@@ -13,12 +13,12 @@ import {
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { createStyles } from '../../theme/index.js';
-import { listDays, WEEK_OPTIONS } from '../../utils/dates.js';
-import { formatLongDate } from '../../utils/format.js';
 import { IconButton } from './IconButton.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
+import { createStyles } from '../../theme/index.js';
+import { listDays, WEEK_OPTIONS } from '../../utils/dates.js';
+import { formatLongDate } from '../../utils/format.js';
 
 /** Returns whether the day of `date` lies within the optional, inclusive bounds. */
 export function isDayInRange(date, minimumDate, maximumDate) {

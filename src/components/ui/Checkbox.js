@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
-import { createStyles } from '../../theme/index.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
+import { createStyles } from '../../theme/index.js';
 
 /** The box alone, for a row that is itself the control. `value` is a boolean or 'mixed'. */
 export function CheckboxIndicator({ value, isRound = false }) {

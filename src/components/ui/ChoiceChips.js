@@ -1,9 +1,9 @@
 import { ScrollView, View } from 'react-native';
 
-import { createStyles } from '../../theme/index.js';
-import { formatNumber } from '../../utils/format.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
+import { createStyles } from '../../theme/index.js';
+import { formatNumber } from '../../utils/format.js';
 
 /**
  * @param {object} props

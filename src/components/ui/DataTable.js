@@ -1,6 +1,5 @@
 import { FlatList, View } from 'react-native';
 
-import { createStyles } from '../../theme/index.js';
 import { Card } from './Card.js';
 import { Checkbox } from './Checkbox.js';
 import { DataTableHeader, DataTableRow } from './DataTableRows.js';
@@ -11,6 +10,7 @@ import { QueryView } from './QueryView.js';
 import { SkeletonList } from './Skeleton.js';
 import { useIsWide } from './useIsWide.js';
 import { usePullToRefresh } from './usePullToRefresh.js';
+import { createStyles } from '../../theme/index.js';
 
 /**
  * @typedef {object} Column

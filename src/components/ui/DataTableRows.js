@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
-import { createStyles } from '../../theme/index.js';
 import { Checkbox } from './Checkbox.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
+import { createStyles } from '../../theme/index.js';
 
 function getCellLayout({ width, flex = 1, align }) {
   return [

@@ -2,14 +2,14 @@ import { differenceInCalendarDays } from 'date-fns';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { toDateKey } from '../../utils/dates.js';
-import { formatDateRange, formatShortDate } from '../../utils/format.js';
 import { Button } from './Button.js';
 import { ChoiceChips } from './ChoiceChips.js';
 import { DateField } from './DateTimeFields.js';
 import { InputButton } from './InputButton.js';
 import { Sheet } from './Sheet.js';
 import { useIsWide } from './useIsWide.js';
+import { toDateKey } from '../../utils/dates.js';
+import { formatDateRange, formatShortDate } from '../../utils/format.js';
 
 const getRangeKey = ({ from, to }) => [from, to].map((day) => day && toDateKey(day)).join();
 

@@ -2,8 +2,6 @@ import { addDays, startOfToday } from 'date-fns';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { createStyles } from '../../theme/index.js';
-import { formatRelativeDay, formatShortDay } from '../../utils/format.js';
 import { Button } from './Button.js';
 import { Calendar, isDayInRange } from './Calendar.js';
 import { Icon } from './Icon.js';
@@ -12,6 +10,8 @@ import { Sheet } from './Sheet.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 import { useIsWide } from './useIsWide.js';
+import { createStyles } from '../../theme/index.js';
+import { formatRelativeDay, formatShortDay } from '../../utils/format.js';
 
 const DAYS_BY_UNIT = { day: 1, week: 7 };
 

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useAdapters } from '../../context/AdaptersContext.js';
 import { Field } from './Field.js';
 import { IconButton } from './IconButton.js';
 import { Inline } from './Stack.js';
+import { useAdapters } from '../../context/AdaptersContext.js';
 
 function DateTimeField({ label, isLabelHidden, error, hint, isClearable, style, ...inputProps }) {
   const { DateTimeInput } = useAdapters();

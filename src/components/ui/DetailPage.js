@@ -1,13 +1,13 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStyles } from '../../theme/index.js';
 import { IconButton } from './IconButton.js';
 import { usePageContext } from './PageContext.js';
 import { PageLayout, usePageColumn } from './PageLayout.js';
 import { Inline } from './Stack.js';
 import { Text } from './Text.js';
 import { useIsWide } from './useIsWide.js';
+import { createStyles } from '../../theme/index.js';
 
 function BackBar({ title, subtitle, actions, onBack }) {
   const styles = useStyles();

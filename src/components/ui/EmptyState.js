@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
-import { createStyles } from '../../theme/index.js';
 import { Button } from './Button.js';
 import { IconBadge } from './IconBadge.js';
 import { Text } from './Text.js';
+import { createStyles } from '../../theme/index.js';
 
 /** Says what would be here and offers the next action. */
 export function EmptyState({

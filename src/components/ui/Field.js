@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
-import { createStyles } from '../../theme/index.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
+import { createStyles } from '../../theme/index.js';
 
 export function FieldError({ message }) {
   const styles = useStyles();

@@ -2,11 +2,11 @@ import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
-import { createStyles } from '../../theme/index.js';
 import { useInputBoxStyles } from './Field.js';
 import { Icon } from './Icon.js';
 import { SelectField } from './SelectField.js';
 import { Text } from './Text.js';
+import { createStyles } from '../../theme/index.js';
 
 /** The system's dropdown, invisible, above a box that shows its value in the app's style. */
 function SystemDropdown({ label, options, value, onChange, style }) {

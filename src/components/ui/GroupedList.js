@@ -1,9 +1,9 @@
 import { Children, Fragment } from 'react';
 import { View } from 'react-native';
 
-import { createStyles } from '../../theme/index.js';
 import { Card } from './Card.js';
 import { Divider } from './Divider.js';
+import { createStyles } from '../../theme/index.js';
 
 /** A card with a divider between its children. */
 export function GroupedList({ children, ...cardProps }) {

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
-import { createStyles, useTheme } from '../../theme/index.js';
 import { Icon } from './Icon.js';
+import { createStyles, useTheme } from '../../theme/index.js';
 
 /** An icon on a tinted circle. */
 export function IconBadge({ icon, tone = 'neutral', size = 40 }) {

@@ -1,7 +1,7 @@
-import { createStyles } from '../../theme/index.js';
 import { Icon } from './Icon.js';
 import { Spinner } from './Spinner.js';
 import { Touchable } from './Touchable.js';
+import { createStyles } from '../../theme/index.js';
 
 /**
  * @param {object} props

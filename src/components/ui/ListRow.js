@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
-import { createStyles } from '../../theme/index.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 import { useFontScale } from './useIsWide.js';
+import { createStyles } from '../../theme/index.js';
 
 // `trailing` moves under the texts when it would leave them less than this width.
 const MIN_TEXT_WIDTH = 124;

@@ -1,7 +1,6 @@
 import { useLayoutEffect, useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
-import { createStyles } from '../../theme/index.js';
 import { Icon } from './Icon.js';
 import { Overlay } from './Overlay.js';
 import { Sheet } from './Sheet.js';
@@ -9,6 +8,7 @@ import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 import { useIsWide } from './useIsWide.js';
 import { useOverlayDismissal } from './useOverlayDismissal.js';
+import { createStyles } from '../../theme/index.js';
 
 const MIN_WIDTH = 260;
 const MARGIN = 8;

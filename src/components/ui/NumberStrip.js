@@ -1,13 +1,13 @@
 import { View } from 'react-native';
 
-import { createStyles } from '../../theme/index.js';
-import { UNKNOWN_VALUE } from '../../utils/format.js';
 import { Card } from './Card.js';
 import { Inline } from './Stack.js';
 import { StatusDot } from './StatusDot.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 import { useFontScale } from './useIsWide.js';
+import { createStyles } from '../../theme/index.js';
+import { UNKNOWN_VALUE } from '../../utils/format.js';
 
 const MIN_CELL_WIDTH = 68;
 

@@ -1,9 +1,9 @@
 import { useEffect, useId } from 'react';
 import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 
-import { createStyles } from '../../theme/index.js';
 import { useOverlays } from './OverlayContext.js';
 import { OverlayToast } from './Toast.js';
+import { createStyles } from '../../theme/index.js';
 
 /** Fills its parent and calls `onPress` for a tap or click. It is not a keyboard focus stop. */
 export function Backdrop({ isDimmed, onPress }) {

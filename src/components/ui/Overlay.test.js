@@ -1,8 +1,8 @@
 import { act, render, screen, within } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { pressButton } from '../../../test/actions.js';
 import { ActionMenu, Button, OverlayProvider, Sheet, showToast, useConfirm } from './index.js';
+import { pressButton } from '../../../test/actions.js';
 
 const ERROR_MESSAGE = 'That wasn’t saved.';
 // The modal of the pressed control. Only iOS has to remove it before the action runs.

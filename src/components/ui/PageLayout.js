@@ -1,11 +1,11 @@
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStyles, useTheme } from '../../theme/index.js';
 import { usePageContext } from './PageContext.js';
 import { Inline } from './Stack.js';
 import { useIsWide } from './useIsWide.js';
 import { usePullToRefresh } from './usePullToRefresh.js';
+import { createStyles, useTheme } from '../../theme/index.js';
 
 /** The bottom padding that lets content scroll clear of a floating action. */
 export const FLOATING_ACTION_CLEARANCE = 76;

@@ -1,8 +1,6 @@
 import { useState } from 'react';
 import { FlatList } from 'react-native';
 
-import { createStyles } from '../../theme/index.js';
-import { matchesSearch } from '../../utils/search.js';
 import { Avatar } from './Avatar.js';
 import { Button } from './Button.js';
 import { CheckboxIndicator } from './Checkbox.js';
@@ -16,6 +14,8 @@ import { Sheet } from './Sheet.js';
 import { SkeletonList } from './Skeleton.js';
 import { useDebouncedValue } from './useDebouncedValue.js';
 import { useIsWide } from './useIsWide.js';
+import { createStyles } from '../../theme/index.js';
+import { matchesSearch } from '../../utils/search.js';
 
 /**
  * @typedef {{id: string, name: string, description?: string}} PickerItem

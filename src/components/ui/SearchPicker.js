@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
-import { formatNumber } from '../../utils/format.js';
 import { Button } from './Button.js';
 import { Field } from './Field.js';
 import { InputButton } from './InputButton.js';
 import { PickerSheet } from './PickerSheet.js';
+import { formatNumber } from '../../utils/format.js';
 
 function describeSelection(items) {
   return items.length > 1 ? `${formatNumber(items.length)} selected` : items[0]?.name;

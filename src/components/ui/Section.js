@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
-import { createStyles } from '../../theme/index.js';
 import { Text } from './Text.js';
 import { TextLink } from './TextLink.js';
+import { createStyles } from '../../theme/index.js';
 
 /** A list heading with an optional `detail` text, `trailing` node or link on its right. */
 export function SectionHeader({ title, detail, trailing, actionLabel, onAction, style }) {

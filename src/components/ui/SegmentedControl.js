@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
-import { createStyles } from '../../theme/index.js';
-import { formatNumber } from '../../utils/format.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
+import { createStyles } from '../../theme/index.js';
+import { formatNumber } from '../../utils/format.js';
 
 /** Selects one of `options` (`{value, label, count?}`). `label` is the accessible name. */
 export function SegmentedControl({ label, options, value, onChange, style }) {

@@ -1,7 +1,6 @@
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStyles, useTheme } from '../../theme/index.js';
 import { IconBadge } from './IconBadge.js';
 import { IconButton } from './IconButton.js';
 import { Overlay } from './Overlay.js';
@@ -9,6 +8,7 @@ import { SlideIn } from './SlideIn.js';
 import { Inline } from './Stack.js';
 import { Text } from './Text.js';
 import { useIsNarrow, useIsWide } from './useIsWide.js';
+import { createStyles, useTheme } from '../../theme/index.js';
 
 /**
  * A bottom sheet on phones; on wide windows a centred dialog or a side panel (`variant`).

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
-import { createStyles } from '../../theme/index.js';
 import { GroupedList } from './GroupedList.js';
 import { Inline, Stack } from './Stack.js';
+import { createStyles } from '../../theme/index.js';
 
 const TITLE_WIDTHS = ['55%', '40%', '65%'];
 

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
-import { createStyles, useTheme } from '../../theme/index.js';
 import { Icon } from './Icon.js';
 import { StatusDot } from './StatusDot.js';
 import { Text } from './Text.js';
+import { createStyles, useTheme } from '../../theme/index.js';
 
 /** A status label with a dot, or with `icon`, in the colours of `tone`. */
 export function StatusChip({ label, tone = 'neutral', icon, style }) {

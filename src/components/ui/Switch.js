@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { Switch as PaperSwitch } from 'react-native-paper';
 
-import { createStyles, useTheme } from '../../theme/index.js';
 import { Text } from './Text.js';
+import { createStyles, useTheme } from '../../theme/index.js';
 
 /** A switch beside its label; with `isLabelHidden`, the switch alone. */
 export function Switch({ label, isLabelHidden, value, onChange, style }) {

@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStyles } from '../../theme/index.js';
 import { AccountButton } from './AccountButton.js';
 import { IconButton } from './IconButton.js';
 import { usePageContext } from './PageContext.js';
@@ -9,6 +8,7 @@ import { PageLayout, usePageColumn } from './PageLayout.js';
 import { Inline } from './Stack.js';
 import { Text } from './Text.js';
 import { useIsWide } from './useIsWide.js';
+import { createStyles } from '../../theme/index.js';
 
 /** A top-level page: a large title, `actions` and the avatar. See PageLayout for other props. */
 export function TabPage({ title, subtitle, actions, ...layoutProps }) {

@@ -1,7 +1,7 @@
 import { Text as NativeText } from 'react-native';
 
-import { createStyles } from '../../theme/index.js';
 import { useForegroundColor } from './useForegroundColor.js';
+import { createStyles } from '../../theme/index.js';
 
 const SECONDARY_VARIANTS = new Set(['label', 'secondary', 'caption']);
 

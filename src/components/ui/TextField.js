@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 
-import { createStyles, useTheme } from '../../theme/index.js';
-import { countCharacters } from '../../utils/text.js';
 import { Field, useInputBoxStyles } from './Field.js';
 import { Icon } from './Icon.js';
 import { IconButton } from './IconButton.js';
 import { Text } from './Text.js';
+import { createStyles, useTheme } from '../../theme/index.js';
+import { countCharacters } from '../../utils/text.js';
 
 /**
  * A labelled TextInput; other props, `ref` included, go to the input.

@@ -1,6 +1,6 @@
-import { createStyles } from '../../theme/index.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
+import { createStyles } from '../../theme/index.js';
 
 /** An inline action. Negative margins give it a 44-point target without adding to the layout. */
 export function TextLink({ label, variant = 'label', color = 'accent', style, ...touchableProps }) {

@@ -3,12 +3,12 @@ import { AccessibilityInfo, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
-import { createStyles, useTheme } from '../../theme/index.js';
-import { createStore } from '../../utils/store.js';
 import { Icon } from './Icon.js';
 import { useOverlays } from './OverlayContext.js';
 import { Text } from './Text.js';
 import { TextLink } from './TextLink.js';
+import { createStyles, useTheme } from '../../theme/index.js';
+import { createStore } from '../../utils/store.js';
 
 const SHORT_DURATION_MS = 4000;
 const LONG_DURATION_MS = 10000;

@@ -1,9 +1,9 @@
 import { useRef, useState } from 'react';
 import { Platform, RefreshControl, StyleSheet, View } from 'react-native';
 
-import { useTheme } from '../../theme/index.js';
 import { Icon } from './Icon.js';
 import { Spinner } from './Spinner.js';
+import { useTheme } from '../../theme/index.js';
 
 const TRIGGER_DISTANCE = 56;
 const PULL_RESISTANCE = 0.5;

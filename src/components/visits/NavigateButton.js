@@ -1,5 +1,5 @@
-import { Button, IconButton, useIsNarrow } from '../ui/index.js';
 import { useDeviceLinks } from './useDeviceLinks.js';
+import { Button, IconButton, useIsNarrow } from '../ui/index.js';
 
 /** A list row's action that opens directions to `site`. A narrow window shows only its icon. */
 export function NavigateButton({ site }) {

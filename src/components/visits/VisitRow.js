@@ -1,7 +1,7 @@
-import { RowNote, SyncNote } from '../sync/SyncNote.js';
-import { ListRow } from '../ui/index.js';
 import { TimeLabel } from './TimeLabel.js';
 import { VisitStatusChip } from './VisitStatusChip.js';
+import { RowNote, SyncNote } from '../sync/SyncNote.js';
+import { ListRow } from '../ui/index.js';
 
 const CONFLICT_NOTE = { icon: 'alert-triangle', color: 'warning', label: 'Changed by supervisor' };
 

@@ -1,8 +1,8 @@
 import { useCallback, useState } from 'react';
 
-import { collectPhotoKeys } from '../../domain/checklistAnswers';
-import { useDraft } from '../drafts';
-import { usePhotoFiles } from '../photos';
+import { collectPhotoKeys } from '../../domain/checklistAnswers.js';
+import { useDraft } from '../drafts.js';
+import { usePhotoFiles } from '../photos.js';
 
 const NO_ANSWERS = {};
 

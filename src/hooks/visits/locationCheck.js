@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { useAdapters } from '../../context/AdaptersContext';
-import { checkSiteLocation } from '../../services/location/checkSiteLocation';
+import { useAdapters } from '../../context/AdaptersContext.js';
+import { checkSiteLocation } from '../../services/location/checkSiteLocation.js';
 
 /**
  * Runs a location check against a site. `check` is null when idle, has the outcome `locating`

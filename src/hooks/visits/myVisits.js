@@ -1,10 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { useApi } from '../../context/ApiContext';
-import { useAuth } from '../../context/AuthContext';
-import { getScheduleRange, sortVisitsByStart } from '../../domain/schedule';
-import { useRecordsWithOperations, useRecordWithOperations } from '../operations';
+import { useApi } from '../../context/ApiContext.js';
+import { useAuth } from '../../context/AuthContext.js';
+import { getScheduleRange, sortVisitsByStart } from '../../domain/schedule.js';
+import { useRecordsWithOperations, useRecordWithOperations } from '../operations.js';
 
 // The key holds no date, so the cached schedule still opens offline on a later day.
 const SCHEDULE_KEY = ['visits', 'mine'];

@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { useApi } from '../../context/ApiContext';
-import { useAuth } from '../../context/AuthContext';
-import { fetchAllPages } from '../../services/api/fetchAllPages';
-import { getDayRange } from '../../utils/dates';
+import { useApi } from '../../context/ApiContext.js';
+import { useAuth } from '../../context/AuthContext.js';
+import { fetchAllPages } from '../../services/api/fetchAllPages.js';
+import { getDayRange } from '../../utils/dates.js';
 
 /**
  * Returns a query of one person's visits whose `dateField` is on the local day of `date`.

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 
-import { useAuth } from '../../context/AuthContext';
+import { useScheduleQuery } from './myVisits.js';
+import { useAuth } from '../../context/AuthContext.js';
 import {
   countScheduleChanges,
   formatScheduleChanges,
   getScheduleRange,
-} from '../../domain/schedule';
-import { useScheduleQuery } from './myVisits';
+} from '../../domain/schedule.js';
 
 /** Returns a summary of what others changed in the schedule since it was last dismissed. */
 export function useScheduleChanges() {

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { usePagedList } from '../records';
+import { usePagedList } from '../records.js';
 
 const UPCOMING_PAGE_SIZE = 3;
 const HISTORY_PAGE_SIZE = 10;

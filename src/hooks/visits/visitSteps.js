@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 
-import { useServices } from '../../context/ServicesContext';
-import { createId } from '../../utils/ids';
-import { trimToNull } from '../../utils/text';
+import { useServices } from '../../context/ServicesContext.js';
+import { createId } from '../../utils/ids.js';
+import { trimToNull } from '../../utils/text.js';
 
 const getTimestamp = () => new Date().toISOString();
 const identifyVisit = (visit) => ({ visitId: visit.id, siteName: visit.site.name });

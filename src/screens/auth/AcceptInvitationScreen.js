@@ -1,6 +1,6 @@
-import { useAccountLink } from '../../hooks/account.js';
 import { LinkGate } from './LinkGate.js';
 import { LinkPasswordForm } from './LinkPasswordForm.js';
+import { useAccountLink } from '../../hooks/account.js';
 
 const TITLE = 'Welcome to Daymark';
 const UNUSABLE_PAGES = {

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { MEMORY_SERVER_PASSWORD } from '../../../dev/memoryServer/routes/auth.js';
 import { expireSession, pressButton, signInAs } from '../../../test/actions.js';
 import { buildUser } from '../../../test/factories/users.js';
+import { MEMORY_SERVER_PASSWORD } from '../../../test/memoryServer.js';
 import { renderApp } from '../../../test/renderApp.js';
 
 beforeEach(() => jest.useFakeTimers());

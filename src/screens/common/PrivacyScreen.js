@@ -1,7 +1,7 @@
+import { DeletionRequestRow } from './DeletionRequestRow.js';
 import { DetailPage, GroupedList, ListRow, Section } from '../../components/ui/index.js';
 import { useOrganization } from '../../hooks/organization.js';
 import { formatCount } from '../../utils/format.js';
-import { DeletionRequestRow } from './DeletionRequestRow.js';
 
 function listSections(organization) {
   const retention = organization

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { DeletionRequestRow } from './DeletionRequestRow.js';
 import { ROLES } from '../../components/accounts/roles.js';
 import { SharingCard } from '../../components/sharing/SharingCard.js';
 import {
@@ -18,7 +19,6 @@ import { ROUTES } from '../../config/routes.js';
 import { useAuth } from '../../context/AuthContext.js';
 import { useSync } from '../../context/SyncContext.js';
 import { formatCount } from '../../utils/format.js';
-import { DeletionRequestRow } from './DeletionRequestRow.js';
 
 function SyncRow({ onPress }) {
   const { pendingCount, failedCount } = useSync();

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { MEMORY_SERVER_PASSWORD } from '../../../dev/memoryServer/routes/auth.js';
 import { enterText, pressButton } from '../../../test/actions.js';
+import { MEMORY_SERVER_PASSWORD } from '../../../test/memoryServer.js';
 import { renderApp } from '../../../test/renderApp.js';
 
 async function changePassword(currentPassword) {

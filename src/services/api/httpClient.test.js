@@ -1,8 +1,8 @@
 import axios from 'axios';
 
+import { createHttpClient } from './httpClient.js';
 import { throwNetworkError } from '../../../test/adapters/network.js';
 import { respondWithHtml } from '../../../test/faults.js';
-import { createHttpClient } from './httpClient.js';
 
 const API_ERROR = { code: 'invalid_input', message: 'Check the title.', fields: { title: 'Long' } };
 

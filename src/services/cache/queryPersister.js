@@ -1,7 +1,7 @@
 import { dehydrate, hydrate } from '@tanstack/react-query';
 
-import { createSerialRunner, ignoreError } from '../../utils/async.js';
 import { createQueryStorage } from './queryStorage.js';
+import { createSerialRunner, ignoreError } from '../../utils/async.js';
 
 export const CACHE_LIFETIME_MS = 20 * 24 * 60 * 60 * 1000;
 

@@ -1,6 +1,6 @@
-import { createMemoryStorage } from '../../../test/adapters/storage.js';
 import { createQueryClient } from './queryClient.js';
 import { CACHE_LIFETIME_MS, createQueryPersister } from './queryPersister.js';
+import { createMemoryStorage } from '../../../test/adapters/storage.js';
 
 const queryKey = ['visits', 'mine'];
 let storage;

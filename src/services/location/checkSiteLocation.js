@@ -1,10 +1,10 @@
-import { evaluateFix } from '../../domain/verification';
-import { readPosition } from './readPosition';
+import { readPosition } from './readPosition.js';
+import { evaluateFix } from '../../domain/verification.js';
 
 /**
  * @typedef {object} LocationCheck
  * @property {'verified' | 'mismatch' | 'noFix' | 'denied' | 'servicesOff' | 'aborted'} outcome
- * @property {import('../../adapters/contract').Fix} [fix] With `verified` and `mismatch`.
+ * @property {import('../../adapters/contract.js').Fix} [fix] With `verified` and `mismatch`.
  * @property {number} [distanceM] With `fix`.
  * @property {boolean} [isApproximate] Whether the user withheld precise location.
  */

@@ -1,4 +1,4 @@
-import { checkSiteLocation } from './checkSiteLocation';
+import { checkSiteLocation } from './checkSiteLocation.js';
 
 const SITE = { lat: 0, lng: 0, radiusM: 150 };
 const METRES_PER_DEGREE = 111_195;

@@ -1,9 +1,9 @@
-import { FIX_TIMEOUT_MS, isFreshFix, selectBetterFix } from '../../domain/verification';
+import { FIX_TIMEOUT_MS, isFreshFix, selectBetterFix } from '../../domain/verification.js';
 
 /**
  * @typedef {object} PositionReading
  * @property {'located' | 'noFix' | 'denied' | 'servicesOff' | 'aborted'} outcome
- * @property {import('../../adapters/contract').Fix} [fix] With `located`.
+ * @property {import('../../adapters/contract.js').Fix} [fix] With `located`.
  * @property {boolean} [isApproximate] Whether the user withheld precise location.
  */
 

@@ -1,5 +1,5 @@
-import { getBackoffDelayMs } from '../../utils/async.js';
 import { openSocket } from './openSocket.js';
+import { getBackoffDelayMs } from '../../utils/async.js';
 
 /**
  * Returns a connection that delivers the server's events. It also emits `connected` on every

@@ -1,10 +1,10 @@
+import { createSessionStorage } from './sessionStorage.js';
 import { createSerialRunner, ignoreError, shareConcurrentCalls } from '../../utils/async.js';
 import { createStore } from '../../utils/store.js';
 import { createSignedOutError } from '../api/ApiError.js';
 import { createHttpClient } from '../api/httpClient.js';
 import { clearPersistedQueries } from '../cache/queryPersister.js';
 import { createOperationStorage } from '../sync/operationStorage.js';
-import { createSessionStorage } from './sessionStorage.js';
 
 /**
  * @typedef {object} SessionState

@@ -1,8 +1,8 @@
-import { MEMORY_SERVER_PASSWORD } from '../../../dev/memoryServer/routes/auth.js';
 import { createEnvironment } from '../../../test/environment.js';
 import { buildLogPayload } from '../../../test/factories/operations.js';
 import { buildUser } from '../../../test/factories/users.js';
 import { injectFaults, respondWithHtml, respondWithStatus } from '../../../test/faults.js';
+import { MEMORY_SERVER_PASSWORD } from '../../../test/memoryServer.js';
 import { startServices, startSession } from '../../../test/startServices.js';
 import { createApi } from '../api/api.js';
 

@@ -1,8 +1,8 @@
+import { applyPendingOperations } from './applyPendingOperations.js';
+import { getDefinition } from './operations/index.js';
 import { buildSubmissionPayload } from '../../../test/factories/operations.js';
 import { buildTask } from '../../../test/factories/tasks.js';
 import { buildVisit } from '../../../test/factories/visits.js';
-import { applyPendingOperations } from './applyPendingOperations.js';
-import { getDefinition } from './operations/index.js';
 
 function buildOperation(type, payload, failure = null) {
   return { type, payload, failure, recordId: getDefinition(type).getRecordId(payload) };

@@ -1,5 +1,5 @@
-import { createMemoryStorage } from '../../../test/adapters/storage.js';
 import { createDraftStore } from './draftStore.js';
+import { createMemoryStorage } from '../../../test/adapters/storage.js';
 
 async function loadDrafts(storage, userId) {
   const drafts = createDraftStore(storage, userId);

@@ -1,8 +1,8 @@
+import { getDefinition, isKnownType } from './operations/index.js';
+import { createOperationStorage, OPERATION_FORMAT_VERSION } from './operationStorage.js';
 import { createSerialRunner } from '../../utils/async.js';
 import { createId } from '../../utils/ids.js';
 import { createStore } from '../../utils/store.js';
-import { getDefinition, isKnownType } from './operations/index.js';
-import { createOperationStorage, OPERATION_FORMAT_VERSION } from './operationStorage.js';
 
 // An operation written by a newer version of the app stays in storage for that version.
 function isReadable(operation) {

@@ -1,7 +1,7 @@
-import { getBackoffDelayMs, ignoreError } from '../../utils/async.js';
 import { createOperationList } from './operationList.js';
 import { describeOperation, getDefinition, listPhotoKeys } from './operations/index.js';
 import { sendOperation } from './sendOperation.js';
+import { getBackoffDelayMs, ignoreError } from '../../utils/async.js';
 
 // After this many attempts, an operation no longer delays those of other records.
 const MAX_BLOCKING_ATTEMPTS = 3;

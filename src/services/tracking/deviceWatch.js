@@ -1,4 +1,4 @@
-import { ignoreError } from '../../utils/async';
+import { ignoreError } from '../../utils/async.js';
 
 const ONGOING_NOTIFICATION = {
   title: 'Sharing your location',

@@ -1,4 +1,4 @@
-import { createUserStorage } from '../userStorage';
+import { createUserStorage } from '../userStorage.js';
 
 // A chunk holds the pings of one interval, so an append rewrites one small value and needs no index.
 const CHUNK_INTERVAL_MS = 15 * 60 * 1000;

@@ -1,5 +1,5 @@
-import { createServiceAdapters } from '../../../test/adapters/serviceAdapters';
-import { createPingQueue } from './pingQueue';
+import { createPingQueue } from './pingQueue.js';
+import { createServiceAdapters } from '../../../test/adapters/serviceAdapters.js';
 
 const START_TIME = Date.parse('2027-01-11T08:00:00Z');
 

@@ -1,5 +1,5 @@
-import { createId } from '../../utils/ids';
-import { createUserStorage } from '../userStorage';
+import { createId } from '../../utils/ids.js';
+import { createUserStorage } from '../userStorage.js';
 
 /**
  * @typedef {object} SharingPeriod

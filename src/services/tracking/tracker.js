@@ -1,16 +1,16 @@
+import { createDeviceWatch } from './deviceWatch.js';
+import { createPingQueue } from './pingQueue.js';
+import { createSharingStore } from './sharingStore.js';
+import { createUploader } from './uploader.js';
 import {
   getSharingStatus,
   isAccurateFix,
   isPingDue,
   isWorkingTime,
   mergeWorkingPeriods,
-} from '../../domain/sharing';
-import { createSerialRunner, ignoreError } from '../../utils/async';
-import { createStore } from '../../utils/store';
-import { createDeviceWatch } from './deviceWatch';
-import { createPingQueue } from './pingQueue';
-import { createSharingStore } from './sharingStore';
-import { createUploader } from './uploader';
+} from '../../domain/sharing.js';
+import { createSerialRunner, ignoreError } from '../../utils/async.js';
+import { createStore } from '../../utils/store.js';
 
 const SWITCH_MESSAGE = 'sharingSwitchChanged';
 // setTimeout overflows after 24 days, and a sleeping device does not count the time.
@@ -21,7 +21,7 @@ const END_REASONS = { paused: 'paused', permissionNeeded: 'permission_needed' };
 
 /**
  * @typedef {object} TrackerState
- * @property {import('../../domain/sharing').SharingStatus | null} status Null while loading.
+ * @property {import('../../domain/sharing.js').SharingStatus | null} status Null while loading.
  * @property {'servicesOff' | 'unavailable' | null} signalProblem Why sharing yields no pings.
  * @property {boolean} isClockAhead Whether the server dropped the last batch's pings as future.
  */

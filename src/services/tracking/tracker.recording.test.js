@@ -1,4 +1,4 @@
-import { advanceSeconds, startTracker, WORKING_PERIODS } from '../../../test/trackerEnvironment';
+import { advanceSeconds, startTracker, WORKING_PERIODS } from '../../../test/trackerEnvironment.js';
 
 afterEach(() => jest.useRealTimers());
 

@@ -1,6 +1,5 @@
-import { HttpError } from '../../../dev/memoryServer/HttpError';
-import { NONE_DROPPED } from '../../../dev/memoryServer/routes/locations';
-import { advanceSeconds, startTracker } from '../../../test/trackerEnvironment';
+import { HttpError, NONE_DROPPED } from '../../../test/memoryServer.js';
+import { advanceSeconds, startTracker } from '../../../test/trackerEnvironment.js';
 
 afterEach(() => jest.useRealTimers());
 

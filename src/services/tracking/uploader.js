@@ -1,4 +1,4 @@
-import { getBackoffDelayMs } from '../../utils/async';
+import { getBackoffDelayMs } from '../../utils/async.js';
 
 const MIN_UPLOAD_INTERVAL_MS = 5000;
 

@@ -2,9 +2,10 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { Linking, Modal } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { useCameraDevice, useCameraPermission } from 'react-native-vision-camera';
+
+import { Viewfinder } from './Viewfinder.js';
 import { Button, EmptyState } from '../../../components/ui/index.js';
 import { createStyles } from '../../../theme/index.js';
-import { Viewfinder } from './Viewfinder.js';
 
 /** @param {import('../../contract.js').CameraProps} props */
 export function NativeCamera({ title, onCapture, onClose }) {

@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { useCameraPermission, usePhotoOutput } from 'react-native-vision-camera';
+
 import { NativeCamera } from './NativeCamera.js';
 
 jest.mock('react-native-blob-util', () => ({}));

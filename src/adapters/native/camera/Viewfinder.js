@@ -2,9 +2,10 @@ import { useEffect, useRef, useState } from 'react';
 import { AppState, StatusBar, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Camera, CommonResolutions, usePhotoOutput } from 'react-native-vision-camera';
+
+import { capturePhoto } from './capturePhoto.js';
 import { Banner, IconButton, Spinner, Text, Touchable } from '../../../components/ui/index.js';
 import { darkTheme } from '../../../theme/themes.js';
-import { capturePhoto } from './capturePhoto.js';
 
 const SHUTTER_SIZE = 76;
 

@@ -1,4 +1,4 @@
-import { calculatePhotoSize, JPEG_QUALITY_PERCENT } from '../../shared/photoSize.js';
+import { calculatePhotoSize, JPEG_QUALITY_PERCENT } from '../../common/photoSize.js';
 import { convertPathToUri } from '../files.js';
 
 /** @returns {Promise<import('../../contract.js').CapturedImage>} */

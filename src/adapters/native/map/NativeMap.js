@@ -2,8 +2,8 @@ import Mapbox from '@rnmapbox/maps';
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { MAX_ZOOM } from '../../../config/map.js';
 import { NativeMapSource } from './NativeMapSource.js';
+import { MAX_ZOOM } from '../../../config/map.js';
 
 const ORNAMENT_MARGIN = 8;
 

@@ -1,9 +1,9 @@
 import Mapbox from '@rnmapbox/maps';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
+import { NativeMap } from './NativeMap.js';
 import { createMarkerLayers, SHAPE_LAYERS } from '../../../components/map/layers.js';
 import { getMapColors } from '../../../theme/mapColors.js';
-import { NativeMap } from './NativeMap.js';
 
 jest.mock('@rnmapbox/maps', () => ({
   MapView: 'MapView',

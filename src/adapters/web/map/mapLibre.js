@@ -2,9 +2,9 @@ import { AttributionControl, MapLibreMap, setWorkerUrl } from 'maplibre-gl';
 import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?worker&url';
 import 'maplibre-gl/dist/maplibre-gl.css';
 
+import { createMapboxStyle } from './mapboxStyle.js';
 import { MAX_ZOOM } from '../../../config/map.js';
 import './map.css';
-import { createMapboxStyle } from './mapboxStyle.js';
 
 // The style has no glyph server, so MapLibre draws labels with this CSS font.
 const LABEL_FONT = ['Inter-Bold'];

@@ -1,6 +1,8 @@
 import { memo } from 'react';
 import { FlatList } from 'react-native';
 
+import { PersonSummary } from './PersonSummary.js';
+import { WeekCells } from './WeekCells.js';
 import {
   CheckboxIndicator,
   createPagingProps,
@@ -16,8 +18,6 @@ import { isChangeableVisit } from '../../../domain/planning.js';
 import { createStyles } from '../../../theme/index.js';
 import { MINUTE_MS } from '../../../utils/dates.js';
 import { formatDuration, joinDetails } from '../../../utils/format.js';
-import { PersonSummary } from './PersonSummary.js';
-import { WeekCells } from './WeekCells.js';
 
 function EntryRow({ entry, person, now, selectedIds, handlers }) {
   const { visit, officeLog } = entry;

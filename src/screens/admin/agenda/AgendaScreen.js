@@ -1,6 +1,11 @@
 import { startOfWeek } from 'date-fns';
 import { useMemo } from 'react';
 
+import { FilterControls, PeriodControls } from './AgendaControls.js';
+import { AgendaList } from './AgendaList.js';
+import { DayBoard } from './DayBoard.js';
+import { useAgendaHandlers } from './useAgendaHandlers.js';
+import { WeekBoard } from './WeekBoard.js';
 import { NewVisitButton } from '../../../components/planning/NewVisitButton.js';
 import { SelectionBar } from '../../../components/planning/SelectionBar.js';
 import { parseStatusFilter } from '../../../components/planning/statusFilters.js';
@@ -25,11 +30,6 @@ import {
   toDateKey,
   WEEK_OPTIONS,
 } from '../../../utils/dates.js';
-import { FilterControls, PeriodControls } from './AgendaControls.js';
-import { AgendaList } from './AgendaList.js';
-import { DayBoard } from './DayBoard.js';
-import { useAgendaHandlers } from './useAgendaHandlers.js';
-import { WeekBoard } from './WeekBoard.js';
 
 /** Returns the chosen `day` (by default today) and the `days` that the view shows. */
 function usePeriod(dateParam, isWeek, now) {

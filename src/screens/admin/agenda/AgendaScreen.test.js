@@ -1,9 +1,9 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
-import { HttpError } from '../../../../dev/memoryServer/HttpError.js';
 import { enterText, pressButton } from '../../../../test/actions.js';
 import { buildOfficeLog } from '../../../../test/factories/officeLogs.js';
 import { buildUser } from '../../../../test/factories/users.js';
+import { HttpError } from '../../../../test/memoryServer.js';
 import {
   buildPlannedVisit,
   CLINIC,

@@ -1,11 +1,11 @@
 import { useRef } from 'react';
 import { View } from 'react-native';
 
+import { STATUS_ICONS } from './statusIcons.js';
 import { Icon, Inline, Text, Touchable } from '../../../components/ui/index.js';
 import { DISPLAY_STATUSES, getDisplayStatus } from '../../../domain/visitStatus.js';
 import { createStyles, useTheme } from '../../../theme/index.js';
 import { formatTime, formatTimeRange } from '../../../utils/format.js';
-import { STATUS_ICONS } from './statusIcons.js';
 
 // Below this width the name takes both lines, and the axis gives the time.
 const MIN_WIDTH_FOR_TIME = 68;

@@ -1,12 +1,12 @@
 import { memo } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 
-import { getSlotStart } from '../../../domain/agenda.js';
-import { isChangeableVisit } from '../../../domain/planning.js';
-import { createStyles } from '../../../theme/index.js';
 import { DropPreview, OfficeLogBlock, VisitBlock } from './BoardBlock.js';
 import { getBlockFrame, NAME_COLUMN_WIDTH } from './boardLayout.js';
 import { PersonSummary } from './PersonSummary.js';
+import { getSlotStart } from '../../../domain/agenda.js';
+import { isChangeableVisit } from '../../../domain/planning.js';
+import { createStyles } from '../../../theme/index.js';
 
 /** The current time, as a line across a row or the header. */
 export function NowLine({ scale, now, style }) {

@@ -1,15 +1,15 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { Animated, FlatList, Platform, useWindowDimensions, View } from 'react-native';
 
+import { createRows, createTimeScale, HEADER_HEIGHT, NAME_COLUMN_WIDTH } from './boardLayout.js';
+import { BoardRow, NowLine, PinnedCell } from './BoardRow.js';
+import { useVisitDrag } from './useVisitDrag.js';
 import { Card, createPagingProps, Text } from '../../../components/ui/index.js';
 import { getTimeAxis } from '../../../domain/agenda.js';
 import { listPlanWarnings } from '../../../domain/planning.js';
 import { useOrganization } from '../../../hooks/organization.js';
 import { createStyles, useTheme } from '../../../theme/index.js';
 import { formatCount, formatHour } from '../../../utils/format.js';
-import { createRows, createTimeScale, HEADER_HEIGHT, NAME_COLUMN_WIDTH } from './boardLayout.js';
-import { BoardRow, NowLine, PinnedCell } from './BoardRow.js';
-import { useVisitDrag } from './useVisitDrag.js';
 
 function BoardHeader({ scale, scrollX, now, personCount }) {
   const styles = useStyles();

@@ -2,12 +2,12 @@ import { format, isSameDay } from 'date-fns';
 import { memo } from 'react';
 import { FlatList, View } from 'react-native';
 
-import { Card, createPagingProps, Text, Touchable } from '../../../components/ui/index.js';
-import { createStyles } from '../../../theme/index.js';
-import { formatCount, formatLongDate } from '../../../utils/format.js';
 import { NAME_COLUMN_WIDTH } from './boardLayout.js';
 import { PersonSummary } from './PersonSummary.js';
 import { WeekCells } from './WeekCells.js';
+import { Card, createPagingProps, Text, Touchable } from '../../../components/ui/index.js';
+import { createStyles } from '../../../theme/index.js';
+import { formatCount, formatLongDate } from '../../../utils/format.js';
 
 const WeekRow = memo(function WeekRow({ person, days, now, handlers }) {
   const styles = useStyles();

@@ -1,8 +1,8 @@
 import { isSameDay } from 'date-fns';
 
+import { WeekDayCell } from './WeekDayCell.js';
 import { selectDayVisits } from '../../../domain/schedule.js';
 import { createStyles } from '../../../theme/index.js';
-import { WeekDayCell } from './WeekDayCell.js';
 
 /** One person's seven day cells, for a row. */
 export function WeekCells({ person, days, now, ...cellProps }) {

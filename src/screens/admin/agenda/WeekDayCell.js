@@ -1,6 +1,7 @@
 import { format } from 'date-fns';
 import { View } from 'react-native';
 
+import { STATUS_ICONS } from './statusIcons.js';
 import {
   Icon,
   Inline,
@@ -13,7 +14,6 @@ import { DISPLAY_STATUSES, getDisplayStatus } from '../../../domain/visitStatus.
 import { createStyles } from '../../../theme/index.js';
 import { toDateKey } from '../../../utils/dates.js';
 import { formatCount, formatLongDate } from '../../../utils/format.js';
-import { STATUS_ICONS } from './statusIcons.js';
 
 const MAX_LINE_COUNT = 4;
 // In narrower windows a cell has no room for site names and shows a count.

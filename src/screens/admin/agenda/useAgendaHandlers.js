@@ -1,13 +1,13 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo, useRef, useState } from 'react';
 
+import { OfficeLogDetails } from './OfficeLogDetails.js';
 import { useVisitActions } from '../../../components/planning/useVisitActions.js';
 import { Menu, showToast } from '../../../components/ui/index.js';
 import { ROUTES } from '../../../config/routes.js';
 import { isChangeableVisit } from '../../../domain/planning.js';
 import { toDateKey } from '../../../utils/dates.js';
 import { formatCount, formatTime } from '../../../utils/format.js';
-import { OfficeLogDetails } from './OfficeLogDetails.js';
 
 function describeDrop({ entry, source, target, start }) {
   const time = formatTime(start);

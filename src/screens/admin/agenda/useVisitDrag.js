@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 import { PanResponder } from 'react-native';
 
-import { getDraggedStart } from '../../../domain/agenda.js';
 import { findRowAt } from './boardLayout.js';
+import { getDraggedStart } from '../../../domain/agenda.js';
 
 const DRAG_THRESHOLD = 5;
 // A finger that moves sooner than this is scrolling the board.

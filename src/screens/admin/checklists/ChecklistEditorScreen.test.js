@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { enterText, pressButton } from '../../../../test/actions.js';
 import { buildItem, buildTemplate } from '../../../../test/factories/templates.js';
+import { createPage } from '../../../../test/memoryServer.js';
 import { DESKTOP_WIDTH, renderApp } from '../../../../test/renderApp.js';
-import { createPage } from '../../../../dev/memoryServer/collection.js';
 
 const stocked = buildItem({ label: 'Stocked?' });
 const temperature = buildItem({ label: 'Temperature', type: 'number', min: 2, max: 8, unit: '°C' });

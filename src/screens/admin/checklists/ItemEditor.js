@@ -1,6 +1,7 @@
 import { get, useFormState, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
+import { ItemFields } from './ItemFields.js';
 import {
   FormField,
   Icon,
@@ -17,7 +18,6 @@ import { MAX_TEMPLATE_ITEMS } from '../../../domain/limits.js';
 import { buildItem, ITEM_TYPES } from '../../../domain/templateForm.js';
 import { createStyles } from '../../../theme/index.js';
 import { joinDetails } from '../../../utils/format.js';
-import { ItemFields } from './ItemFields.js';
 
 function describeItem(item) {
   const range = formatRange(item);

@@ -1,3 +1,4 @@
+import { ItemEditor } from './ItemEditor.js';
 import {
   ActionMenu,
   Button,
@@ -9,7 +10,6 @@ import {
 import { MAX_TEMPLATE_ITEMS } from '../../../domain/limits.js';
 import { ITEM_TYPES } from '../../../domain/templateForm.js';
 import { formatNumber } from '../../../utils/format.js';
-import { ItemEditor } from './ItemEditor.js';
 
 function AddItemButton({ isFull, onAdd }) {
   const menuItems = Object.entries(ITEM_TYPES).map(([type, labelAndIcon]) => ({

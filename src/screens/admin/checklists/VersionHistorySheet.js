@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
+import { ChecklistPreview } from './ChecklistPreview.js';
 import {
   Button,
   createPagingProps,
@@ -14,7 +15,6 @@ import {
 import { listVersionChanges } from '../../../domain/templateForm.js';
 import { useTemplateHistory } from '../../../hooks/templates.js';
 import { formatCount, formatDate, formatTime, joinDetails } from '../../../utils/format.js';
-import { ChecklistPreview } from './ChecklistPreview.js';
 
 function formatSavedAt({ createdAt }) {
   return `${formatDate(createdAt)}, ${formatTime(createdAt)}`;

@@ -1,5 +1,9 @@
 import { useCallback, useMemo } from 'react';
 
+import { LiveIndicator } from './LiveIndicator.js';
+import { PersonDaySummary } from './PersonDaySummary.js';
+import { parseStateFilter, StateFilter } from './StateFilter.js';
+import { usePersonDay } from './usePersonDay.js';
 import { createPersonMarker } from '../../../components/team/liveLabels.js';
 import { LiveUpdateBanner } from '../../../components/team/LiveUpdateBanner.js';
 import { NobodySharing } from '../../../components/team/NobodySharing.js';
@@ -10,10 +14,6 @@ import { NoResults, useSearchParam } from '../../../components/ui/index.js';
 import { ROUTES } from '../../../config/routes.js';
 import { filterPeople, getLiveState } from '../../../domain/liveLocations.js';
 import { useLiveLocations } from '../../../hooks/live.js';
-import { LiveIndicator } from './LiveIndicator.js';
-import { PersonDaySummary } from './PersonDaySummary.js';
-import { parseStateFilter, StateFilter } from './StateFilter.js';
-import { usePersonDay } from './usePersonDay.js';
 
 const NO_PEOPLE = { items: [], notSharing: [] };
 

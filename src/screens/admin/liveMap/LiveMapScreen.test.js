@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { subMinutes } from 'date-fns';
 
-import { HttpError } from '../../../../dev/memoryServer/HttpError.js';
 import { pressButton } from '../../../../test/actions.js';
 import {
   buildLiveLocation,
@@ -11,6 +10,7 @@ import {
 import { buildUser } from '../../../../test/factories/users.js';
 import { buildVisit } from '../../../../test/factories/visits.js';
 import { layOutMap, listMapFeatures } from '../../../../test/map.js';
+import { HttpError } from '../../../../test/memoryServer.js';
 import { DESKTOP_WIDTH, PHONE_WIDTH, renderApp } from '../../../../test/renderApp.js';
 import { toDateKey } from '../../../utils/dates.js';
 import { formatTime } from '../../../utils/format.js';

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { GroupedList, QueryView, Section } from '../../../components/ui/index.js';
-import { ROUTES } from '../../../config/routes.js';
-import { formatNumber } from '../../../utils/format.js';
 import { AttentionRow } from './AttentionRow.js';
 import { NothingToReview } from './NothingToReview.js';
 import { useAttentionRows } from './useAttentionRows.js';
+import { GroupedList, QueryView, Section } from '../../../components/ui/index.js';
+import { ROUTES } from '../../../config/routes.js';
+import { formatNumber } from '../../../utils/format.js';
 
 export function NeedsAttention({ query, totalCount }) {
   const navigation = useNavigation();

@@ -1,6 +1,12 @@
 import { isSameDay, startOfDay } from 'date-fns';
 import { StyleSheet } from 'react-native';
 
+import { DayCounts } from './DayCounts.js';
+import { GettingStarted } from './GettingStarted.js';
+import { NeedsAttention } from './NeedsAttention.js';
+import { TeamNow } from './TeamNow.js';
+import { TeamProgress } from './TeamProgress.js';
+import { VisitsByHour } from './VisitsByHour.js';
 import { NewVisitButton } from '../../../components/planning/NewVisitButton.js';
 import { OfflineBanner } from '../../../components/sync/OfflineBanner.js';
 import {
@@ -16,12 +22,6 @@ import { useDashboard, useReviewCounts, useReviewPreview } from '../../../hooks/
 import { useNow } from '../../../hooks/useNow.js';
 import { getDayRange, parseDateKey, toDateKey } from '../../../utils/dates.js';
 import { formatCount, formatNumber, joinDetails } from '../../../utils/format.js';
-import { DayCounts } from './DayCounts.js';
-import { GettingStarted } from './GettingStarted.js';
-import { NeedsAttention } from './NeedsAttention.js';
-import { TeamNow } from './TeamNow.js';
-import { TeamProgress } from './TeamProgress.js';
-import { VisitsByHour } from './VisitsByHour.js';
 
 const TWO_COLUMN_WIDTH = 1280;
 

@@ -1,13 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { addDays, addHours, startOfHour, subMinutes } from 'date-fns';
 
-import { pressButton } from '../../../../test/actions';
-import { buildDashboard } from '../../../../test/factories/dashboard';
-import { buildSite } from '../../../../test/factories/sites';
-import { buildUser } from '../../../../test/factories/users';
-import { buildVisit } from '../../../../test/factories/visits';
-import { DESKTOP_WIDTH, renderApp } from '../../../../test/renderApp';
-import { getDayRange } from '../../../utils/dates';
+import { pressButton } from '../../../../test/actions.js';
+import { buildDashboard } from '../../../../test/factories/dashboard.js';
+import { buildSite } from '../../../../test/factories/sites.js';
+import { buildUser } from '../../../../test/factories/users.js';
+import { buildVisit } from '../../../../test/factories/visits.js';
+import { DESKTOP_WIDTH, renderApp } from '../../../../test/renderApp.js';
+import { getDayRange } from '../../../utils/dates.js';
 
 const buildLateVisit = () =>
   buildVisit({

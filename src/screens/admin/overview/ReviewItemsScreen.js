@@ -1,5 +1,8 @@
 import { FlatList, StyleSheet } from 'react-native';
 
+import { AttentionRow } from './AttentionRow.js';
+import { NothingToReview } from './NothingToReview.js';
+import { useAttentionRows } from './useAttentionRows.js';
 import { OfflineBanner } from '../../../components/sync/OfflineBanner.js';
 import {
   ChoiceChips,
@@ -13,9 +16,6 @@ import {
 } from '../../../components/ui/index.js';
 import { REVIEW_KINDS } from '../../../domain/reviewItems.js';
 import { useReviewCounts, useReviewItems } from '../../../hooks/dashboard.js';
-import { AttentionRow } from './AttentionRow.js';
-import { NothingToReview } from './NothingToReview.js';
-import { useAttentionRows } from './useAttentionRows.js';
 
 const ALL_KINDS = 'all';
 

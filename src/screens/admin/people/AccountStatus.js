@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { formatLastSeen, STATES } from './accountLabels.js';
 import { ROLES } from '../../../components/accounts/roles.js';
 import {
   Avatar,
@@ -14,7 +15,6 @@ import {
 } from '../../../components/ui/index.js';
 import { useResendInvitation } from '../../../hooks/userManagement.js';
 import { formatDate, joinDetails } from '../../../utils/format.js';
-import { formatLastSeen, STATES } from './accountLabels.js';
 
 function describeInvitation({ status, expiresAt }) {
   switch (status) {

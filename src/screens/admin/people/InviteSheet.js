@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
+import { FormSheet } from './FormSheet.js';
 import { RoleField } from '../../../components/accounts/RoleField.js';
 import {
   Banner,
@@ -15,7 +16,6 @@ import {
 import { parseInvitees, validateInvitees } from '../../../domain/invitees.js';
 import { useInvitePeople } from '../../../hooks/userManagement.js';
 import { formatCount } from '../../../utils/format.js';
-import { FormSheet } from './FormSheet.js';
 
 const REFUSALS = {
   already_invited: { icon: 'mail', subtitle: 'Already invited. Resend it from their page.' },

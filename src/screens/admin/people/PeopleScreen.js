@@ -1,6 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { STATES } from './accountLabels.js';
+import { InviteSheet } from './InviteSheet.js';
+import { PeopleTable } from './PeopleTable.js';
 import { ROLE_OPTIONS } from '../../../components/accounts/roles.js';
 import { OfflineBanner } from '../../../components/sync/OfflineBanner.js';
 import {
@@ -17,9 +20,6 @@ import {
 import { ROUTES } from '../../../config/routes.js';
 import { useUserSummaries } from '../../../hooks/userManagement.js';
 import { formatCount } from '../../../utils/format.js';
-import { STATES } from './accountLabels.js';
-import { InviteSheet } from './InviteSheet.js';
-import { PeopleTable } from './PeopleTable.js';
 
 const ROLE_FILTERS = [{ value: '', label: 'All roles' }, ...ROLE_OPTIONS];
 

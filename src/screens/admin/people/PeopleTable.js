@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { formatLastSeen, getStateChip } from './accountLabels.js';
 import { ROLES } from '../../../components/accounts/roles.js';
 import {
   Avatar,
@@ -10,7 +11,6 @@ import {
   TitleCell,
 } from '../../../components/ui/index.js';
 import { formatAge, joinDetails } from '../../../utils/format.js';
-import { formatLastSeen, getStateChip } from './accountLabels.js';
 
 const renderAvatar = ({ name, state }) => <Avatar name={name} isMuted={state !== 'active'} />;
 const renderState = (user) => <StatusChip {...getStateChip(user)} style={styles.chip} />;

@@ -1,5 +1,10 @@
 import { useState } from 'react';
 
+import { AccountStatus } from './AccountStatus.js';
+import { EditPersonSheet } from './EditPersonSheet.js';
+import { PersonAgenda } from './PersonAgenda.js';
+import { PersonDevices } from './PersonDevices.js';
+import { RemovalSheet } from './RemovalSheet.js';
 import { BulkFailuresSheet } from '../../../components/planning/BulkFailuresSheet.js';
 import { OfflineBanner } from '../../../components/sync/OfflineBanner.js';
 import {
@@ -14,11 +19,6 @@ import {
 } from '../../../components/ui/index.js';
 import { ROUTES } from '../../../config/routes.js';
 import { useAccount, useAccountChange } from '../../../hooks/userManagement.js';
-import { AccountStatus } from './AccountStatus.js';
-import { EditPersonSheet } from './EditPersonSheet.js';
-import { PersonAgenda } from './PersonAgenda.js';
-import { PersonDevices } from './PersonDevices.js';
-import { RemovalSheet } from './RemovalSheet.js';
 
 const REMOVAL_ACTIONS = [
   { kind: 'revocation', label: 'Revoke invitation', icon: 'x-circle', states: ['invited'] },

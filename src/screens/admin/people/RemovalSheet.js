@@ -1,5 +1,6 @@
 import { useForm } from 'react-hook-form';
 
+import { OpenVisitFields } from './OpenVisitFields.js';
 import {
   Banner,
   Button,
@@ -10,7 +11,6 @@ import {
 } from '../../../components/ui/index.js';
 import { useAccountChange } from '../../../hooks/userManagement.js';
 import { formatCount } from '../../../utils/format.js';
-import { OpenVisitFields } from './OpenVisitFields.js';
 
 const CANCELLATION = {
   label: 'Cancel them',

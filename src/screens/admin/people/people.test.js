@@ -1,9 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { HttpError } from '../../../../dev/memoryServer/HttpError.js';
 import { enterText, pressButton } from '../../../../test/actions.js';
 import { buildUser } from '../../../../test/factories/users.js';
 import { buildVisit } from '../../../../test/factories/visits.js';
+import { HttpError } from '../../../../test/memoryServer.js';
 import { DESKTOP_WIDTH, PHONE_WIDTH, renderApp } from '../../../../test/renderApp.js';
 import { createId } from '../../../utils/ids.js';
 

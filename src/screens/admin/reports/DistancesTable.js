@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
-import { Avatar, EmptyState, Text } from '../../../components/ui/index.js';
-import { formatCount, formatKilometers, formatNumber, joinDetails } from '../../../utils/format.js';
 import { DailyDistancesSheet } from './DailyDistancesSheet.js';
 import { NameCell } from './NameCell.js';
 import { ReportTable } from './ReportTable.js';
+import { Avatar, EmptyState, Text } from '../../../components/ui/index.js';
+import { formatCount, formatKilometers, formatNumber, joinDetails } from '../../../utils/format.js';
 
 const formatAverage = (row) => formatKilometers(row.distanceM / row.days.length);
 const formatLongest = (row) => formatKilometers(Math.max(...row.days.map((day) => day.distanceM)));

@@ -1,8 +1,8 @@
-import { Avatar, GroupedList, ListRow, QueryView, Section } from '../../../components/ui/index.js';
-import { useReportTable } from '../../../hooks/reports.js';
 import { RateBar } from './RateBar.js';
 import { RATES } from './rates.js';
 import { useVisitsLink } from './useVisitsLink.js';
+import { Avatar, GroupedList, ListRow, QueryView, Section } from '../../../components/ui/index.js';
+import { useReportTable } from '../../../hooks/reports.js';
 
 const ROW_COUNT = 5;
 const TITLES = { people: 'Lowest completion by person', sites: 'Lowest completion by site' };

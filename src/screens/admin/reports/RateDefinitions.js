@@ -1,6 +1,6 @@
+import { RATES } from './rates.js';
 import { GroupedList, ListRow, Section } from '../../../components/ui/index.js';
 import { useOrganization } from '../../../hooks/organization.js';
-import { RATES } from './rates.js';
 
 export function RateDefinitions() {
   const timeZone = useOrganization().data?.timeZone;

@@ -1,14 +1,14 @@
 import { View } from 'react-native';
 
-import { Text } from '../../../components/ui/index.js';
-import { formatRate } from '../../../domain/reports.js';
-import { formatCount, formatNumber, joinDetails } from '../../../utils/format.js';
 import { NameCell } from './NameCell.js';
 import { NoVisits } from './NoVisits.js';
 import { RateBar } from './RateBar.js';
 import { RATES } from './rates.js';
 import { ReportTable } from './ReportTable.js';
 import { useVisitsLink } from './useVisitsLink.js';
+import { Text } from '../../../components/ui/index.js';
+import { formatRate } from '../../../domain/reports.js';
+import { formatCount, formatNumber, joinDetails } from '../../../utils/format.js';
 
 const NAME_TITLES = { people: 'Person', sites: 'Site' };
 

@@ -1,5 +1,10 @@
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { LowestCompletion } from './LowestCompletion.js';
+import { NoVisits } from './NoVisits.js';
+import { RateDefinitions } from './RateDefinitions.js';
+import { RATES } from './rates.js';
+import { VisitsChart } from './VisitsChart.js';
 import {
   Card,
   Inline,
@@ -14,11 +19,6 @@ import {
 import { formatRate } from '../../../domain/reports.js';
 import { useRefetchReports, useReportSummary } from '../../../hooks/reports.js';
 import { formatNumber } from '../../../utils/format.js';
-import { LowestCompletion } from './LowestCompletion.js';
-import { NoVisits } from './NoVisits.js';
-import { RateDefinitions } from './RateDefinitions.js';
-import { RATES } from './rates.js';
-import { VisitsChart } from './VisitsChart.js';
 
 function listNumbers(totals) {
   const visitsDue = {

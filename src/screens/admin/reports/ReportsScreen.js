@@ -3,6 +3,11 @@ import { startOfToday } from 'date-fns';
 import { useCallback } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { DistancesTable } from './DistancesTable.js';
+import { ExportMenu } from './ExportMenu.js';
+import { RatesTable } from './RatesTable.js';
+import { ReportSummary } from './ReportSummary.js';
+import { SortMenu } from './SortMenu.js';
 import { OfflineBanner } from '../../../components/sync/OfflineBanner.js';
 import {
   DateRangePicker,
@@ -22,11 +27,6 @@ import {
 } from '../../../domain/reports.js';
 import { useRefetchReports } from '../../../hooks/reports.js';
 import { formatDateRange } from '../../../utils/format.js';
-import { DistancesTable } from './DistancesTable.js';
-import { ExportMenu } from './ExportMenu.js';
-import { RatesTable } from './RatesTable.js';
-import { ReportSummary } from './ReportSummary.js';
-import { SortMenu } from './SortMenu.js';
 
 const VIEWS = [
   { value: 'summary', label: 'Summary', Content: ReportSummary },

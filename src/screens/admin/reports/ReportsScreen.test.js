@@ -1,8 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { HttpError } from '../../../../dev/memoryServer/HttpError.js';
 import { pressButton } from '../../../../test/actions.js';
 import { buildNamedRates, buildReportSummary } from '../../../../test/factories/reports.js';
+import { HttpError } from '../../../../test/memoryServer.js';
 import { DESKTOP_WIDTH, renderApp } from '../../../../test/renderApp.js';
 
 const RANGE = { from: '2026-03-01', to: '2026-03-07' };

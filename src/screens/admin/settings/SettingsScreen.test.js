@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { enterText, pressButton } from '../../../../test/actions';
-import { renderApp } from '../../../../test/renderApp';
+import { enterText, pressButton } from '../../../../test/actions.js';
+import { renderApp } from '../../../../test/renderApp.js';
 
 const RETENTION_LABEL = 'Keep travel paths for';
 

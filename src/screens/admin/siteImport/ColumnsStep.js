@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { ImportPage } from './ImportPage.js';
 import {
   Banner,
   Button,
@@ -20,7 +21,6 @@ import {
 import { useTemplates } from '../../../hooks/templates.js';
 import { createStyles } from '../../../theme/index.js';
 import { formatCount, joinDetails } from '../../../utils/format.js';
-import { ImportPage } from './ImportPage.js';
 
 const FIELD_OPTIONS = [
   { value: null, label: 'Don’t import' },

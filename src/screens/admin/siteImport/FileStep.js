@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { ImportPage } from './ImportPage.js';
 import {
   Banner,
   Button,
@@ -15,7 +16,6 @@ import { useAdapters } from '../../../context/AdaptersContext.js';
 import { MAX_IMPORT_BYTES } from '../../../domain/limits.js';
 import { useSaveExampleFile } from '../../../hooks/siteImports.js';
 import { createId } from '../../../utils/ids.js';
-import { ImportPage } from './ImportPage.js';
 
 const FILE_GUIDE = [
   {

@@ -1,6 +1,8 @@
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { ImportPage } from './ImportPage.js';
+import { ImportRowsTable } from './ImportRowsTable.js';
 import {
   Button,
   IconBadge,
@@ -13,8 +15,6 @@ import {
 } from '../../../components/ui/index.js';
 import { countAcceptedSites, countSkippedRows, isSkippedRow } from '../../../domain/siteImport.js';
 import { formatCount } from '../../../utils/format.js';
-import { ImportPage } from './ImportPage.js';
-import { ImportRowsTable } from './ImportRowsTable.js';
 
 export function ImportResult({ file, summary, onOpenSites, onOpenAgenda }) {
   const shouldGrow = !useIsWide();

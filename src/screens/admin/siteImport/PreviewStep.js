@@ -1,6 +1,8 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ImportPage } from './ImportPage.js';
+import { ImportRowsTable } from './ImportRowsTable.js';
 import { ListWithMap, MapToggle } from '../../../components/map/ListWithMap.js';
 import { MapView } from '../../../components/map/MapView.js';
 import {
@@ -20,8 +22,6 @@ import {
   ROW_STATUSES,
 } from '../../../domain/siteImport.js';
 import { formatCount, formatNumber } from '../../../utils/format.js';
-import { ImportPage } from './ImportPage.js';
-import { ImportRowsTable } from './ImportRowsTable.js';
 
 function listFilterOptions({ counts, rowCount }) {
   const statusOptions = Object.entries(ROW_STATUSES)

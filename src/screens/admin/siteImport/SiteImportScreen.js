@@ -1,12 +1,12 @@
 import { useState } from 'react';
 
-import { useLeaveGuard } from '../../../components/ui/index.js';
-import { ROUTES } from '../../../config/routes.js';
-import { useImportPreview, useImportSites } from '../../../hooks/siteImports.js';
 import { ColumnsStep } from './ColumnsStep.js';
 import { FileStep } from './FileStep.js';
 import { ImportResult } from './ImportResult.js';
 import { PreviewStep } from './PreviewStep.js';
+import { useLeaveGuard } from '../../../components/ui/index.js';
+import { ROUTES } from '../../../config/routes.js';
+import { useImportPreview, useImportSites } from '../../../hooks/siteImports.js';
 
 function FileImport({ file, navigation, onFileChange }) {
   const [options, setOptions] = useState({});

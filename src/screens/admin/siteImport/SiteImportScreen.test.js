@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { HttpError } from '../../../../dev/memoryServer/HttpError.js';
 import { pressButton } from '../../../../test/actions.js';
+import { HttpError } from '../../../../test/memoryServer.js';
 import { renderApp } from '../../../../test/renderApp.js';
 
 const LATITUDE_ERROR = 'Latitude 91 is out of range. It must be between -90 and 90.';

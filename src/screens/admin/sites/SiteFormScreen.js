@@ -109,7 +109,7 @@ function SiteForm({ site, onDone }) {
 
   return (
     <DetailPage
-      title={site ? 'Edit site' : 'Add site'}
+      title={site ? 'Edit site' : 'New site'}
       subtitle={site?.name}
       width="wide"
       footerNote={

@@ -78,7 +78,7 @@ export function SitesScreen({ navigation, route }) {
       actions={
         <>
           <ToolbarButton label="Import" icon="upload" variant="secondary" onPress={importSites} />
-          <ToolbarButton label="Add site" icon="plus" onPress={addSite} />
+          <ToolbarButton label="New site" icon="plus" onPress={addSite} />
         </>
       }
     >

@@ -1,5 +1,6 @@
 import { differenceInCalendarDays, format } from 'date-fns';
 
+import { getEffectiveWeekdays } from './formValues.js';
 import { WEEKDAY_OPTIONS } from '../../../components/planning/weekdayOptions.js';
 import {
   ChoiceChips,
@@ -9,7 +10,6 @@ import {
   SegmentedControl,
   SelectField,
 } from '../../../components/ui/index.js';
-import { getEffectiveWeekdays } from './formValues.js';
 
 const FREQUENCY_OPTIONS = [
   { value: 'none', label: 'Once' },

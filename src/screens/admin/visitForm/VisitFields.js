@@ -1,3 +1,5 @@
+import { RecurrenceFields } from './RecurrenceFields.js';
+import { SitesField } from './SitesField.js';
 import { useAssigneeItems } from '../../../components/planning/pickerSources.js';
 import { StartFields } from '../../../components/planning/StartFields.js';
 import {
@@ -11,8 +13,6 @@ import {
 import { TEXT_LIMITS, validateLength } from '../../../domain/limits.js';
 import { MAX_BULK_SIZE } from '../../../domain/planning.js';
 import { formatDuration } from '../../../utils/format.js';
-import { RecurrenceFields } from './RecurrenceFields.js';
-import { SitesField } from './SitesField.js';
 
 const DURATIONS_MINUTES = [10, 15, 20, 30, 45, 60, 90, 120, 180, 240, 360, 480];
 const SCOPE_OPTIONS = [

@@ -2,6 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
+import { FIELD_NAMES_BY_PATH } from './formValues.js';
+import { useSaveVisit } from './useSaveVisit.js';
+import { VisitFields } from './VisitFields.js';
 import { PlanWarnings } from '../../../components/planning/PlanWarnings.js';
 import {
   Banner,
@@ -13,9 +16,6 @@ import {
 } from '../../../components/ui/index.js';
 import { listConsecutiveVisits } from '../../../domain/planning.js';
 import { formatCount } from '../../../utils/format.js';
-import { FIELD_NAMES_BY_PATH } from './formValues.js';
-import { useSaveVisit } from './useSaveVisit.js';
-import { VisitFields } from './VisitFields.js';
 
 const CONFLICT_STATUS = 409;
 const STATUS_NOTES = {

@@ -1,5 +1,7 @@
 import { useState } from 'react';
 
+import { getEditedVisitValues, getNewVisitValues } from './formValues.js';
+import { VisitForm } from './VisitForm.js';
 import { DetailPage, EmptyState, QueryView } from '../../../components/ui/index.js';
 import { ROUTES } from '../../../config/routes.js';
 import { isOpenVisit } from '../../../domain/visitStatus.js';
@@ -7,8 +9,6 @@ import { useSite } from '../../../hooks/sites.js';
 import { useTemplates } from '../../../hooks/templates.js';
 import { useUser } from '../../../hooks/users.js';
 import { useVisitForEditing } from '../../../hooks/visits/adminVisits.js';
-import { getEditedVisitValues, getNewVisitValues } from './formValues.js';
-import { VisitForm } from './VisitForm.js';
 
 function getTitle({ visitId, followUpOfId }) {
   if (visitId) {

@@ -1,10 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { addDays } from 'date-fns';
 
-import { HttpError } from '../../../../dev/memoryServer/HttpError.js';
 import { enterText, pressButton } from '../../../../test/actions.js';
 import { buildRecurringVisit } from '../../../../test/factories/series.js';
 import { dropResponse, injectFaults } from '../../../../test/faults.js';
+import { HttpError } from '../../../../test/memoryServer.js';
 import {
   buildPlannedVisit,
   CLINIC,

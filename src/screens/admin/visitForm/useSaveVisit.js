@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
+import { toPlan, toRecurrence } from './formValues.js';
 import { useVisitCommands } from '../../../hooks/visits/visitCommands.js';
 import { formatCount } from '../../../utils/format.js';
 import { createId } from '../../../utils/ids.js';
 import { pickChanges } from '../../../utils/objects.js';
-import { toPlan, toRecurrence } from './formValues.js';
 
 const toVisitFields = (values) => ({ ...toPlan(values), siteId: values.sites[0].id });
 const toSeriesFields = (values) => ({ ...toPlan(values), recurrence: toRecurrence(values) });

@@ -1,8 +1,8 @@
+import { VerificationCard } from './VerificationCard.js';
+import { WorkResult } from './WorkResult.js';
 import { Banner, Stack } from '../../../components/ui/index.js';
 import { CONFLICT_CAUSES } from '../../../domain/reviewItems.js';
 import { findUserName } from '../../../domain/visitHistory.js';
-import { VerificationCard } from './VerificationCard.js';
-import { WorkResult } from './WorkResult.js';
 
 /** The work that one person uploaded after an admin had changed the visit. */
 export function ConflictWork({ visit, conflict: { userId, kind } }) {

@@ -1,12 +1,12 @@
 import { useMemo } from 'react';
 
+import { MovePinLink } from './MovePinLink.js';
 import { MapView } from '../../../components/map/MapView.js';
 import { Banner, Card, Stack, Text } from '../../../components/ui/index.js';
 import { findUserName } from '../../../domain/visitHistory.js';
 import { isOpenVisit } from '../../../domain/visitStatus.js';
 import { createStyles } from '../../../theme/index.js';
 import { formatDistance, formatInitials } from '../../../utils/format.js';
-import { MovePinLink } from './MovePinLink.js';
 
 function describeFix({ distanceM, accuracyM }, origin) {
   return `${formatDistance(distanceM)} from the ${origin}, accurate to ${formatDistance(accuracyM)}`;

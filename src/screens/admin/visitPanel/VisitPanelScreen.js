@@ -1,5 +1,12 @@
 import { useState } from 'react';
 
+import { ConflictWork } from './ConflictWork.js';
+import { PanelButtons } from './PanelButtons.js';
+import { PlanDetails } from './PlanDetails.js';
+import { VerificationCard } from './VerificationCard.js';
+import { VisitFlags } from './VisitFlags.js';
+import { VisitHistory } from './VisitHistory.js';
+import { WorkResult } from './WorkResult.js';
 import { useVisitActions } from '../../../components/planning/useVisitActions.js';
 import { OfflineBanner } from '../../../components/sync/OfflineBanner.js';
 import {
@@ -16,13 +23,6 @@ import { ROUTES } from '../../../config/routes.js';
 import { isOpenVisit } from '../../../domain/visitStatus.js';
 import { useVisitDetail } from '../../../hooks/visits/adminVisits.js';
 import { formatDateTime, joinDetails } from '../../../utils/format.js';
-import { ConflictWork } from './ConflictWork.js';
-import { PanelButtons } from './PanelButtons.js';
-import { PlanDetails } from './PlanDetails.js';
-import { VerificationCard } from './VerificationCard.js';
-import { VisitFlags } from './VisitFlags.js';
-import { VisitHistory } from './VisitHistory.js';
-import { WorkResult } from './WorkResult.js';
 
 function VisitContent({ visit }) {
   const { verification, submission, incompleteReport, conflict } = visit;

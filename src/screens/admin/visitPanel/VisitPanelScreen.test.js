@@ -1,11 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { pressButton } from '../../../../test/actions';
-import { buildItem } from '../../../../test/factories/templates';
-import { buildUser } from '../../../../test/factories/users';
-import { renderApp } from '../../../../test/renderApp';
-import { EMPLOYEE, renderVisit } from '../../../../test/renderVisit';
-import { createId } from '../../../utils/ids';
+import { pressButton } from '../../../../test/actions.js';
+import { buildItem } from '../../../../test/factories/templates.js';
+import { buildUser } from '../../../../test/factories/users.js';
+import { renderApp } from '../../../../test/renderApp.js';
+import { EMPLOYEE, renderVisit } from '../../../../test/renderVisit.js';
+import { createId } from '../../../utils/ids.js';
 
 const TIMESTAMP = new Date().toJSON();
 const ITEM = buildItem({ label: 'Fridge temperature', type: 'number', unit: '°C', min: 2, max: 8 });

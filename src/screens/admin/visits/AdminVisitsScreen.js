@@ -1,5 +1,8 @@
 import { useState } from 'react';
 
+import { getVisitRowProps, listVisitColumns } from './visitColumns.js';
+import { parseFilters, toApiFilters } from './visitFilters.js';
+import { VisitsToolbar } from './VisitsToolbar.js';
 import { NewVisitButton } from '../../../components/planning/NewVisitButton.js';
 import { SelectionBar } from '../../../components/planning/SelectionBar.js';
 import { useVisitActions } from '../../../components/planning/useVisitActions.js';
@@ -15,9 +18,6 @@ import {
 import { ROUTES } from '../../../config/routes.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { useVisitList } from '../../../hooks/visits/adminVisits.js';
-import { getVisitRowProps, listVisitColumns } from './visitColumns.js';
-import { parseFilters, toApiFilters } from './visitFilters.js';
-import { VisitsToolbar } from './VisitsToolbar.js';
 
 const DETAILS_MIN_WIDTH = 1280;
 

@@ -1,5 +1,6 @@
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { listRangePresets, toRangeParams } from './visitFilters.js';
 import { usePersonItems, useSiteItems } from '../../../components/planning/pickerSources.js';
 import { STATUS_FILTER_OPTIONS } from '../../../components/planning/statusFilters.js';
 import {
@@ -15,7 +16,6 @@ import {
 import { useSite } from '../../../hooks/sites.js';
 import { useUser } from '../../../hooks/users.js';
 import { UNKNOWN_VALUE } from '../../../utils/format.js';
-import { listRangePresets, toRangeParams } from './visitFilters.js';
 
 const MISMATCH_OPTIONS = [{ value: 'true', label: 'Mismatch' }];
 

@@ -1,6 +1,9 @@
 import { useMemo } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { ActivityMap } from './ActivityMap.js';
+import { CompletedVisitList } from './CompletedVisitList.js';
+import { GapsAndStops } from './GapsAndStops.js';
 import {
   Banner,
   NumberStrip,
@@ -17,9 +20,6 @@ import { usePersonVisits } from '../../../hooks/visits/personVisits.js';
 import { createStyles } from '../../../theme/index.js';
 import { toDateKey } from '../../../utils/dates.js';
 import { formatDuration, formatKilometers } from '../../../utils/format.js';
-import { ActivityMap } from './ActivityMap.js';
-import { CompletedVisitList } from './CompletedVisitList.js';
-import { GapsAndStops } from './GapsAndStops.js';
 
 const NO_VISITS = [];
 

@@ -1,6 +1,10 @@
 import { useCallback, useDeferredValue, useRef, useState } from 'react';
 import { Keyboard, ScrollView } from 'react-native';
 
+import { ChecklistFooter } from './ChecklistFooter.js';
+import { ChecklistItems } from './ChecklistItems.js';
+import { ChecklistOutline } from './ChecklistOutline.js';
+import { ChecklistProgress } from './ChecklistProgress.js';
 import { DetailPage, Inline, Text, useIsWide } from '../../../components/ui/index.js';
 import {
   buildSubmissionAnswers,
@@ -11,10 +15,6 @@ import { useChecklistDraft } from '../../../hooks/visits/checklistDraft.js';
 import { createStyles } from '../../../theme/index.js';
 import { ignoreError } from '../../../utils/async.js';
 import { formatCount, joinDetails } from '../../../utils/format.js';
-import { ChecklistFooter } from './ChecklistFooter.js';
-import { ChecklistItems } from './ChecklistItems.js';
-import { ChecklistOutline } from './ChecklistOutline.js';
-import { ChecklistProgress } from './ChecklistProgress.js';
 
 // Pages keep a long checklist fast. A virtualized list cannot scroll exactly to an unmeasured card.
 const PAGE_SIZE = 20;

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { ChecklistForm } from './ChecklistForm.js';
 import {
   DetailPage,
   EmptyState,
@@ -13,7 +14,6 @@ import { getNextStep } from '../../../domain/visitStatus.js';
 import { useTemplateVersion } from '../../../hooks/templates.js';
 import { useVisitSteps } from '../../../hooks/visits/visitSteps.js';
 import { VisitLoader } from '../visit/VisitLoader.js';
-import { ChecklistForm } from './ChecklistForm.js';
 
 function ChecklistPage({ visit, navigation }) {
   const templateQuery = useTemplateVersion(visit.templateId, visit.templateVersion);

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { enterText, pressButton } from '../../../../test/actions';
-import { buildItem } from '../../../../test/factories/templates';
-import { buildStartedFields, renderVisit } from '../../../../test/renderVisit';
+import { enterText, pressButton } from '../../../../test/actions.js';
+import { buildItem } from '../../../../test/factories/templates.js';
+import { buildStartedFields, renderVisit } from '../../../../test/renderVisit.js';
 
 const STOCKED = buildItem({
   id: 'stocked',

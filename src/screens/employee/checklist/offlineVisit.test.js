@@ -1,9 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { pressButton } from '../../../../test/actions';
-import { buildItem } from '../../../../test/factories/templates';
-import { buildStartedFields, renderVisit } from '../../../../test/renderVisit';
-import { createId } from '../../../utils/ids';
+import { pressButton } from '../../../../test/actions.js';
+import { buildItem } from '../../../../test/factories/templates.js';
+import { buildStartedFields, renderVisit } from '../../../../test/renderVisit.js';
+import { createId } from '../../../utils/ids.js';
 
 /** Opens Today, waits until the checklist is prefetched, and disconnects. */
 async function renderOffline(options) {

@@ -2,6 +2,9 @@ import { isToday } from 'date-fns';
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { OfficeLogFields } from './OfficeLogFields.js';
+import { OfficeLogSheet } from './OfficeLogSheet.js';
+import { useNewLogForm } from './useNewLogForm.js';
 import { OfficeLogRow } from '../../../components/officeLogs/OfficeLogRow.js';
 import { OfflineBanner } from '../../../components/sync/OfflineBanner.js';
 import {
@@ -21,9 +24,6 @@ import { useMyOfficeLogs } from '../../../hooks/officeLogs.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { createStyles } from '../../../theme/index.js';
 import { formatDateTime, formatDuration, formatTime } from '../../../utils/format.js';
-import { OfficeLogFields } from './OfficeLogFields.js';
-import { OfficeLogSheet } from './OfficeLogSheet.js';
-import { useNewLogForm } from './useNewLogForm.js';
 
 function RunningBanner({ start, onDiscard }) {
   const confirm = useConfirm();

@@ -2,10 +2,10 @@ import { max, startOfMinute, startOfToday, subMinutes } from 'date-fns';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { readLogFields } from './OfficeLogFields.js';
 import { createSubmitHandler, showToast } from '../../../components/ui/index.js';
 import { useOfficeLogActions, useOfficeLogDraft } from '../../../hooks/officeLogs.js';
 import { ignoreError } from '../../../utils/async.js';
-import { readLogFields } from './OfficeLogFields.js';
 
 const DEFAULT_DURATION_MINUTES = 30;
 

@@ -1,12 +1,12 @@
 import { useMemo } from 'react';
 
+import { RoutePlan } from './RoutePlan.js';
 import { DetailPage, EmptyState, QueryView } from '../../../components/ui/index.js';
 import { ROUTES } from '../../../config/routes.js';
 import { selectRouteVisits } from '../../../domain/route.js';
 import { selectDayVisits } from '../../../domain/schedule.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { useMyVisits } from '../../../hooks/visits/myVisits.js';
-import { RoutePlan } from './RoutePlan.js';
 
 export function PlannerScreen({ navigation }) {
   const now = useNow();

@@ -2,15 +2,15 @@ import { Fragment, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { RouteMap } from './RouteMap.js';
+import { RouteSummary } from './RouteSummary.js';
+import { StopRow } from './StopRow.js';
 import { MapSheet } from '../../../components/map/MapSheet.js';
 import { Divider, useIsWide } from '../../../components/ui/index.js';
 import { useIsOnline } from '../../../context/SyncContext.js';
 import { listStops } from '../../../domain/route.js';
 import { useTravelRoute } from '../../../hooks/route.js';
 import { createStyles } from '../../../theme/index.js';
-import { RouteMap } from './RouteMap.js';
-import { RouteSummary } from './RouteSummary.js';
-import { StopRow } from './StopRow.js';
 
 // Percentages give the sheet its height in the first frame, before the layout is measured.
 const SHEET_PERCENTAGES = { collapsed: 44, expanded: 90 };

@@ -1,8 +1,8 @@
+import { formatLeg } from './formatLeg.js';
 import { Banner, Skeleton, Stack, Text } from '../../../components/ui/index.js';
 import { useIsOnline } from '../../../context/SyncContext.js';
 import { sumLegs } from '../../../domain/route.js';
 import { formatCount, joinDetails } from '../../../utils/format.js';
-import { formatLeg } from './formatLeg.js';
 
 // The summary does not scroll, so it must leave room for the stops.
 const MAX_FONT_SCALE = 1.3;

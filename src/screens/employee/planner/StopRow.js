@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
+import { formatLeg } from './formatLeg.js';
 import { Icon, Inline, ListRow, Text } from '../../../components/ui/index.js';
 import { NavigateButton } from '../../../components/visits/NavigateButton.js';
 import { createStyles } from '../../../theme/index.js';
 import { formatDuration, formatTime, joinDetails } from '../../../utils/format.js';
-import { formatLeg } from './formatLeg.js';
 
 export function StopRow({ stop, number, onPress }) {
   const styles = useStyles();

@@ -1,5 +1,6 @@
 import { SectionList } from 'react-native';
 
+import { TaskRow } from './TaskRow.js';
 import {
   createPagingProps,
   GroupedListCell,
@@ -7,7 +8,6 @@ import {
   usePullToRefresh,
 } from '../../../components/ui/index.js';
 import { createStyles } from '../../../theme/index.js';
-import { TaskRow } from './TaskRow.js';
 
 /**
  * @param {object} props

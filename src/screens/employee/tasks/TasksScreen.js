@@ -1,6 +1,9 @@
 import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 
+import { QuickAddField } from './QuickAddField.js';
+import { TaskList } from './TaskList.js';
+import { TaskSheet } from './TaskSheet.js';
 import { OfflineBanner } from '../../../components/sync/OfflineBanner.js';
 import {
   Card,
@@ -17,9 +20,6 @@ import { useNow } from '../../../hooks/useNow.js';
 import { createStyles } from '../../../theme/index.js';
 import { parseDateKey, toDateKey } from '../../../utils/dates.js';
 import { formatRelativeDay } from '../../../utils/format.js';
-import { QuickAddField } from './QuickAddField.js';
-import { TaskList } from './TaskList.js';
-import { TaskSheet } from './TaskSheet.js';
 
 function createEmptySection(title, query, message) {
   const renderMessage = () => (

@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { set, subDays } from 'date-fns';
 
-import { pressButton } from '../../../../test/actions';
-import { buildSite } from '../../../../test/factories/sites';
-import { buildUser } from '../../../../test/factories/users';
-import { buildVisit } from '../../../../test/factories/visits';
-import { DESKTOP_WIDTH, renderApp } from '../../../../test/renderApp';
-import { renderVisit } from '../../../../test/renderVisit';
+import { pressButton } from '../../../../test/actions.js';
+import { buildSite } from '../../../../test/factories/sites.js';
+import { buildUser } from '../../../../test/factories/users.js';
+import { buildVisit } from '../../../../test/factories/visits.js';
+import { DESKTOP_WIDTH, renderApp } from '../../../../test/renderApp.js';
+import { renderVisit } from '../../../../test/renderVisit.js';
 
 const user = buildUser();
 const getTimeToday = (hours, minutes) => set(new Date(), { hours, minutes });

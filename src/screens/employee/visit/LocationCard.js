@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { LocationStatus } from './LocationStatus.js';
 import { MapView } from '../../../components/map/MapView.js';
 import { Card, useIsWide } from '../../../components/ui/index.js';
-import { LocationStatus } from './LocationStatus.js';
 
 /** The site with its radius, the employee's position once it is known, and the check's status. */
 export function LocationCard({ visit, check, onCancelCheck }) {

@@ -1,6 +1,6 @@
+import { NextStepButton } from './NextStepButton.js';
 import { IconButton, useIsWide } from '../../../components/ui/index.js';
 import { useDeviceLinks } from '../../../components/visits/useDeviceLinks.js';
-import { NextStepButton } from './NextStepButton.js';
 
 export function VisitFooter({ visit, isLocating, onVerify }) {
   const isWide = useIsWide();

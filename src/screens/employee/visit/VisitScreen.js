@@ -1,9 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DetailPage, Inline, Stack, useIsWide } from '../../../components/ui/index.js';
-import { SavePdfButton } from '../../../components/visits/SavePdfButton.js';
-import { getNextStep, isOpenVisit } from '../../../domain/visitStatus.js';
 import { AboutVisit } from './AboutVisit.js';
 import { CannotCompleteMenu } from './CannotCompleteMenu.js';
 import { LocationBlockedSheet } from './LocationBlockedSheet.js';
@@ -16,6 +13,9 @@ import { VisitLoader } from './VisitLoader.js';
 import { ConflictNotice, UnsentWorkNotice } from './VisitNotices.js';
 import { VisitOutcome } from './VisitOutcome.js';
 import { VisitSummary } from './VisitSummary.js';
+import { DetailPage, Inline, Stack, useIsWide } from '../../../components/ui/index.js';
+import { SavePdfButton } from '../../../components/visits/SavePdfButton.js';
+import { getNextStep, isOpenVisit } from '../../../domain/visitStatus.js';
 
 function VisitPage({ visit, navigation, shouldVerify }) {
   const isWide = useIsWide();

@@ -1,11 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { pressButton } from '../../../../test/actions';
-import { buildSite } from '../../../../test/factories/sites';
-import { buildItem } from '../../../../test/factories/templates';
-import { renderApp } from '../../../../test/renderApp';
-import { buildStartedFields, EMPLOYEE, renderVisit } from '../../../../test/renderVisit';
-import { createId } from '../../../utils/ids';
+import { pressButton } from '../../../../test/actions.js';
+import { buildSite } from '../../../../test/factories/sites.js';
+import { buildItem } from '../../../../test/factories/templates.js';
+import { renderApp } from '../../../../test/renderApp.js';
+import { buildStartedFields, EMPLOYEE, renderVisit } from '../../../../test/renderVisit.js';
+import { createId } from '../../../utils/ids.js';
 
 const path = '/visits/:id';
 

@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { enterText, pressButton } from '../../../../test/actions';
-import { renderVisit } from '../../../../test/renderVisit';
+import { enterText, pressButton } from '../../../../test/actions.js';
+import { renderVisit } from '../../../../test/renderVisit.js';
 
 const renderPlannedVisit = (options) => renderVisit({ path: '/visits/:id', ...options });
 const getContinueButton = () => screen.getByRole('button', { name: 'Continue' });

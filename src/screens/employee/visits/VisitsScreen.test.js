@@ -1,12 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addDays } from 'date-fns';
 
-import { pressButton } from '../../../../test/actions';
-import { buildSite } from '../../../../test/factories/sites';
-import { buildTemplate } from '../../../../test/factories/templates';
-import { buildUser } from '../../../../test/factories/users';
-import { buildVisit } from '../../../../test/factories/visits';
-import { renderApp } from '../../../../test/renderApp';
+import { pressButton } from '../../../../test/actions.js';
+import { buildSite } from '../../../../test/factories/sites.js';
+import { buildTemplate } from '../../../../test/factories/templates.js';
+import { buildUser } from '../../../../test/factories/users.js';
+import { buildVisit } from '../../../../test/factories/visits.js';
+import { renderApp } from '../../../../test/renderApp.js';
 
 const user = buildUser();
 

@@ -1,5 +1,5 @@
-import { collectPhotoKeys } from '../../../domain/checklistAnswers.js';
 import { advanceStatus, defineVisitStep } from './visitStep.js';
+import { collectPhotoKeys } from '../../../domain/checklistAnswers.js';
 
 /**
  * Payload: `{id, visitId, siteName, answers, submittedAt}`. An answer's `photoKeys` are the names

@@ -13,7 +13,13 @@ export function buildStartedFields() {
   const position = { lat: 52.2, lng: 0.12, accuracyM: 10, distanceM: 0, siteRadiusM: 150 };
   return {
     status: 'in_progress',
-    verification: { ...position, userId: EMPLOYEE.id, mismatch: false, verifiedAt: timestamp, startedAt: timestamp },
+    verification: {
+      ...position,
+      userId: EMPLOYEE.id,
+      mismatch: false,
+      verifiedAt: timestamp,
+      startedAt: timestamp,
+    },
   };
 }
 

@@ -3,7 +3,6 @@ import { addDays, addHours, setHours, startOfDay, startOfHour } from 'date-fns';
 import { getVisitInterval } from './planning.js';
 import { MINUTE_MS } from '../utils/dates.js';
 
-
 const SNAP_MS = 15 * MINUTE_MS;
 const DEFAULT_HOURS = { start: 8, end: 18 };
 

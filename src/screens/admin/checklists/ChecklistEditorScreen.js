@@ -2,6 +2,7 @@ import { useDeferredValue, useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { ScrollView, View } from 'react-native';
 
+import { OfflineBanner } from '../../../components/sync/OfflineBanner.js';
 import {
   Banner,
   Button,
@@ -137,6 +138,7 @@ function ChecklistEditor({ template, initialContent, onDone }) {
             contentContainerStyle={[styles.fields, isWide && styles.wideFields]}
             style={styles.fieldsColumn}
           >
+            <OfflineBanner />
             {template && (
               <Banner
                 title="Visits already planned keep their version."

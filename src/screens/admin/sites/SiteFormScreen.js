@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
+import { OfflineBanner } from '../../../components/sync/OfflineBanner.js';
 import {
   Button,
   Card,
@@ -132,6 +133,7 @@ function SiteForm({ site, onDone }) {
         </>
       }
     >
+      <OfflineBanner />
       {isWide ? (
         <Inline gap="lg" style={styles.columns}>
           <Stack style={styles.detailsColumn}>

@@ -6,6 +6,7 @@ import { FIELD_NAMES_BY_PATH } from './formValues.js';
 import { useSaveVisit } from './useSaveVisit.js';
 import { VisitFields } from './VisitFields.js';
 import { PlanWarnings } from '../../../components/planning/PlanWarnings.js';
+import { OfflineBanner } from '../../../components/sync/OfflineBanner.js';
 import {
   Banner,
   Button,
@@ -99,6 +100,7 @@ export function VisitForm({ title, templates, followUpOfId, onReload, ...props }
         </>
       }
     >
+      <OfflineBanner />
       {STATUS_NOTES[visit?.status] && <Banner message={STATUS_NOTES[visit.status]} />}
       <VisitFields
         {...{ form, values, visit, plannedVisits, templates }}

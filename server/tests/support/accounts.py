@@ -7,7 +7,7 @@ def read_code(message):
     return re.search(r"\?code=([\w-]+)", message["text"])[1]
 
 
-def invite(client, *emails, **fields):
+def invite_users(client, *emails, **fields):
     invitees = [{"email": email} for email in emails]
     return client.post("/auth/invite", json={"invitees": invitees, **fields})
 

@@ -12,7 +12,7 @@ from tests.support.accounts import (
     NEW_PASSWORD,
     accept_invitation,
     change_account,
-    invite,
+    invite_users,
     post_login,
     read_code,
 )
@@ -23,7 +23,7 @@ EMAIL = "maya.okafor@example.com"
 
 @pytest.fixture
 def invitee(admin_client, received_mail):
-    invite(admin_client, EMAIL)
+    invite_users(admin_client, EMAIL)
     return find_user_by_email(EMAIL)
 
 
@@ -43,14 +43,14 @@ def test_each_address_of_a_list_has_its_own_outcome(admin_client, employee, rece
         "a@example.com\nbcc: b@example.com": "invalid_address",
     }
 
-    items = invite(admin_client, *expected_outcomes, f" {EMAIL.upper()} ").json["items"]
+    items = invite_users(admin_client, *expected_outcomes, f" {EMAIL.upper()} ").json["items"]
 
     assert [(item["email"], item["outcome"]) for item in items] == [*expected_outcomes.items()]
     assert [message["to"] for message in received_mail] == [EMAIL]
 
 
 def test_list_over_the_limit_is_refused(admin_client):
-    response = invite(admin_client, *(f"user{index}@example.com" for index in range(501)))
+    response = invite_users(admin_client, *(f"user{index}@example.com" for index in range(501)))
 
     assert response.json["fields"] == {"invitees": "Invite 1 to 500 people."}
 
@@ -71,7 +71,7 @@ def test_name_is_derived_from_the_address(invitee):
 def test_accepting_sets_the_name_and_password_and_keeps_the_role(
     client, admin_client, received_mail
 ):
-    invite(admin_client, EMAIL, role="admin")
+    invite_users(admin_client, EMAIL, role="admin")
 
     user = accept_invitation(client, read_code(received_mail[0]), name="Maya Ọkafọ").json["user"]
 
@@ -125,4 +125,4 @@ def test_revoking_ends_the_link_and_frees_the_address(client, admin_client, invi
     change_account(admin_client, invitee, "deletion")
 
     assert accept_invitation(client, read_code(received_mail[0])).status_code == 410
-    assert invite(admin_client, EMAIL).json["items"][0]["outcome"] == "invited"
+    assert invite_users(admin_client, EMAIL).json["items"][0]["outcome"] == "invited"

@@ -4,7 +4,7 @@ const { STATES } = require('./states.js');
 const { listViolations } = require('../../e2e/support/browser.js');
 
 const HEIGHTS = { 320: 640, 390: 844, 820: 1180, 1440: 900 };
-const WIDE_LAYOUT_WIDTH = 900;
+const WIDE_LAYOUT_WIDTH = 700;
 const PLACEHOLDER_SELECTOR = '[role=progressbar][aria-label^=Loading]:visible';
 const TRANSITION_MS = 400;
 const MAP_RENDER_MS = 1500;

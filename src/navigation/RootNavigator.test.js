@@ -25,6 +25,13 @@ test('an admin reaches the management screens through More and returns to it', a
   expect(await findHeading('More')).toBeOnTheScreen();
 });
 
+test('a portrait tablet shows tables above the tab bar', async () => {
+  await renderApp({ role: 'admin', url: '/admin/people', width: 820 });
+
+  expect(await screen.findByText('Last seen')).toBeOnTheScreen();
+  expect(screen.getByRole('tab', { name: 'More' })).toBeSelected();
+});
+
 test('the sidebar opens a tab from a pushed screen', async () => {
   await renderApp({ url: '/profile', width: DESKTOP_WIDTH });
   await findHeading('Profile');

@@ -7,7 +7,7 @@ import { ScreenFrame } from './ScreenFrame.js';
 import { isTabScreen } from './screenList.js';
 import { Sidebar } from './Sidebar.js';
 import { TabNavigator } from './TabNavigator.js';
-import { useIsWide } from '../components/ui/index.js';
+import { useHasSidebar, useIsWide } from '../components/ui/index.js';
 import { ROUTES } from '../config/routes.js';
 import { createStyles } from '../theme/index.js';
 
@@ -17,7 +17,7 @@ const Stack = createNativeStackNavigator();
 function Shell({ tabScreens, children }) {
   const styles = useStyles();
   const { left, right } = useSafeAreaInsets();
-  const hasSidebar = useIsWide() && tabScreens.length > 0;
+  const hasSidebar = useHasSidebar() && tabScreens.length > 0;
   return (
     <View style={[styles.shell, { paddingLeft: left, paddingRight: right }]}>
       {hasSidebar && <Sidebar screens={tabScreens.filter((screen) => !screen.isPhoneOnly)} />}

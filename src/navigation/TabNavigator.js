@@ -5,23 +5,23 @@ import { memo, useEffect, useRef } from 'react';
 import { AppUpdateBanner } from './AppUpdateBanner.js';
 import { ScreenFrame } from './ScreenFrame.js';
 import { TabBar } from './TabBar.js';
-import { useIsWide } from '../components/ui/index.js';
+import { useHasSidebar } from '../components/ui/index.js';
 import { ROUTES } from '../config/routes.js';
 import { useAuth } from '../context/AuthContext.js';
 
 const Tab = createBottomTabNavigator();
 
 function TabFrame({ screen, navigation, children }) {
-  const isPhone = !useIsWide();
+  const hasTabBar = !useHasSidebar();
   const { user } = useAuth();
-  const hasBackButton = isPhone && screen.isUnderMore;
+  const hasBackButton = hasTabBar && screen.isUnderMore;
   const account = { name: user.name, onPress: () => navigation.navigate(ROUTES.Profile) };
   return (
     <ScreenFrame
       isTab
       title={screen.title}
-      hasTabBar={isPhone}
-      account={isPhone && !hasBackButton ? account : undefined}
+      hasTabBar={hasTabBar}
+      account={hasTabBar && !hasBackButton ? account : undefined}
       onBack={hasBackButton ? () => navigation.navigate(ROUTES.More) : undefined}
     >
       {children}
@@ -52,9 +52,9 @@ function useTabRequest() {
 // Memoized, because the stack renders it again whenever a screen is pushed or popped.
 export const TabNavigator = memo(function TabNavigator({ screens }) {
   useTabRequest();
-  const isWide = useIsWide();
+  const hasSidebar = useHasSidebar();
   const renderTabBar = (props) =>
-    isWide ? null : (
+    hasSidebar ? null : (
       <>
         <AppUpdateBanner style={{ borderRadius: 0 }} />
         <TabBar {...props} screens={screens} />

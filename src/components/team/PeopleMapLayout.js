@@ -15,6 +15,7 @@ import {
   Stack,
   Text,
   useIsWide,
+  usePageContext,
 } from '../ui/index.js';
 
 const COLLAPSED_SHEET_RATIO = 0.42;
@@ -37,22 +38,24 @@ function TitleRow({ title, status, variant }) {
 function WideLayout({ title, status, search, banner, filters, list, card, mapProps }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const padding = { top: insets.top, bottom: insets.bottom + (card ? CARD_CLEARANCE : 0) };
+  const bottomInset = usePageContext().hasTabBar ? 0 : insets.bottom;
+  const padding = { top: insets.top, bottom: bottomInset + (card ? CARD_CLEARANCE : 0) };
   return (
     <View style={styles.wide}>
-      <View style={[styles.panel, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+      <View style={[styles.panel, { paddingTop: insets.top, paddingBottom: bottomInset }]}>
         <Stack gap="sm" style={styles.panelHeader}>
           <TitleRow title={title} status={status} variant="title" />
-          <View style={styles.gutter}>
-            <SearchField {...search} />
-          </View>
+          <Inline style={styles.gutter}>
+            <SearchField {...search} style={styles.fill} />
+            <AccountButton />
+          </Inline>
           {filters}
           {banner}
         </Stack>
         {list}
       </View>
       <MapView {...mapProps} shouldCluster hasControls padding={padding} style={styles.fill}>
-        {card && <View style={[styles.floatingCard, { marginBottom: insets.bottom }]}>{card}</View>}
+        {card && <View style={[styles.floatingCard, { marginBottom: bottomInset }]}>{card}</View>}
       </MapView>
     </View>
   );

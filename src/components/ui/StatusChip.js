@@ -8,9 +8,11 @@ import { createStyles, useTheme } from '../../theme/index.js';
 /** A status label with a dot, or with `icon`, in the colours of `tone`. */
 export function StatusChip({ label, tone = 'neutral', icon, style }) {
   const styles = useStyles();
-  const backgroundColor = useTheme().tones[tone].background;
+  const { background, border } = useTheme().tones[tone];
+  // The neutral background is almost the page's colour.
+  const borderColor = tone === 'neutral' ? border : background;
   return (
-    <View style={[styles.chip, { backgroundColor }, style]}>
+    <View style={[styles.chip, { backgroundColor: background, borderColor }, style]}>
       {icon ? <Icon name={icon} size={12} color={tone} /> : <StatusDot tone={tone} size={6} />}
       <Text
         variant="caption"
@@ -31,9 +33,10 @@ const useStyles = createStyles(({ radius }) => ({
     alignItems: 'center',
     gap: 6,
     maxWidth: '100%',
-    paddingHorizontal: 9,
-    paddingVertical: 3,
+    paddingHorizontal: 8,
+    paddingVertical: 2,
     borderRadius: radius.round,
+    borderWidth: 1,
   },
   label: { flexShrink: 1 },
 }));

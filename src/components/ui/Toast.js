@@ -12,7 +12,8 @@ import { createStore } from '../../utils/store.js';
 
 const SHORT_DURATION_MS = 4000;
 const LONG_DURATION_MS = 10000;
-const TOP_OFFSET = 12;
+// Clears a page's header and a tall sheet's, which hold Back and Close.
+const TOP_OFFSET = 80;
 // Clears the tab bar and a page's footer.
 const BOTTOM_OFFSET = 88;
 const ICONS = {

@@ -58,7 +58,7 @@ export { showErrorToast, showToast } from './Toast.js';
 export { ToolbarButton } from './ToolbarButton.js';
 export { Touchable } from './Touchable.js';
 export { useDebouncedValue } from './useDebouncedValue.js';
-export { useFontScale, useIsNarrow, useIsWide } from './useIsWide.js';
+export { useFontScale, useHasSidebar, useIsNarrow, useIsWide } from './useIsWide.js';
 export { useCloseGuard, useLeaveGuard } from './useLeaveGuard.js';
 export { usePullToRefresh } from './usePullToRefresh.js';
 export { useSearchParam } from './useSearchParam.js';

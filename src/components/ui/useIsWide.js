@@ -1,7 +1,9 @@
 import { useSyncExternalStore } from 'react';
 import { Dimensions } from 'react-native';
 
-const WIDE_BREAKPOINT = 900;
+const SIDEBAR_BREAKPOINT = 900;
+// Leaves a page at least the width that it has beside the sidebar at SIDEBAR_BREAKPOINT.
+const WIDE_BREAKPOINT = 700;
 const NARROW_BREAKPOINT = 350;
 
 function subscribeToDimensions(listener) {
@@ -25,6 +27,11 @@ export function useIsWide(minWidth = WIDE_BREAKPOINT) {
     subscribeToDimensions,
     () => Dimensions.get('window').width >= minWidth * getFontScale(),
   );
+}
+
+/** Returns whether a sidebar replaces the tab bar. A portrait tablet is wide but has the tab bar. */
+export function useHasSidebar() {
+  return useIsWide(SIDEBAR_BREAKPOINT);
 }
 
 /** Returns whether the window is too narrow, for its text size, to put text beside a control. */

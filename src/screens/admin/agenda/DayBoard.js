@@ -4,7 +4,7 @@ import { Animated, FlatList, Platform, useWindowDimensions, View } from 'react-n
 import { createRows, createTimeScale, HEADER_HEIGHT, NAME_COLUMN_WIDTH } from './boardLayout.js';
 import { BoardRow, NowLine, PinnedCell } from './BoardRow.js';
 import { useVisitDrag } from './useVisitDrag.js';
-import { Card, createPagingProps, Text } from '../../../components/ui/index.js';
+import { Card, createPagingProps, Text, useHasSidebar } from '../../../components/ui/index.js';
 import { getTimeAxis } from '../../../domain/agenda.js';
 import { listPlanWarnings } from '../../../domain/planning.js';
 import { useOrganization } from '../../../hooks/organization.js';
@@ -60,7 +60,8 @@ export function DayBoard({
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const workingPeriods = useOrganization().data?.workingPeriods;
   // Estimated first, so that the rows need not wait for a layout pass.
-  const [boardWidth, setBoardWidth] = useState(windowWidth - sizes.sidebar - 2 * spacing.xxl - 2);
+  const sidebarWidth = useHasSidebar() ? sizes.sidebar : 0;
+  const [boardWidth, setBoardWidth] = useState(windowWidth - sidebarWidth - 2 * spacing.xxl - 2);
   const [scrollX] = useState(() => new Animated.Value(0));
   const scrollRef = useRef(null);
   const listRef = useRef(null);

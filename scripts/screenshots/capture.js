@@ -64,7 +64,7 @@ async function captureScene({ context, url, scene, stateName, widths, outputDire
       const isWide = width >= WIDE_LAYOUT_WIDTH * (state.fontScale ?? 1);
       await setWidth(page, width);
       // The other layout mounts other components, which lack the effects of the steps.
-      if (wasWide === null || (scene.steps && isWide !== wasWide)) {
+      if (wasWide === null || state.isTransient || (scene.steps && isWide !== wasWide)) {
         await openScene(page, url, scene, state);
       }
       await waitForRender(page, state);

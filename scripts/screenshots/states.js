@@ -13,9 +13,19 @@ async function lengthenNames(route) {
   return route.fulfill({ response, body });
 }
 
+/** Returns a `prepare` that passes each request that changes data to `handleWrite`. */
+function interceptWrites(handleWrite) {
+  return (page) =>
+    page.route(isDataUrl, (route, request) => {
+      const isRead = request.method() === 'GET' || request.url().endsWith('/preview');
+      return isRead ? route.fallback() : handleWrite(route);
+    });
+}
+
 /**
  * The conditions under which a scene is captured. `prepare(page)` runs before the page loads and
  * `finish(page)` after the scene's steps. `skipsAudit` omits axe where only the layout changes.
+ * `isTransient` repeats the steps at each width, because a toast soon hides.
  */
 const STATES = {
   default: {},
@@ -30,10 +40,19 @@ const STATES = {
     expectedError: /status of 500/,
   },
   offline: { finish: (page) => page.context().setOffline(true) },
+  saving: { prepare: interceptWrites(() => {}) },
+  'save-failed': {
+    isTransient: true,
+    prepare: interceptWrites((route) => route.fulfill({ status: 500 })),
+    expectedError: /status of 500/,
+  },
+  saved: { isTransient: true },
 };
 
 const APPEARANCE_STATES = ['default', 'dark', 'large-text', 'long-names'];
 const RECORD_STATES = [...APPEARANCE_STATES, 'loading', 'error', 'offline'];
 const LIST_STATES = [...RECORD_STATES, 'empty'];
+// For a scene whose last step submits a form.
+const SAVE_STATES = ['saving', 'save-failed', 'saved'];
 
-module.exports = { APPEARANCE_STATES, LIST_STATES, RECORD_STATES, STATES };
+module.exports = { APPEARANCE_STATES, LIST_STATES, RECORD_STATES, SAVE_STATES, STATES };

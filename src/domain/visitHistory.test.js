@@ -28,5 +28,5 @@ test('reports the largest clock difference with its direction', () => {
     clockDifferenceSeconds,
   }));
 
-  expect(describeClockDifference(history)).toBe('The clock on Maya’s device was 1 h ahead.');
+  expect(describeClockDifference(history)).toBe('The clock on Maya’s device was 1\u00a0h ahead.');
 });

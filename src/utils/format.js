@@ -80,6 +80,11 @@ export function formatDateTime(date, now = Date.now()) {
   return `${day}, ${formatTime(date)}`;
 }
 
+/** Joins the parts with no-break spaces, so that a unit never wraps away from its number. */
+export function joinUnit(...parts) {
+  return parts.join('\u00a0');
+}
+
 /** "just now", "6 min ago", "3 h ago" or "2 days ago". */
 export function formatAge(date, now = Date.now()) {
   const minutes = differenceInMinutes(now, date);
@@ -87,10 +92,12 @@ export function formatAge(date, now = Date.now()) {
     return 'just now';
   }
   if (minutes < 60) {
-    return `${minutes} min ago`;
+    return `${joinUnit(minutes, 'min')} ago`;
   }
   const hours = Math.floor(minutes / 60);
-  return hours < 24 ? `${hours} h ago` : `${formatCount(Math.floor(hours / 24), 'day')} ago`;
+  return hours < 24
+    ? `${joinUnit(hours, 'h')} ago`
+    : `${formatCount(Math.floor(hours / 24), 'day')} ago`;
 }
 
 /** "26 min", "2 h" or "2 h 05". */
@@ -102,20 +109,22 @@ export function formatDuration(minutes) {
   const hours = Math.floor(totalMinutes / 60);
   const remainder = totalMinutes % 60;
   if (hours < 1) {
-    return `${totalMinutes} min`;
+    return joinUnit(totalMinutes, 'min');
   }
-  return remainder === 0 ? `${hours} h` : `${hours} h ${String(remainder).padStart(2, '0')}`;
+  return remainder === 0
+    ? joinUnit(hours, 'h')
+    : joinUnit(hours, 'h', String(remainder).padStart(2, '0'));
 }
 
 /** Always kilometres with one decimal: "0.4 km". */
 export function formatKilometers(meters) {
-  return Number.isFinite(meters) ? `${(meters / 1000).toFixed(1)} km` : UNKNOWN_VALUE;
+  return Number.isFinite(meters) ? joinUnit((meters / 1000).toFixed(1), 'km') : UNKNOWN_VALUE;
 }
 
 /** "80 m" or "2.4 km". */
 export function formatDistance(meters) {
   return Number.isFinite(meters) && Math.round(meters) < 1000
-    ? `${Math.round(meters)} m`
+    ? joinUnit(Math.round(meters), 'm')
     : formatKilometers(meters);
 }
 

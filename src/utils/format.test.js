@@ -44,25 +44,25 @@ test('a date in another year includes the year', () => {
 test.each([
   [-5, 'just now'],
   [0.9, 'just now'],
-  [59, '59 min ago'],
-  [60, '1 h ago'],
+  [59, '59\u00a0min ago'],
+  [60, '1\u00a0h ago'],
   [24 * 60, '1 day ago'],
 ])('an age of %d minutes reads %s', (minutes, expected) => {
   expect(formatAge(NOW - minutes * 60_000)).toBe(expected);
 });
 
 test.each([
-  [0, '0 min'],
-  [59.6, '1 h'],
-  [125, '2 h 05'],
+  [0, '0\u00a0min'],
+  [59.6, '1\u00a0h'],
+  [125, '2\u00a0h\u00a005'],
 ])('a duration of %d minutes reads %s', (minutes, expected) => {
   expect(formatDuration(minutes)).toBe(expected);
 });
 
 test.each([
-  [0, '0 m'],
-  [999.6, '1.0 km'],
-  [2440, '2.4 km'],
+  [0, '0\u00a0m'],
+  [999.6, '1.0\u00a0km'],
+  [2440, '2.4\u00a0km'],
 ])('a distance of %d metres reads %s', (meters, expected) => {
   expect(formatDistance(meters)).toBe(expected);
 });

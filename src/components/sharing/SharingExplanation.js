@@ -13,7 +13,7 @@ export function SharingExplanation({ organization, isBackgroundSupported, onAcce
     {
       icon: 'map-pin',
       title: 'What is shared',
-      subtitle: 'Your position, about once a minute and every 50 m that you move.',
+      subtitle: 'Your position, about once a minute and every 50\u00a0m that you move.',
     },
     {
       icon: 'users',

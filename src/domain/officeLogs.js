@@ -1,6 +1,13 @@
-import { addDays, format, isSameDay, startOfDay, startOfMinute } from 'date-fns';
+import {
+  addDays,
+  differenceInMinutes,
+  format,
+  isSameDay,
+  startOfDay,
+  startOfMinute,
+} from 'date-fns';
 
-import { combineDateAndTime, MINUTE_MS } from '../utils/dates.js';
+import { combineDateAndTime } from '../utils/dates.js';
 
 /** Keeps the device's offset, from which the server learns the user's calendar day. */
 export function toLocalTimestamp(date) {
@@ -38,6 +45,7 @@ export function findOverlappingLogs({ id, start, end }, logs) {
   );
 }
 
+/** Counts full minutes, so that a log never reads longer than it is. */
 export function getLogMinutes({ start, end }) {
-  return (new Date(end) - new Date(start)) / MINUTE_MS;
+  return Math.max(0, differenceInMinutes(end, start));
 }

@@ -1,4 +1,4 @@
-import { findOverlappingLogs, resolveEnd } from './officeLogs.js';
+import { findOverlappingLogs, getLogMinutes, resolveEnd } from './officeLogs.js';
 
 const createTime = (hours, minutes = 0, seconds = 0) =>
   new Date(2027, 0, 12, hours, minutes, seconds);
@@ -41,4 +41,8 @@ describe('findOverlappingLogs', () => {
   test('ignores the log that is being edited', () => {
     expect(findOverlappingLogs(log, [log])).toEqual([]);
   });
+});
+
+test('the length of a log omits its incomplete last minute', () => {
+  expect(getLogMinutes({ start: createTime(9), end: createTime(9, 40, 50) })).toBe(40);
 });

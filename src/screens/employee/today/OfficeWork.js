@@ -33,7 +33,7 @@ export function RunningOfficeWork({ now }) {
   if (!draft?.start) {
     return null;
   }
-  const minutes = Math.max(0, Math.floor(getLogMinutes({ start: draft.start, end: now })));
+  const minutes = getLogMinutes({ start: draft.start, end: now });
   return (
     <GroupedList>
       <ListRow

@@ -10,7 +10,13 @@ import { ADMIN_SCREENS } from './adminScreens.js';
 import { AUTH_SCREENS, LINK_SCREENS } from './authScreens.js';
 import { COMMON_SCREENS } from './commonScreens.js';
 import { EMPLOYEE_SCREENS } from './employeeScreens.js';
-import { createDefaultState, createLinkingConfig, LINK_PREFIXES, parsePath } from './linking.js';
+import {
+  createDefaultState,
+  createLinkingConfig,
+  createLoginState,
+  LINK_PREFIXES,
+  parsePath,
+} from './linking.js';
 import { isTabScreen } from './screenList.js';
 import { StackNavigator } from './StackNavigator.js';
 import { TrackerUpdates } from '../components/sharing/TrackerUpdates.js';
@@ -81,13 +87,16 @@ function AccountNavigation({ role, launchRef }) {
       config: createLinkingConfig(screens),
       getStateFromPath(path) {
         const state = parsePath(path, screens);
-        if (!state && !launchRef.current.hasSignedIn) {
-          launchRef.current.deferredPath = path;
+        if (role !== 'signedOut' || launchRef.current.hasSignedIn) {
+          return state ?? createDefaultState(screens);
         }
-        return state ?? createDefaultState(screens);
+        const signedOutState = state ?? createLoginState(path);
+        launchRef.current.deferredPath =
+          signedOutState.routes[0].params?.next ?? launchRef.current.deferredPath;
+        return signedOutState;
       },
     }),
-    [launchRef, screens],
+    [launchRef, role, screens],
   );
 
   // React Navigation does not look for a tab from a pushed screen, so such actions end here.

@@ -59,6 +59,14 @@ test('a link opened while signed out opens after signing in', async () => {
   expect(await findHeading('My Tasks')).toBeOnTheScreen();
 });
 
+test('the sign-in address opens its next parameter after signing in', async () => {
+  const { user } = await renderApp({ url: '/login?next=%2Ftasks', isSignedIn: false });
+
+  await signInAs(user);
+
+  expect(await findHeading('My Tasks')).toBeOnTheScreen();
+});
+
 test.each(['/no-such-page', '/admin/agenda'])('%s is not found for an employee', async (url) => {
   await renderApp({ url });
   await findHeading('Page not found');

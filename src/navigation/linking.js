@@ -34,6 +34,12 @@ function isDefaultPath(path) {
   return DEFAULT_PATHS.includes(path.split('?')[0].replace(/^\/|\/$/g, ''));
 }
 
+/** Returns the state of Login with `path` as its `next` parameter, where a reload finds it. */
+export function createLoginState(path) {
+  const params = isDefaultPath(path) ? undefined : { next: path };
+  return { routes: [{ name: ROUTES.Login, params }] };
+}
+
 /** Puts the tab whose path contains the opened screen's beneath it, as the target of Back. */
 function addParentTab(state, screens) {
   const [, openedRoute] = state.routes;

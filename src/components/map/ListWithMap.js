@@ -1,17 +1,13 @@
 import { View } from 'react-native';
 
 import { createStyles } from '../../theme/index.js';
-import { IconButton, useIsWide } from '../ui/index.js';
+import { Card, IconButton, useIsWide } from '../ui/index.js';
 
-const MIN_SPLIT_WIDTH = 1280;
+const MIN_SPLIT_WIDTHS = { table: 1280, column: 900 };
 
-function useIsSplit() {
-  return useIsWide(MIN_SPLIT_WIDTH);
-}
-
-/** Switches `ListWithMap` between its two views. It is absent while both are shown. */
+/** Switches the `table` variant of `ListWithMap` between its two views, unless both are shown. */
 export function MapToggle({ isMapShown, onChange }) {
-  return useIsSplit() ? null : (
+  return useIsWide(MIN_SPLIT_WIDTHS.table) ? null : (
     <IconButton
       variant="outlined"
       icon={isMapShown ? 'list' : 'map'}
@@ -21,27 +17,31 @@ export function MapToggle({ isMapShown, onChange }) {
   );
 }
 
-/** A list (`children`) beside its `map`; on narrower windows, one of them by `isMapShown`. */
-export function ListWithMap({ map, isMapShown, children }) {
+/**
+ * A list (`children`) beside its `map`; on narrower windows, one of them by `isMapShown`.
+ * The `table` variant gives most of the width to the list, and `column` to the map.
+ */
+export function ListWithMap({ map, variant = 'table', isMapShown = false, children }) {
   const styles = useStyles();
-  const isSplit = useIsSplit();
+  const isSplit = useIsWide(MIN_SPLIT_WIDTHS[variant]);
   return (
     <View style={styles.row}>
-      {(isSplit || !isMapShown) && <View style={styles.list}>{children}</View>}
-      {(isSplit || isMapShown) && <View style={styles.map}>{map}</View>}
+      {(isSplit || !isMapShown) && (
+        <View style={isSplit ? styles[variant] : styles.fill}>{children}</View>
+      )}
+      {(isSplit || isMapShown) && (
+        <Card isPadded={false} style={styles.map}>
+          {map}
+        </Card>
+      )}
     </View>
   );
 }
 
-const useStyles = createStyles(({ colors, radius, spacing }) => ({
-  row: { flex: 1, flexDirection: 'row', gap: spacing.lg },
-  list: { flex: 5 },
-  map: {
-    flex: 3,
-    overflow: 'hidden',
-    marginBottom: spacing.xl,
-    borderRadius: radius.card,
-    borderWidth: 1,
-    borderColor: colors.border,
-  },
+const useStyles = createStyles(({ spacing }) => ({
+  row: { flex: 1, flexDirection: 'row', gap: spacing.xl },
+  fill: { flex: 1 },
+  table: { flex: 5 },
+  column: { width: '42%', minWidth: 380, maxWidth: 520 },
+  map: { flex: 3, justifyContent: 'center', marginBottom: spacing.xl },
 }));

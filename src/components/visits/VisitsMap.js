@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { isOpenVisit } from '../../domain/visitStatus.js';
 import { MapView } from '../map/MapView.js';
-import { Card, Icon, Text } from '../ui/index.js';
+import { Icon, Stack, Text } from '../ui/index.js';
 
 function createMarker(visit, index, isNumbered) {
   const marker = { id: visit.id, lat: visit.site.lat, lng: visit.site.lng };
@@ -27,28 +27,26 @@ export function VisitsMap({ visits, isNumbered = false, selectedId, onVisitPress
 
   if (visits.length === 0) {
     return (
-      <Card style={styles.empty}>
+      <Stack gap="sm" style={styles.empty}>
         <Icon name="map" size={28} />
         <Text variant="secondary">Your visits will show on a map here.</Text>
-      </Card>
+      </Stack>
     );
   }
   return (
-    <Card isPadded={false} style={styles.fill}>
-      <MapView
-        hasControls
-        accessibilityLabel="Map of your visits"
-        markers={markers}
-        selectedId={selectedId}
-        fitKey={markers.length}
-        onMarkerPress={onVisitPress}
-        style={styles.fill}
-      />
-    </Card>
+    <MapView
+      hasControls
+      accessibilityLabel="Map of your visits"
+      markers={markers}
+      selectedId={selectedId}
+      fitKey={markers.length}
+      onMarkerPress={onVisitPress}
+      style={styles.fill}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  empty: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 8 },
+  empty: { alignItems: 'center' },
 });

@@ -1,11 +1,13 @@
 import { useMemo } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { ActivityMap } from './ActivityMap.js';
 import { CompletedVisitList } from './CompletedVisitList.js';
 import { GapsAndStops } from './GapsAndStops.js';
+import { ListWithMap } from '../../../components/map/ListWithMap.js';
 import {
   Banner,
+  Card,
   NumberStrip,
   QueryView,
   Section,
@@ -47,17 +49,11 @@ export function ActivityDay({ userId, date, deviceVisits = NO_VISITS, onVisitPre
       visits={visits}
       fitKey={`${dateKey}:${Boolean(path)}:${visits.length}`}
       onVisitPress={onVisitPress}
-      style={isWide ? styles.wideMap : styles.map}
     />
   );
   return (
-    <View style={styles.row}>
-      <ScrollView
-        style={isWide && styles.column}
-        contentContainerStyle={styles.content}
-        tabIndex={0}
-        {...refreshProps}
-      >
+    <ListWithMap variant="column" map={map}>
+      <ScrollView contentContainerStyle={styles.content} tabIndex={0} {...refreshProps}>
         {!isOnline && path && (
           <Banner
             tone="warning"
@@ -66,7 +62,11 @@ export function ActivityDay({ userId, date, deviceVisits = NO_VISITS, onVisitPre
             message="This may be out of date."
           />
         )}
-        {!isWide && map}
+        {!isWide && (
+          <Card isPadded={false} style={styles.map}>
+            {map}
+          </Card>
+        )}
         <NumberStrip
           items={[
             { label: 'Distance', value: formatKilometers(path?.distanceM) },
@@ -86,15 +86,11 @@ export function ActivityDay({ userId, date, deviceVisits = NO_VISITS, onVisitPre
         </Section>
         {path && <GapsAndStops path={path} visits={visits} />}
       </ScrollView>
-      {isWide && map}
-    </View>
+    </ListWithMap>
   );
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  row: { flex: 1, flexDirection: 'row', gap: spacing.xl },
-  column: { flexGrow: 0, flexBasis: 400, maxWidth: '48%' },
   content: { gap: spacing.md, paddingBottom: spacing.xl },
-  map: { minHeight: 240 },
-  wideMap: { flex: 1, marginBottom: spacing.xl },
+  map: { justifyContent: 'center', minHeight: 240 },
 }));

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { View } from 'react-native';
 
 import { MapView } from '../../../components/map/MapView.js';
 import { createPathContent } from '../../../components/paths/pathContent.js';
@@ -18,7 +17,7 @@ function describeMissingPath(path) {
     : { title: 'No travel recorded', message: 'A path is recorded while location sharing is on.' };
 }
 
-export function ActivityMap({ pathQuery, visits, fitKey, onVisitPress, style }) {
+export function ActivityMap({ pathQuery, visits, fitKey, onVisitPress }) {
   const styles = useStyles();
   const isWide = useIsWide();
   const path = pathQuery.data;
@@ -52,23 +51,13 @@ export function ActivityMap({ pathQuery, visits, fitKey, onVisitPress, style }) 
   }
 
   return (
-    <View style={[styles.frame, style]}>
-      <QueryView query={pathQuery} skeleton={<Skeleton style={styles.map} />}>
-        {renderPath}
-      </QueryView>
-    </View>
+    <QueryView query={pathQuery} skeleton={<Skeleton style={styles.map} />}>
+      {renderPath}
+    </QueryView>
   );
 }
 
-const useStyles = createStyles(({ colors, radius, spacing }) => ({
-  frame: {
-    justifyContent: 'center',
-    overflow: 'hidden',
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: radius.card,
-    backgroundColor: colors.card,
-  },
+const useStyles = createStyles(({ spacing }) => ({
   map: { flex: 1 },
   note: { position: 'absolute', top: spacing.sm, left: spacing.sm, maxWidth: '75%' },
 }));

@@ -1,6 +1,13 @@
 import { useDeferredValue, useMemo } from 'react';
 import { ScrollView } from 'react-native';
 
+import { DayProgress } from './DayProgress.js';
+import { EarlierVisits } from './EarlierVisits.js';
+import { NextVisitCard } from './NextVisitCard.js';
+import { RunningOfficeWork, StartOfficeWorkButton } from './OfficeWork.js';
+import { ScheduleChangeNotice } from './ScheduleChangeNotice.js';
+import { TodayAgenda } from './TodayAgenda.js';
+import { ListWithMap } from '../../../components/map/ListWithMap.js';
 import { OfflineBanner } from '../../../components/sync/OfflineBanner.js';
 import {
   FLOATING_ACTION_CLEARANCE,
@@ -25,13 +32,6 @@ import { useMyVisits } from '../../../hooks/visits/myVisits.js';
 import { useOfflinePrefetch } from '../../../hooks/visits/offlineData.js';
 import { createStyles } from '../../../theme/index.js';
 import { formatLongDate } from '../../../utils/format.js';
-import { ListBesideMap } from '../ListBesideMap.js';
-import { DayProgress } from './DayProgress.js';
-import { EarlierVisits } from './EarlierVisits.js';
-import { NextVisitCard } from './NextVisitCard.js';
-import { RunningOfficeWork, StartOfficeWorkButton } from './OfficeWork.js';
-import { ScheduleChangeNotice } from './ScheduleChangeNotice.js';
-import { TodayAgenda } from './TodayAgenda.js';
 
 const SKELETON = (
   <>
@@ -74,7 +74,8 @@ function TodayPage({ visits, query, navigation }) {
       actions={isWide && <StartOfficeWorkButton variant="secondary" />}
       floatingAction={!isWide && <StartOfficeWorkButton variant="floating" />}
     >
-      <ListBesideMap
+      <ListWithMap
+        variant="column"
         map={
           <VisitsMap
             isNumbered
@@ -93,7 +94,7 @@ function TodayPage({ visits, query, navigation }) {
             {renderDay}
           </QueryView>
         </ScrollView>
-      </ListBesideMap>
+      </ListWithMap>
     </TabPage>
   );
 }

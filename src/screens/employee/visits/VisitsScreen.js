@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { SectionList } from 'react-native';
 
+import { ListWithMap } from '../../../components/map/ListWithMap.js';
 import { OfflineBanner } from '../../../components/sync/OfflineBanner.js';
 import {
   Button,
@@ -29,7 +30,6 @@ import { useMyVisits } from '../../../hooks/visits/myVisits.js';
 import { useOfflinePrefetch } from '../../../hooks/visits/offlineData.js';
 import { createStyles } from '../../../theme/index.js';
 import { formatCount, formatRelativeDay } from '../../../utils/format.js';
-import { ListBesideMap } from '../ListBesideMap.js';
 
 const FILTER_STATUSES = [
   'planned',
@@ -109,7 +109,10 @@ export function VisitsScreen({ navigation, route }) {
       width="full"
       isScrollable={false}
     >
-      <ListBesideMap map={<VisitsMap visits={listedVisits} onVisitPress={openVisit} />}>
+      <ListWithMap
+        variant="column"
+        map={<VisitsMap visits={listedVisits} onVisitPress={openVisit} />}
+      >
         <Stack style={styles.toolbar}>
           <OfflineBanner />
           <Inline shouldWrap style={styles.controls}>
@@ -128,7 +131,7 @@ export function VisitsScreen({ navigation, route }) {
           </Inline>
         </Stack>
         <QueryView query={query}>{renderList}</QueryView>
-      </ListBesideMap>
+      </ListWithMap>
     </TabPage>
   );
 }

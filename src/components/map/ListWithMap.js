@@ -3,11 +3,11 @@ import { View } from 'react-native';
 import { createStyles } from '../../theme/index.js';
 import { Card, IconButton, useIsWide } from '../ui/index.js';
 
-const MIN_SPLIT_WIDTHS = { table: 1280, column: 900 };
+const MIN_TABLE_SPLIT_WIDTH = 1280;
 
 /** Switches the `table` variant of `ListWithMap` between its two views, unless both are shown. */
 export function MapToggle({ isMapShown, onChange }) {
-  return useIsWide(MIN_SPLIT_WIDTHS.table) ? null : (
+  return useIsWide(MIN_TABLE_SPLIT_WIDTH) ? null : (
     <IconButton
       variant="outlined"
       icon={isMapShown ? 'list' : 'map'}
@@ -23,7 +23,7 @@ export function MapToggle({ isMapShown, onChange }) {
  */
 export function ListWithMap({ map, variant = 'table', isMapShown = false, children }) {
   const styles = useStyles();
-  const isSplit = useIsWide(MIN_SPLIT_WIDTHS[variant]);
+  const isSplit = useIsWide(variant === 'table' ? MIN_TABLE_SPLIT_WIDTH : undefined);
   return (
     <View style={styles.row}>
       {(isSplit || !isMapShown) && (

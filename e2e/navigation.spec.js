@@ -28,6 +28,16 @@ test('a link opened while signed out opens after signing in', async ({ page, adm
   await expect(page).toHaveURL('/admin/visits?status=late');
 });
 
+test('the link survives a reload of the sign-in page', async ({ page, admin }) => {
+  await page.goto('/admin/visits?status=late');
+  await expect(page).toHaveURL(/\/login/);
+
+  await page.reload();
+  await submitLogin(page, admin);
+
+  await expect(page).toHaveURL('/admin/visits?status=late');
+});
+
 test('an unknown address shows the not-found screen', async ({ employee, openPage }) => {
   const page = await openPage(employee, { url: '/admin/agenda' });
   await expect(page).toHaveTitle('Page not found · Daymark');

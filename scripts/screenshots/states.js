@@ -3,6 +3,7 @@ const NAME_PROPERTY = /"(name|address|title|(?:site|assignee|user|template)Name)
 const LONG_SUFFIX = 'Featherstonehaugh-Wolfeschlegelstein of Upper Northamptonshire';
 
 const isDataUrl = ({ pathname }) => pathname.startsWith('/api/') && !SESSION_PATH.test(pathname);
+const hasNames = (url) => isDataUrl(url) || url.pathname === '/api/users/me';
 
 async function lengthenNames(route) {
   const response = await route.fetch();
@@ -31,7 +32,7 @@ const STATES = {
   default: {},
   dark: { prepare: (page) => page.emulateMedia({ colorScheme: 'dark' }) },
   'large-text': { fontScale: 2, skipsAudit: true },
-  'long-names': { skipsAudit: true, prepare: (page) => page.route(isDataUrl, lengthenNames) },
+  'long-names': { skipsAudit: true, prepare: (page) => page.route(hasNames, lengthenNames) },
   empty: { isEmptyOrganization: true },
   loading: { isPending: true, lacksData: true, prepare: (page) => page.route(isDataUrl, () => {}) },
   error: {

@@ -63,6 +63,7 @@ function reportClosedSite({ employee }, visit) {
 
 const VISIT_URLS = {
   planned: createVisitUrl(),
+  unstartedChecklist: createVisitUrl({ suffix: '/checklist' }),
   checklist: createVisitUrl({ suffix: '/checklist', advanceVisit: startVisit }),
   longChecklist: createVisitUrl({
     suffix: '/checklist',

@@ -103,3 +103,17 @@ test('a camera that fails to start can be restarted', async () => {
   await pressButton('Try again');
   expect(getButton('Take photo')).toBeOnTheScreen();
 });
+
+test('a camera that another app holds says so and disables the shutter', () => {
+  renderStartedCamera();
+  emitCameraEvent('interruptionStarted');
+  expect(screen.getByText('The camera is busy.')).toBeOnTheScreen();
+  expect(getButton('Take photo')).toBeDisabled();
+});
+
+test('the shutter works again when an interruption ends', () => {
+  renderStartedCamera();
+  emitCameraEvent('interruptionStarted');
+  emitCameraEvent('interruptionEnded');
+  expect(getButton('Take photo')).toBeEnabled();
+});

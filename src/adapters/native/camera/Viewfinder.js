@@ -31,10 +31,13 @@ export function Viewfinder({ cameraDevice, title, onCapture, onError, onClose })
   const photoOutput = usePhotoOutput(PHOTO_OUTPUT_OPTIONS);
   const isAppActive = useIsAppActive();
   const [hasStarted, setHasStarted] = useState(false);
+  // Both platforms report a camera that another app holds as an interruption, not as an error.
+  const [isInterrupted, setIsInterrupted] = useState(false);
   const [isFlashOn, setIsFlashOn] = useState(false);
   const [captureStatus, setCaptureStatus] = useState('idle');
   const isClosed = useRef(false);
   const isCapturing = captureStatus === 'capturing';
+  const isReady = hasStarted && !isInterrupted;
 
   useEffect(() => {
     isClosed.current = false;
@@ -81,6 +84,8 @@ export function Viewfinder({ cameraDevice, title, onCapture, onError, onClose })
             enableNativeTapToFocusGesture
             onStarted={() => setHasStarted(true)}
             onStopped={() => setHasStarted(false)}
+            onInterruptionStarted={() => setIsInterrupted(true)}
+            onInterruptionEnded={() => setIsInterrupted(false)}
             onError={onError}
             style={StyleSheet.absoluteFill}
           />
@@ -92,14 +97,21 @@ export function Viewfinder({ cameraDevice, title, onCapture, onError, onClose })
       </View>
 
       <View style={styles.footer}>
+        {isInterrupted && (
+          <Banner
+            tone="warning"
+            title="The camera is busy."
+            message="End any video call, and leave split screen."
+          />
+        )}
         {captureStatus === 'failed' && (
           <Banner tone="danger" title="The photo wasn’t taken." message="Try again." />
         )}
         <Touchable
           aria-label="Take photo"
-          isDisabled={!hasStarted || isCapturing}
+          isDisabled={!isReady || isCapturing}
           onPress={takePhoto}
-          style={[styles.shutter, !hasStarted && styles.dimmed]}
+          style={[styles.shutter, !isReady && styles.dimmed]}
           activeStyle={styles.dimmed}
         >
           {isCapturing ? <Spinner color="onAccent" /> : <View style={styles.shutterCenter} />}

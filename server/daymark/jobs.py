@@ -34,6 +34,8 @@ def register_jobs(app: Flask, periodic_jobs: Sequence[PeriodicJob]) -> None:
     celery = Celery(app.name, task_cls=TransactionalTask)
     celery.conf.update(
         task_ignore_result=True,
+        # Keeps the redacting handler of `configure_logging`, which Celery would replace.
+        worker_hijack_root_logger=False,
         beat_schedule={
             job.task.name: {"task": job.task.name, "schedule": job.schedule}
             for job in periodic_jobs

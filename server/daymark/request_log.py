@@ -22,6 +22,9 @@ class RedactingFormatter(logging.Formatter):
     def format(self, record: logging.LogRecord) -> str:
         # Another handler may have cached the complete text.
         record.exc_text = None
+        # Celery's records of a failed or retried job repeat the exception's message as `exc`.
+        if isinstance(record.args, dict) and "exc" in record.args:
+            record.args = record.args | {"exc": "(message omitted)"}
         return super().format(record)
 
     def formatException(self, exc_info: Any) -> str:  # noqa: N802

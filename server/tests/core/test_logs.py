@@ -5,6 +5,7 @@ import re
 from io import StringIO
 
 import pytest
+from celery import shared_task
 from sqlalchemy import text
 
 from daymark.clock import get_current_time
@@ -16,6 +17,16 @@ from tests.factories.visits import VisitFactory
 from tests.support.visit_steps import complete_visit, verify_visit
 
 POSITION = {"lat": 48.137154, "lng": 11.576124}
+
+
+@shared_task
+def fail_with_position():
+    raise ValueError(POSITION)
+
+
+@shared_task(autoretry_for=(ValueError,), max_retries=1)
+def retry_with_position():
+    raise ValueError(POSITION)
 
 
 @pytest.fixture
@@ -87,3 +98,22 @@ def test_server_error_logs_its_traceback_and_no_secret(log, employee_client, vis
     assert "CheckViolation" in log.getvalue()
     assert "steps/service.py" in log.getvalue()
     assert find_secrets(log, employee_client) == []
+
+
+def test_failed_job_logs_its_traceback_and_no_secret(log, employee_client):
+    fail_with_position.apply(throw=False)
+
+    assert re.search(r"test_logs\.py.*ValueError", log.getvalue(), re.DOTALL)
+    assert find_secrets(log, employee_client) == []
+
+
+def test_retried_job_logs_no_secret(log, employee_client):
+    with pytest.raises(ValueError, match="lat"):
+        retry_with_position.apply(throw=False)
+
+    assert "retry:" in log.getvalue()
+    assert find_secrets(log, employee_client) == []
+
+
+def test_celery_keeps_the_redacting_handler(app):
+    assert app.extensions["celery"].conf.worker_hijack_root_logger is False

@@ -15,7 +15,14 @@ from daymark.visits.models import EventKind, Visit, VisitEvent
 
 TRACKED_FIELDS = ("scheduled_start", "assignee_id", "duration_minutes", "notes")
 # An employee reads these events only when they are their own.
-RESTRICTED_KINDS = ("verified", "started", "submitted", "reviewed", "review_undone")
+RESTRICTED_KINDS = (
+    "verified",
+    "started",
+    "submitted",
+    "not_completed",
+    "reviewed",
+    "review_undone",
+)
 
 
 def record_event(
@@ -74,9 +81,13 @@ def list_history(visit: Visit, reader: User) -> list[dict[str, Any]]:
         .order_by(VisitEvent.received_at, VisitEvent.id)
     )
     if not reader.is_admin:
-        statement = statement.where(
-            (VisitEvent.user_id == reader.id) | VisitEvent.kind.not_in(RESTRICTED_KINDS)
-        )
+        is_readable = (VisitEvent.user_id == reader.id) | VisitEvent.kind.not_in(RESTRICTED_KINDS)
+        if reader.id == visit.assignee_id and visit.incomplete_reported_by:
+            # The assignee also sees the report with which an admin closed the visit.
+            is_readable |= (VisitEvent.kind == "not_completed") & (
+                VisitEvent.user_id == visit.incomplete_reported_by
+            )
+        statement = statement.where(is_readable)
     creation = VisitEvent(kind="created", user_id=visit.created_by, details={})
     creation.occurred_at = creation.received_at = visit.created_at
     events = [creation, *db.session.scalars(statement)]

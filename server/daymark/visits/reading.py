@@ -115,7 +115,7 @@ def describe_work(row: Description, work: dict[str, list[Any]], reader: User) ->
         ]
     if not is_assignee and not reader.is_admin:
         # The visit's own columns summarize a colleague's work.
-        description |= summarize_work(verification, submission)
+        description |= summarize_work(verification, submission) | {"incomplete_reason": None}
     return description
 
 

@@ -102,6 +102,38 @@ def test_former_assignee_reads_nothing_of_the_colleagues_work(
     assert "verified" not in [event["kind"] for event in detail["history"]]
 
 
+def test_former_assignee_does_not_read_the_colleagues_incomplete_reason(
+    reassigned_visit, employee_client, sign_in, colleague
+):
+    report_incomplete(sign_in(colleague), reassigned_visit, reason="unsafe")
+
+    response = employee_client.get(f"/visits/{reassigned_visit.id}")
+
+    assert response.status_code == 200
+    assert "unsafe" not in response.text
+
+
+def test_assignee_does_not_read_the_former_assignees_incomplete_reason(
+    reassigned_visit, employee_client, sign_in, colleague
+):
+    report_incomplete(employee_client, reassigned_visit, reason="unsafe")
+
+    response = sign_in(colleague).get(f"/visits/{reassigned_visit.id}")
+
+    assert response.status_code == 200
+    assert "unsafe" not in response.text
+
+
+def test_assignee_sees_in_the_history_that_an_admin_closed_the_visit(
+    visit, admin_client, employee_client
+):
+    report_incomplete(admin_client, visit)
+
+    history = employee_client.get(f"/visits/{visit.id}").json["history"]
+
+    assert history[-1]["kind"] == "not_completed"
+
+
 def test_reassigned_visit_without_work_leaves_the_list(reassigned_visit, employee_client):
     assert employee_client.get("/visits/mine", query_string=TODAY).json["items"] == []
 

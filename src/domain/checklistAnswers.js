@@ -78,6 +78,18 @@ export function buildSubmissionAnswers(items, answers) {
     });
 }
 
+/** The inverse of `buildSubmissionAnswers`. It keeps only the photos in `keptPhotoKeys`. */
+export function buildDraftAnswers(submissionAnswers, keptPhotoKeys) {
+  return Object.fromEntries(
+    submissionAnswers.map(({ itemId, value, note, photoKeys }) => [
+      itemId,
+      photoKeys
+        ? { photoKeys: photoKeys.filter((key) => keptPhotoKeys.includes(key)) }
+        : { value: typeof value === 'number' ? String(value) : value, note },
+    ]),
+  );
+}
+
 /** Returns the photo keys of a list of draft or submitted answers. */
 export function collectPhotoKeys(answers) {
   return answers.flatMap((answer) => answer.photoKeys ?? []);

@@ -56,13 +56,14 @@ export function useOperationSummaries() {
   return useMemo(() => {
     const failedRecordIds = new Set();
     return operations.map((operation) => {
-      const { id, recordId, createdAt, failure, uploadedPhotoKeys } = operation;
+      const { id, type, recordId, createdAt, failure, uploadedPhotoKeys } = operation;
       const isBlocked = failedRecordIds.has(recordId);
       if (failure) {
         failedRecordIds.add(recordId);
       }
       return {
         id,
+        type,
         recordId,
         createdAt,
         failure,

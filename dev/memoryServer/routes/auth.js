@@ -41,6 +41,9 @@ export const routes = {
       throw new HttpError(401, 'session_expired', 'Your session has ended.');
     }
     const user = db.users.get(session.userId);
+    if (user.state === 'deleted') {
+      throw new HttpError(401, 'account_deleted', 'This account was deleted.');
+    }
     if (!user.active) {
       throw new HttpError(401, 'account_deactivated', 'This account was deactivated.');
     }

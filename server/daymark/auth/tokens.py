@@ -7,6 +7,7 @@ from jwt import PyJWTError
 from daymark.auth.models import AuthSession
 from daymark.database import db
 from daymark.errors import UnauthorizedError
+from daymark.users.models import User
 
 
 def issue_access_token(session: AuthSession) -> str:
@@ -30,7 +31,11 @@ def authenticate_token(token: str, token_type: Literal["access", "refresh"]) -> 
         raise invalid_token_error
 
     session = db.session.get(AuthSession, claims["sid"])
-    if session and not session.user.active:
+    # Deleting an account deletes its sessions and keeps the user's row.
+    user = session.user if session else db.session.get(User, claims["sub"])
+    if user and user.deleted_at:
+        raise UnauthorizedError("account_deleted", "Your account has been deleted.")
+    if user and not user.active:
         raise UnauthorizedError("account_deactivated", "Your account has been deactivated.")
     if session is None or not session.is_open:
         raise UnauthorizedError("session_expired", "Your session has ended. Sign in again.")

@@ -8,7 +8,7 @@ from tests.factories.office_logs import OfficeLogFactory
 from tests.factories.personal_tasks import TaskFactory
 from tests.factories.users import UserFactory
 from tests.factories.visits import VisitFactory
-from tests.support.accounts import change_account, edit_user, request_reset
+from tests.support.accounts import change_account, edit_user, refresh_session, request_reset
 from tests.support.database import find_tables_containing
 from tests.support.locations import SharingDevice, create_ping, parse_time
 from tests.support.visit_steps import edit_visit, start_visit, submit_checklist, verify_visit
@@ -71,6 +71,14 @@ def test_visit_remains_under_deleted_user(admin_client, employee, completed_visi
     assert visit["submission"]["answers"]
     assert visit["verification"]["lat"] is None
     assert visit["history"][-1]["userName"] == "Deleted user"
+
+
+def test_device_is_told_that_the_account_was_deleted(admin_client, employee, employee_client):
+    change_account(admin_client, employee, "deletion")
+
+    response = refresh_session(employee_client)
+
+    assert (response.status_code, response.json["code"]) == (401, "account_deleted")
 
 
 def test_records_of_a_colleague_remain(admin_client, employee):

@@ -14,6 +14,13 @@ import { formatCount } from '../../utils/format.js';
 
 function SessionEndBanner({ sessionEnd: { reason, unsentCount } }) {
   const unsentWork = formatCount(unsentCount, 'unsent change');
+  if (reason === 'deleted') {
+    const message =
+      unsentCount > 0
+        ? `${unsentWork} on this device can no longer be sent.`
+        : 'Ask your supervisor for a new invitation if you still need access.';
+    return <Banner tone="warning" title="Your account was deleted." message={message} />;
+  }
   if (reason === 'deactivated') {
     const message =
       unsentCount > 0

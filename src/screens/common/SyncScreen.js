@@ -1,18 +1,16 @@
 import { useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
+import { SyncFailure } from './SyncFailure.js';
 import {
   Banner,
   Button,
   DetailPage,
   EmptyState,
   GroupedListCell,
-  Inline,
   ListRow,
   showToast,
-  Stack,
   StatusChip,
-  Text,
   useConfirm,
   useIsWide,
 } from '../../components/ui/index.js';
@@ -20,7 +18,7 @@ import { useSync } from '../../context/SyncContext.js';
 import { useOperationSummaries } from '../../hooks/operations.js';
 import { formatCount, formatDateTime, joinDetails } from '../../utils/format.js';
 
-function OperationRow({ summary, onRetry, onDiscard }) {
+function OperationRow({ summary, onDiscard }) {
   const { title, subject, createdAt, failure, isBlocked, photoCount, uploadedPhotoCount } = summary;
   const photoProgress =
     photoCount > 0 && `${uploadedPhotoCount} of ${formatCount(photoCount, 'photo')} uploaded`;
@@ -33,36 +31,13 @@ function OperationRow({ summary, onRetry, onDiscard }) {
         !failure && <StatusChip label={waitingLabel} tone={isBlocked ? 'warning' : 'neutral'} />
       }
     >
-      {failure && (
-        <Stack gap="sm" style={styles.failure}>
-          <Text variant="secondary" color="danger">
-            Not sent. {failure.message}
-          </Text>
-          <Inline shouldWrap>
-            <Button
-              label="Retry"
-              aria-label={`Retry ${subject}`}
-              icon="refresh-cw"
-              variant="secondary"
-              size="small"
-              onPress={onRetry}
-            />
-            <Button
-              label="Discard"
-              aria-label={`Discard ${subject}`}
-              variant="dangerOutline"
-              size="small"
-              onPress={onDiscard}
-            />
-          </Inline>
-        </Stack>
-      )}
+      {failure && <SyncFailure summary={summary} onDiscard={onDiscard} />}
     </ListRow>
   );
 }
 
 export function SyncScreen() {
-  const { isOnline, retry, discard, sendNow } = useSync();
+  const { isOnline, discard, sendNow } = useSync();
   const summaries = useOperationSummaries();
   const confirm = useConfirm();
   const isWide = useIsWide();
@@ -132,11 +107,7 @@ export function SyncScreen() {
         contentContainerStyle={styles.list}
         renderItem={({ item, index }) => (
           <GroupedListCell index={index} rowCount={summaries.length}>
-            <OperationRow
-              summary={item}
-              onRetry={() => retry(item.id)}
-              onDiscard={() => confirmDiscard(item)}
-            />
+            <OperationRow summary={item} onDiscard={() => confirmDiscard(item)} />
           </GroupedListCell>
         )}
       />
@@ -146,5 +117,4 @@ export function SyncScreen() {
 
 const styles = StyleSheet.create({
   list: { paddingBottom: 24 },
-  failure: { paddingVertical: 4 },
 });

@@ -68,3 +68,12 @@ test('a deactivated user is told about their unsent work', async () => {
 
   expect(await screen.findByText(/deactivated.*still holds 1 unsent change/)).toBeOnTheScreen();
 });
+
+test('a deleted user is told that their unsent work cannot be sent', async () => {
+  const { server, user, setOnline } = await addTask({ isOnline: false });
+  server.db.users.update(user.id, { active: false, state: 'deleted' });
+
+  await setOnline(true);
+
+  expect(await screen.findByText(/deleted.*1 unsent change.*no longer be sent/)).toBeOnTheScreen();
+});

@@ -13,14 +13,18 @@ import { createOperationStorage } from '../sync/operationStorage.js';
  * @property {SessionEnd | null} sessionEnd Set when the server, not the user, ended the session.
  *
  * @typedef {object} SessionEnd
- * @property {'expired' | 'deactivated'} reason
+ * @property {'expired' | 'deactivated' | 'deleted'} reason
  * @property {{id: string, email: string}} user
  * @property {number} unsentCount
  */
 
 const SIGNED_OUT = { status: 'signedOut', user: null, sessionEnd: null };
 const SESSION_CHANGED = { type: 'sessionChanged' };
-const DEACTIVATION_CODES = ['account_deactivated', 'account_not_authorized'];
+const END_REASONS_BY_CODE = {
+  account_deactivated: 'deactivated',
+  account_not_authorized: 'deactivated',
+  account_deleted: 'deleted',
+};
 
 /** Returns the sign-in state of this device. The access token is held only in memory. */
 export function createSession(adapters) {
@@ -63,7 +67,7 @@ export function createSession(adapters) {
     accessToken = null;
     store.setState({ ...SIGNED_OUT, sessionEnd: { reason, user, unsentCount: unsentKeys.length } });
     await sessionStorage.clear();
-    if (reason === 'deactivated') {
+    if (reason !== 'expired') {
       await clearPersistedQueries(adapters.storage, user.id);
     }
   }
@@ -88,7 +92,7 @@ export function createSession(adapters) {
       }
     } catch (error) {
       if ((error.status === 401 || error.status === 403) && getUser()?.id === user.id) {
-        await endSession(user, DEACTIVATION_CODES.includes(error.code) ? 'deactivated' : 'expired');
+        await endSession(user, END_REASONS_BY_CODE[error.code] ?? 'expired');
       }
       throw error;
     }

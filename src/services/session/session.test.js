@@ -79,6 +79,15 @@ test('deactivation keeps unsent work and clears the read cache', async () => {
   expect(listStoredKeys()).not.toMatch(/queries/);
 });
 
+test('deletion of the account clears the read cache', async () => {
+  await workOffline();
+  server.db.users.update(user.id, { active: false, state: 'deleted' });
+
+  await expect(api.get('/users/me')).rejects.toMatchObject({ status: 401 });
+
+  expect(listStoredKeys()).not.toMatch(/queries/);
+});
+
 test('signing out clears the read cache and the token, and revokes the session', async () => {
   await workOffline();
 

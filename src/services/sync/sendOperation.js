@@ -62,6 +62,7 @@ export async function sendOperation(operation, dependencies) {
     // The server deletes photos that nothing has referenced for a long time.
     const missingKeys = Object.keys(error.fields);
     const presentKeys = listPhotoKeys(operation).filter((key) => !missingKeys.includes(key));
+    await dependencies.saveProgress(presentKeys);
     if (!(await uploadPhotos(operation, presentKeys, dependencies))) {
       throw new ApiError({
         status: error.status,

@@ -148,10 +148,14 @@ export function createSyncQueue({ adapters, api, userId, isOnline, saveResult, o
       return operation;
     },
 
-    async retry(id) {
-      await operations.update(id, { failure: null });
+    async retry(id, payloadChanges) {
+      const payload = { ...findOperation(id)?.payload, ...payloadChanges };
+      await operations.update(id, { payload, failure: null });
       await sendNow();
     },
+
+    /** Removes a rejected operation and keeps its photo files, which the caller has taken over. */
+    withdraw: operations.remove,
 
     /** Removes an operation and the later ones on its record, which depend on it. */
     async discard(id) {

@@ -1,3 +1,4 @@
+const { disconnectNetwork } = require('./employeeSteps.js');
 const { APPEARANCE_STATES } = require('./states.js');
 const { click, fill, waitForText } = require('./steps.js');
 
@@ -19,19 +20,42 @@ const INVITATION_URL = createMailUrl(({ admin }) =>
   admin.post('/auth/invite', { invitees: [{ email: 'ada.moss@example.com', name: 'Ada Moss' }] }),
 );
 
+const holdAuthRequests = (page) => page.route('**/api/auth/**', () => {});
+const ENTER_LOGIN = [fill(EMAIL_LABEL, 'nobody@example.com'), fill('Password', 'incorrect')];
+
+const SAVE_PASSWORD = [
+  fill('Current password', 'incorrect'),
+  fill('New password', 'four calm green fields'),
+  click('Save password'),
+];
+
+/** Returns a step that reloads the page with `handleRoute` answering the link's request. */
+function reloadLink(handleRoute) {
+  return async (page) => {
+    await page.route(/\/api\/auth\/(?!refresh)/, handleRoute);
+    await page.reload();
+  };
+}
+
 const SIGNED_OUT_SCENES = [
   { name: 'login', url: '/login', states: ['default', 'dark', 'large-text'] },
   { name: 'login-errors', url: '/login', steps: [click('Sign in')] },
   {
     name: 'login-refused',
     url: '/login',
-    steps: [
-      fill(EMAIL_LABEL, 'nobody@example.com'),
-      fill('Password', 'incorrect'),
-      click('Sign in'),
-      (page) => page.getByRole('alert').first().waitFor(),
-    ],
+    steps: [...ENTER_LOGIN, click('Sign in'), (page) => page.getByRole('alert').first().waitFor()],
   },
+  {
+    name: 'login-saving',
+    url: '/login',
+    steps: [holdAuthRequests, ...ENTER_LOGIN, click('Sign in')],
+  },
+  {
+    name: 'login-offline',
+    url: '/login',
+    steps: [disconnectNetwork, ...ENTER_LOGIN, click('Sign in')],
+  },
+  { name: 'forgot-password-errors', url: '/forgot-password', steps: [click('Send reset link')] },
   { name: 'forgot-password', url: '/forgot-password', states: ['default', 'large-text'] },
   {
     name: 'forgot-password-sent',
@@ -44,13 +68,36 @@ const SIGNED_OUT_SCENES = [
   },
   { name: 'reset-password', url: RESET_URL },
   { name: 'reset-password-expired', url: '/reset-password?code=expired' },
-  { name: 'invitation', url: INVITATION_URL },
+  {
+    name: 'reset-password-loading',
+    url: '/reset-password?code=any',
+    steps: [reloadLink(() => {})],
+    states: ['loading'],
+  },
+  {
+    name: 'reset-password-offline',
+    url: '/reset-password?code=any',
+    steps: [reloadLink((route) => route.abort()), waitForText('Retry')],
+  },
+  { name: 'invitation', url: INVITATION_URL, states: ['default', 'dark', 'large-text'] },
+  { name: 'invitation-errors', url: INVITATION_URL, steps: [click('Join')] },
   { name: 'invitation-expired', url: '/accept-invitation?code=expired' },
 ];
 
 const SIGNED_IN_SCENES = [
   { name: 'profile', url: '/profile', states: APPEARANCE_STATES },
   { name: 'deletion-request', url: '/profile', steps: [click('Request deletion of my data')] },
+  { name: 'password', url: '/profile/password', states: ['default', 'dark', 'large-text'] },
+  {
+    name: 'password-saving',
+    url: '/profile/password',
+    steps: [holdAuthRequests, ...SAVE_PASSWORD],
+  },
+  {
+    name: 'password-offline',
+    url: '/profile/password',
+    steps: [disconnectNetwork, ...SAVE_PASSWORD],
+  },
   { name: 'password-errors', url: '/profile/password', steps: [click('Save password')] },
   { name: 'privacy', url: '/privacy', states: APPEARANCE_STATES },
   { name: 'not-found', url: '/no-such-page' },

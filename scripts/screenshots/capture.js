@@ -46,6 +46,8 @@ async function openScene(page, url, scene, state) {
     await waitForData(page, state);
     await step(page);
   }
+  // Otherwise the control under the last click shows its hover colour.
+  await page.mouse.move(0, 0);
 }
 
 /** Saves one picture for each width, and resolves to the accessibility violations. */

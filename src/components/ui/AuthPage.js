@@ -22,7 +22,7 @@ export function AuthPage({ title, subtitle, note, children }) {
       <Stack gap="xl" style={[styles.form, isWide ? styles.card : styles.phoneForm]}>
         <Logo />
         <View style={styles.titles}>
-          <Text variant="largeTitle" headingLevel={1}>
+          <Text variant="largeTitle" headingLevel={1} maxFontSizeMultiplier={1.5}>
             {title}
           </Text>
           {Boolean(subtitle) && <Text color="textSecondary">{subtitle}</Text>}

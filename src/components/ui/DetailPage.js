@@ -12,18 +12,23 @@ import { createStyles } from '../../theme/index.js';
 function BackBar({ title, subtitle, actions, onBack }) {
   const styles = useStyles();
   const isWide = useIsWide();
-  const align = isWide ? 'left' : 'center';
+  // The bar does not scroll, so its text grows less than the page's.
+  const textProps = {
+    align: isWide ? 'left' : 'center',
+    numberOfLines: 1,
+    maxFontSizeMultiplier: 1.3,
+  };
   return (
     <Inline gap="xs" style={[styles.bar, isWide && styles.wideBar]}>
       <View style={!isWide && styles.side}>
         {onBack && <IconButton icon="chevron-left" label="Back" onPress={() => onBack()} />}
       </View>
       <View style={isWide ? styles.titles : styles.centeredTitles}>
-        <Text variant="heading" headingLevel={1} align={align} numberOfLines={1}>
+        <Text variant="heading" headingLevel={1} {...textProps}>
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text variant="caption" align={align} numberOfLines={1}>
+          <Text variant="caption" {...textProps}>
             {subtitle}
           </Text>
         )}

@@ -2,26 +2,40 @@ import { useForm } from 'react-hook-form';
 
 import { NewPasswordField } from '../../components/accounts/CredentialFields.js';
 import {
-  Banner,
-  Button,
-  Card,
   createSubmitHandler,
-  DetailPage,
+  FormPage,
   FormTextField,
+  GroupedList,
+  ListRow,
+  Section,
   showToast,
-  Stack,
-  Text,
-  useIsWide,
   useLeaveGuard,
 } from '../../components/ui/index.js';
 import { useChangePassword } from '../../hooks/account.js';
 
+const NOTES = (
+  <Section title="Good to know">
+    <GroupedList>
+      <ListRow
+        icon="smartphone"
+        title="You stay signed in here"
+        subtitle="Your other devices are signed out."
+        numberOfLines={0}
+      />
+      <ListRow
+        icon="help-circle"
+        title="Forgot the current one?"
+        subtitle="Sign out and choose “Forgot password”."
+        numberOfLines={0}
+      />
+    </GroupedList>
+  </Section>
+);
+
 export function ChangePasswordScreen({ navigation }) {
-  const isWide = useIsWide();
   const changePassword = useChangePassword();
   const form = useForm({ defaultValues: { currentPassword: '', newPassword: '' } });
-  const { errors, isDirty, isSubmitting } = form.formState;
-  const allowLeave = useLeaveGuard(isDirty);
+  const allowLeave = useLeaveGuard(form.formState.isDirty);
 
   const submitForm = createSubmitHandler(form, async (passwords) => {
     await changePassword(passwords);
@@ -31,42 +45,26 @@ export function ChangePasswordScreen({ navigation }) {
   });
 
   return (
-    <DetailPage
+    <FormPage
       title="Change password"
-      footer={
-        <Button
-          label="Save password"
-          shouldGrow={!isWide}
-          isLoading={isSubmitting}
-          onPress={submitForm}
-        />
-      }
+      heading="Your password"
+      formState={form.formState}
+      submitLabel="Save password"
+      onSubmit={submitForm}
+      aside={NOTES}
     >
-      {errors.root && <Banner tone="danger" message={errors.root.message} />}
-      <Card>
-        <Stack gap="lg">
-          <FormTextField
-            control={form.control}
-            name="currentPassword"
-            label="Current password"
-            rules={{ required: 'Enter your current password' }}
-            isPassword
-            autoComplete="current-password"
-            enterKeyHint="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => form.setFocus('newPassword')}
-          />
-          <NewPasswordField
-            control={form.control}
-            name="newPassword"
-            onSubmitEditing={submitForm}
-          />
-        </Stack>
-      </Card>
-      <Text variant="secondary">
-        You stay signed in here and are signed out on your other devices. Forgot the current one?
-        Sign out and choose “Forgot password”.
-      </Text>
-    </DetailPage>
+      <FormTextField
+        control={form.control}
+        name="currentPassword"
+        label="Current password"
+        rules={{ required: 'Enter your current password' }}
+        isPassword
+        autoComplete="current-password"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('newPassword')}
+      />
+      <NewPasswordField control={form.control} name="newPassword" onSubmitEditing={submitForm} />
+    </FormPage>
   );
 }

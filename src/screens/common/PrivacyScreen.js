@@ -1,7 +1,16 @@
 import { DeletionRequestRow } from './DeletionRequestRow.js';
-import { DetailPage, GroupedList, ListRow, Section } from '../../components/ui/index.js';
+import {
+  Columns,
+  DetailPage,
+  GroupedList,
+  ListRow,
+  Section,
+  Stack,
+} from '../../components/ui/index.js';
 import { useOrganization } from '../../hooks/organization.js';
 import { formatCount } from '../../utils/format.js';
+
+const FIRST_COLUMN_SECTION_COUNT = 3;
 
 function listSections(organization) {
   const retention = organization
@@ -58,20 +67,26 @@ function listSections(organization) {
 
 export function PrivacyScreen() {
   const { data: organization } = useOrganization();
-  return (
-    <DetailPage title="Who can see what">
-      {Object.entries(listSections(organization)).map(([title, rows]) => (
-        <Section key={title} title={title}>
-          <GroupedList>
-            {rows.map((row) => (
-              <ListRow key={row.title} {...row} numberOfLines={0} />
-            ))}
-          </GroupedList>
-        </Section>
-      ))}
+  const sections = Object.entries(listSections(organization)).map(([title, rows]) => (
+    <Section key={title} title={title}>
       <GroupedList>
-        <DeletionRequestRow />
+        {rows.map((row) => (
+          <ListRow key={row.title} {...row} numberOfLines={0} />
+        ))}
       </GroupedList>
+    </Section>
+  ));
+  return (
+    <DetailPage title="Who can see what" width="wide">
+      <Columns>
+        <Stack>{sections.slice(0, FIRST_COLUMN_SECTION_COUNT)}</Stack>
+        <Stack>
+          {sections.slice(FIRST_COLUMN_SECTION_COUNT)}
+          <GroupedList>
+            <DeletionRequestRow />
+          </GroupedList>
+        </Stack>
+      </Columns>
     </DetailPage>
   );
 }

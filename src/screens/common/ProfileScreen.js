@@ -6,14 +6,18 @@ import { SharingCard } from '../../components/sharing/SharingCard.js';
 import {
   Avatar,
   Card,
+  Columns,
   DetailPage,
   GroupedList,
   Inline,
   ListRow,
   showToast,
+  Stack,
   StatusChip,
   Text,
   useConfirm,
+  useFontScale,
+  useIsNarrow,
 } from '../../components/ui/index.js';
 import { ROUTES } from '../../config/routes.js';
 import { useAuth } from '../../context/AuthContext.js';
@@ -81,49 +85,60 @@ function SignOutRow() {
   );
 }
 
-export function ProfileScreen({ navigation }) {
+function IdentityCard() {
   const { user } = useAuth();
+  const { label, icon } = ROLES[user.role];
+  const isNarrow = useIsNarrow();
+  const Layout = useFontScale() > 1 && isNarrow ? Stack : Inline;
   return (
-    <DetailPage title="Profile">
-      <Card>
-        <Inline gap="lg">
-          <Avatar name={user.name} size={64} />
-          <View style={styles.identity}>
-            <Text variant="title">{user.name}</Text>
-            <Text variant="secondary">{user.email}</Text>
-            <StatusChip
-              label={ROLES[user.role].label}
-              icon={ROLES[user.role].icon}
-              style={styles.role}
+    <Card>
+      <Layout gap="lg">
+        <Avatar name={user.name} size={64} />
+        <View style={styles.identity}>
+          <Text variant="title">{user.name}</Text>
+          <Text variant="secondary">{user.email}</Text>
+          <StatusChip label={label} icon={icon} style={styles.role} />
+        </View>
+      </Layout>
+    </Card>
+  );
+}
+
+export function ProfileScreen({ navigation }) {
+  return (
+    <DetailPage title="Profile" width="wide">
+      <Columns>
+        <Stack>
+          <IdentityCard />
+          <SharingCard />
+        </Stack>
+        <Stack>
+          <GroupedList>
+            <SyncRow onPress={() => navigation.navigate(ROUTES.Sync)} />
+            <ListRow
+              icon="lock"
+              title="Change password"
+              onPress={() => navigation.navigate(ROUTES.ChangePassword)}
             />
-          </View>
-        </Inline>
-      </Card>
-      <SharingCard />
-      <GroupedList>
-        <SyncRow onPress={() => navigation.navigate(ROUTES.Sync)} />
-        <ListRow
-          icon="lock"
-          title="Change password"
-          onPress={() => navigation.navigate(ROUTES.ChangePassword)}
-        />
-      </GroupedList>
-      <GroupedList>
-        <ListRow
-          icon="eye"
-          title="Who can see what"
-          onPress={() => navigation.navigate(ROUTES.Privacy)}
-        />
-        <DeletionRequestRow />
-      </GroupedList>
-      <GroupedList>
-        <SignOutRow />
-      </GroupedList>
+          </GroupedList>
+          <GroupedList>
+            <ListRow
+              icon="eye"
+              title="Who can see what"
+              onPress={() => navigation.navigate(ROUTES.Privacy)}
+            />
+            <DeletionRequestRow />
+          </GroupedList>
+          <GroupedList>
+            <SignOutRow />
+          </GroupedList>
+        </Stack>
+      </Columns>
     </DetailPage>
   );
 }
 
 const styles = StyleSheet.create({
-  identity: { flex: 1 },
+  identity: { flexShrink: 1 },
   role: { alignSelf: 'flex-start', marginTop: 6 },
 });

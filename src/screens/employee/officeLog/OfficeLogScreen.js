@@ -1,6 +1,5 @@
 import { isToday } from 'date-fns';
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import { OfficeLogFields } from './OfficeLogFields.js';
 import { OfficeLogSheet } from './OfficeLogSheet.js';
@@ -9,20 +8,17 @@ import { OfficeLogRow } from '../../../components/officeLogs/OfficeLogRow.js';
 import { OfflineBanner } from '../../../components/sync/OfflineBanner.js';
 import {
   Banner,
-  Button,
   Card,
-  DetailPage,
+  FormPage,
   GroupedList,
   QueryView,
   Section,
   Text,
   useConfirm,
-  useIsWide,
 } from '../../../components/ui/index.js';
 import { getLogMinutes } from '../../../domain/officeLogs.js';
 import { useMyOfficeLogs } from '../../../hooks/officeLogs.js';
 import { useNow } from '../../../hooks/useNow.js';
-import { createStyles } from '../../../theme/index.js';
 import { formatDateTime, formatDuration, formatTime } from '../../../utils/format.js';
 
 function RunningBanner({ start, onDiscard }) {
@@ -50,7 +46,7 @@ function RunningBanner({ start, onDiscard }) {
   return <Banner icon="clock" actionLabel="Discard" onAction={confirmDiscard} {...notice} />;
 }
 
-function TodayLogs({ style }) {
+function TodayLogs() {
   const { logs, query } = useMyOfficeLogs(useNow(60_000));
   const [openLog, setOpenLog] = useState(null);
   const totalMinutes = logs.reduce((sum, log) => sum + getLogMinutes(log), 0);
@@ -64,7 +60,6 @@ function TodayLogs({ style }) {
     <Section
       title="Today’s logs"
       detail={logs.length > 0 ? formatDuration(totalMinutes) : undefined}
-      style={style}
     >
       {logs.length === 0 ? (
         <QueryView query={query}>{renderEmptyState}</QueryView>
@@ -81,41 +76,24 @@ function TodayLogs({ style }) {
 }
 
 export function OfficeLogScreen() {
-  const styles = useStyles();
-  const isWide = useIsWide();
   const { form, runningSince, saveLog, clearForm } = useNewLogForm();
-  const { errors, isSubmitting } = form.formState;
-  const columnStyle = isWide && styles.column;
-  const errorBanner = errors.root && <Banner tone="danger" message={errors.root.message} />;
-  const saveButton = (
-    <Button label="Save log" shouldGrow={!isWide} isLoading={isSubmitting} onPress={saveLog} />
-  );
 
   return (
-    <DetailPage
+    <FormPage
       title="Office log"
-      width="wide"
-      footer={!isWide && saveButton}
-      footerNote={errorBanner}
+      heading="New log"
+      formState={form.formState}
+      submitLabel="Save log"
+      onSubmit={saveLog}
+      notices={
+        <>
+          <OfflineBanner />
+          {runningSince && <RunningBanner start={runningSince} onDiscard={clearForm} />}
+        </>
+      }
+      aside={<TodayLogs />}
     >
-      <OfflineBanner />
-      {runningSince && <RunningBanner start={runningSince} onDiscard={clearForm} />}
-      <View style={isWide ? styles.columns : styles.stack}>
-        <Section title="New log" style={columnStyle}>
-          <Card style={styles.stack}>
-            <OfficeLogFields control={form.control} />
-            {isWide && errorBanner}
-            {isWide && saveButton}
-          </Card>
-        </Section>
-        <TodayLogs style={columnStyle} />
-      </View>
-    </DetailPage>
+      <OfficeLogFields control={form.control} />
+    </FormPage>
   );
 }
-
-const useStyles = createStyles(({ spacing }) => ({
-  stack: { gap: spacing.md },
-  columns: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.xl },
-  column: { flex: 1 },
-}));

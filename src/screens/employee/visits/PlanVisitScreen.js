@@ -1,22 +1,20 @@
 import { addDays, roundToNearestMinutes } from 'date-fns';
 import { useForm } from 'react-hook-form';
 
+import { DayVisits } from './DayVisits.js';
+import { OfflineBanner } from '../../../components/sync/OfflineBanner.js';
 import {
-  Banner,
-  Button,
-  Card,
   createSubmitHandler,
   DateField,
   DetailPage,
   EmptyState,
   FormField,
+  FormPage,
   QueryView,
   SearchPicker,
   showToast,
-  Stack,
   Text,
   TimeField,
-  useIsWide,
   useLeaveGuard,
 } from '../../../components/ui/index.js';
 import { getScheduleRange, UPCOMING_DAY_COUNT } from '../../../domain/schedule.js';
@@ -43,7 +41,6 @@ function createDefaultValues() {
 }
 
 function PlanVisitForm({ template, navigation }) {
-  const isWide = useIsWide();
   const { planVisit } = useVisitSteps();
   const form = useForm({ defaultValues: createDefaultValues() });
   const { control, formState } = form;
@@ -62,44 +59,37 @@ function PlanVisitForm({ template, navigation }) {
   });
 
   return (
-    <DetailPage
+    <FormPage
       title={TITLE}
-      footer={
-        <Button
-          label="Add visit"
-          shouldGrow={!isWide}
-          isLoading={formState.isSubmitting}
-          onPress={saveVisit}
-        />
-      }
+      heading="New visit"
+      formState={formState}
+      submitLabel="Add visit"
+      onSubmit={saveVisit}
+      notices={<OfflineBanner />}
+      aside={<DayVisits control={control} />}
     >
-      <Card>
-        <Stack gap="lg">
-          <FormField
-            component={SearchPicker}
-            control={control}
-            name="siteOption"
-            label="Site"
-            placeholder="Choose a site"
-            emptyMessage="Your supervisor hasn’t added any sites yet."
-            useItems={useSiteOptions}
-            rules={{ required: 'Choose a site' }}
-          />
-          <FormField
-            component={DateField}
-            control={control}
-            name="date"
-            label="Date"
-            minimumDate={range.from}
-            maximumDate={addDays(range.to, -1)}
-            rules={{ validate: validateDate }}
-          />
-          <FormField component={TimeField} control={control} name="time" label="Time" />
-          <Text variant="secondary">{`The visit uses the checklist “${template.name}”.`}</Text>
-        </Stack>
-      </Card>
-      {formState.errors.root && <Banner tone="danger" message={formState.errors.root.message} />}
-    </DetailPage>
+      <FormField
+        component={SearchPicker}
+        control={control}
+        name="siteOption"
+        label="Site"
+        placeholder="Choose a site"
+        emptyMessage="Your supervisor hasn’t added any sites yet."
+        useItems={useSiteOptions}
+        rules={{ required: 'Choose a site' }}
+      />
+      <FormField
+        component={DateField}
+        control={control}
+        name="date"
+        label="Date"
+        minimumDate={range.from}
+        maximumDate={addDays(range.to, -1)}
+        rules={{ validate: validateDate }}
+      />
+      <FormField component={TimeField} control={control} name="time" label="Time" />
+      <Text variant="secondary">{`The visit uses the checklist “${template.name}”.`}</Text>
+    </FormPage>
   );
 }
 

@@ -89,6 +89,17 @@ test('refuses a visit without a site or outside the listed days', async () => {
   expect(screen.getByText('Choose today or one of the next 14 days')).toBeOnTheScreen();
 });
 
+test('the form lists the visits that are already planned on the chosen day', async () => {
+  const visits = [buildOwnVisit('Quay Fuel', 1), buildOwnVisit('Corner Grocer', 2)];
+  const templates = [buildTemplate({ isDefault: true })];
+  await renderApp({ user, url: '/visits/new', records: { visits, templates } });
+
+  fireEvent(await screen.findByLabelText('Date'), 'change', addDays(new Date(), 1));
+
+  expect(await screen.findByText('Quay Fuel')).toBeOnTheScreen();
+  expect(screen.queryByText('Corner Grocer')).not.toBeOnTheScreen();
+});
+
 test('explains that planning needs a default checklist', async () => {
   await renderApp({ url: '/visits/new' });
 

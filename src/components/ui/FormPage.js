@@ -1,0 +1,68 @@
+import { StyleSheet } from 'react-native';
+
+import { Banner } from './Banner.js';
+import { Button } from './Button.js';
+import { Card } from './Card.js';
+import { Columns } from './Columns.js';
+import { DetailPage } from './DetailPage.js';
+import { Section } from './Section.js';
+import { Stack } from './Stack.js';
+import { useIsWide } from './useIsWide.js';
+
+/**
+ * A page for one short form, whose fields are `children`. The submit button is in the footer on
+ * phones and below the fields on wide windows.
+ *
+ * @param {object} props
+ * @param {string} props.heading The heading of the form's card.
+ * @param {{errors: object, isSubmitting: boolean}} props.formState From react-hook-form.
+ * @param {import('react').ReactNode} [props.notices] Shown above the form.
+ * @param {import('react').ReactNode} props.aside Shown beside the form, or on phones below it.
+ */
+export function FormPage({
+  title,
+  heading,
+  formState: { errors, isSubmitting },
+  submitLabel,
+  onSubmit,
+  notices,
+  aside,
+  children,
+}) {
+  const isWide = useIsWide();
+  const errorBanner = errors.root && <Banner tone="danger" message={errors.root.message} />;
+  const submitButton = (
+    <Button
+      label={submitLabel}
+      shouldGrow={!isWide}
+      isLoading={isSubmitting}
+      onPress={onSubmit}
+      style={isWide && styles.wideButton}
+    />
+  );
+
+  return (
+    <DetailPage
+      title={title}
+      width="wide"
+      footer={!isWide && submitButton}
+      footerNote={errorBanner}
+    >
+      {notices}
+      <Columns>
+        <Section title={heading}>
+          <Card>
+            <Stack gap="lg">
+              {children}
+              {isWide && errorBanner}
+              {isWide && submitButton}
+            </Stack>
+          </Card>
+        </Section>
+        {aside}
+      </Columns>
+    </DetailPage>
+  );
+}
+
+const styles = StyleSheet.create({ wideButton: { alignSelf: 'flex-end' } });

@@ -8,8 +8,11 @@ import { Banner, useDebouncedValue } from '../ui/index.js';
 // A change normally sends well within this time, and a banner for it would only flash.
 const SLOW_SEND_DELAY_MS = 8000;
 
-/** Reports rejected changes, a lost connection or a stalled queue; otherwise renders nothing. */
-export function OfflineBanner({ style }) {
+/**
+ * Reports rejected changes, a lost connection or a stalled queue; otherwise renders nothing.
+ * `requiresConnection` marks a form whose changes are not queued.
+ */
+export function OfflineBanner({ requiresConnection = false, style }) {
   const navigation = useNavigation();
   const { isOnline, pendingCount, failedCount } = useSync();
   const isSendingSlowly = useDebouncedValue(isOnline && pendingCount > 0, SLOW_SEND_DELAY_MS);
@@ -28,10 +31,11 @@ export function OfflineBanner({ style }) {
     );
   }
   if (!isOnline) {
+    const idleMessage = requiresConnection
+      ? 'Changes here need a connection.'
+      : 'Showing what’s saved on this device.';
     const message =
-      pendingCount > 0
-        ? `${pendingChanges} will send when you reconnect.`
-        : 'Showing what’s saved on this device.';
+      pendingCount > 0 ? `${pendingChanges} will send when you reconnect.` : idleMessage;
     return (
       <Banner tone="warning" icon="wifi-off" title="Offline." message={message} style={style} />
     );

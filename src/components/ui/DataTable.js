@@ -2,7 +2,7 @@ import { FlatList, View } from 'react-native';
 
 import { Card } from './Card.js';
 import { Checkbox } from './Checkbox.js';
-import { DataTableHeader, DataTableRow } from './DataTableRows.js';
+import { DataTableHeader, DataTableRow, DataTableSkeleton } from './DataTableRows.js';
 import { GroupedListCell } from './GroupedList.js';
 import { ListRow } from './ListRow.js';
 import { createPagingProps } from './paging.js';
@@ -150,8 +150,9 @@ export function DataTable({
   if (!query) {
     return renderContent();
   }
+  const skeleton = isWide ? <DataTableSkeleton columns={columns} /> : <SkeletonList rowCount={8} />;
   return (
-    <QueryView query={query} skeleton={<SkeletonList rowCount={8} />}>
+    <QueryView query={query} skeleton={skeleton}>
       {renderContent}
     </QueryView>
   );

@@ -1,16 +1,24 @@
 import { View } from 'react-native';
 
+import { Card } from './Card.js';
 import { Checkbox } from './Checkbox.js';
 import { Icon } from './Icon.js';
+import { Skeleton } from './Skeleton.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
+import { useFontScale } from './useIsWide.js';
 import { createStyles } from '../../theme/index.js';
 
-function getCellLayout({ width, flex = 1, align }) {
-  return [
-    width ? { width } : { flex },
+const SKELETON_WIDTHS = ['70%', '50%', '80%', '60%', '75%', '55%', '65%', '45%'];
+
+function Cell({ column: { width, flex = 1, align }, ...viewProps }) {
+  const styles = useStyles();
+  const fontScale = useFontScale();
+  const layout = [
+    width ? { width: width * fontScale } : { flex },
     { alignItems: align === 'right' ? 'flex-end' : 'flex-start' },
   ];
+  return <View style={[styles.cell, layout]} {...viewProps} />;
 }
 
 function HeaderCell({ column, sort, onSortChange }) {
@@ -23,7 +31,7 @@ function HeaderCell({ column, sort, onSortChange }) {
     </Text>
   );
   return (
-    <View role="columnheader" aria-sort={direction} style={[styles.cell, getCellLayout(column)]}>
+    <Cell role="columnheader" aria-sort={direction} column={column}>
       {sortKey ? (
         <Touchable
           onPress={() => onSortChange(direction === 'ascending' ? `-${sortKey}` : sortKey)}
@@ -38,7 +46,7 @@ function HeaderCell({ column, sort, onSortChange }) {
       ) : (
         <View style={column.isTitleHidden && styles.hiddenTitle}>{title}</View>
       )}
-    </View>
+    </Cell>
   );
 }
 
@@ -68,7 +76,7 @@ function BodyCell({ column, row }) {
   const content = column.render(row);
   const isText = typeof content === 'string' || typeof content === 'number';
   return (
-    <View role="cell" style={[styles.cell, getCellLayout(column)]}>
+    <Cell role="cell" column={column}>
       {isText ? (
         <Text numberOfLines={2} isTabular={column.align === 'right'} style={styles.text}>
           {content}
@@ -76,7 +84,7 @@ function BodyCell({ column, row }) {
       ) : (
         <View style={styles.content}>{content}</View>
       )}
-    </View>
+    </Cell>
   );
 }
 
@@ -104,6 +112,25 @@ export function DataTableRow({ row, columns, selectionLabel, isSelected, onToggl
         <BodyCell key={column.title} column={column} row={row} />
       ))}
     </Container>
+  );
+}
+
+/** The loading state of a table: a block in each of `columns`. */
+export function DataTableSkeleton({ columns }) {
+  const styles = useStyles();
+  return (
+    <Card accessible role="progressbar" aria-label="Loading" isPadded={false}>
+      <View style={[styles.row, styles.header]} />
+      {SKELETON_WIDTHS.map((width) => (
+        <View key={width} style={styles.row}>
+          {columns.map((column) => (
+            <Cell key={column.title} column={column}>
+              {!column.isTitleHidden && <Skeleton width={width} />}
+            </Cell>
+          ))}
+        </View>
+      ))}
+    </Card>
   );
 }
 

@@ -17,7 +17,7 @@ function CompactNumber({ label, value }) {
       <Text variant="title" align="center">
         {value ?? UNKNOWN_VALUE}
       </Text>
-      <Text variant="caption" align="center">
+      <Text variant="caption" align="center" maxFontSizeMultiplier={1.75}>
         {label}
       </Text>
     </>
@@ -84,7 +84,7 @@ const useStyles = createStyles(({ colors, spacing }) => ({
   },
   cell: { flexGrow: 1 },
   compact: { paddingHorizontal: spacing.xs },
-  large: { gap: spacing.xs, paddingHorizontal: 22, paddingVertical: spacing.xs },
+  large: { gap: spacing.xs, paddingHorizontal: 18, paddingVertical: spacing.xs },
   divided: { borderLeftWidth: 1, borderLeftColor: colors.divider },
   active: { opacity: 0.75 },
 }));

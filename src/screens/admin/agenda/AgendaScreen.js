@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 
 import { FilterControls, PeriodControls } from './AgendaControls.js';
 import { AgendaList } from './AgendaList.js';
+import { AgendaSkeleton } from './AgendaSkeleton.js';
 import { DayBoard } from './DayBoard.js';
 import { useAgendaHandlers } from './useAgendaHandlers.js';
 import { WeekBoard } from './WeekBoard.js';
@@ -11,11 +12,11 @@ import { SelectionBar } from '../../../components/planning/SelectionBar.js';
 import { parseStatusFilter } from '../../../components/planning/statusFilters.js';
 import { OfflineBanner } from '../../../components/sync/OfflineBanner.js';
 import {
+  Banner,
   Card,
   EmptyState,
   NoResults,
   QueryView,
-  SkeletonList,
   TabPage,
   useIsWide,
   useSearchParam,
@@ -54,6 +55,8 @@ export function AgendaScreen({ navigation, route: { params = {} } }) {
     day,
     isWeek,
   });
+  const isComplete = !search && !status && !agenda.query.hasNextPage && agenda.people.length > 0;
+  const isUnplanned = isComplete && agenda.people.every(({ visits }) => visits.length === 0);
   const changeParams = (changes) => navigation.setParams(changes);
 
   function renderContent() {
@@ -120,7 +123,15 @@ export function AgendaScreen({ navigation, route: { params = {} } }) {
         onChange={changeParams}
         onStartSelecting={isWeek ? undefined : () => setSelectedIds(selectedIds ? null : new Set())}
       />
-      <QueryView query={agenda.query} skeleton={<SkeletonList rowCount={8} hasAvatar />}>
+      {isUnplanned && (
+        <Banner
+          icon="calendar"
+          message={isWeek ? 'No visits this week.' : 'No visits on this day.'}
+          actionLabel="Plan a visit"
+          onAction={() => navigation.navigate(ROUTES.VisitForm, { start: toDateKey(day) })}
+        />
+      )}
+      <QueryView query={agenda.query} skeleton={<AgendaSkeleton />}>
         {renderContent}
       </QueryView>
       {dialogs}

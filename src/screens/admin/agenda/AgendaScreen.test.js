@@ -21,6 +21,14 @@ const AGENDA_URL = `/admin/agenda?date=${PLAN_DATE_KEY}`;
 const renderAgenda = (records, options) => renderPlanning({ url: AGENDA_URL, records, ...options });
 const findPerson = async ({ name }) => within(await screen.findByLabelText(name));
 
+test('a day without visits offers to plan one', async () => {
+  await renderAgenda({ visits: [] });
+
+  await pressButton('Plan a visit');
+
+  expect(await screen.findByRole('heading', { name: 'New visit' })).toBeOnTheScreen();
+});
+
 describe.each([PHONE_WIDTH, DESKTOP_WIDTH])('at a width of %d', (width) => {
   test('each person has their own visits and office logs', async () => {
     const [start, end] = [8, 9].map((hour) => getPlanTime(hour).toISOString());

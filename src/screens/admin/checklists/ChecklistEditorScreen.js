@@ -24,6 +24,7 @@ import { ChecklistPreview, PhoneFrame } from './ChecklistPreview.js';
 import { TemplateFields } from './TemplateFields.js';
 import { useTemplateForm } from './useTemplateForm.js';
 import { VersionHistorySheet } from './VersionHistorySheet.js';
+import { FormSkeleton } from '../Skeletons.js';
 
 const VIEW_OPTIONS = [
   { value: false, label: 'Edit' },
@@ -138,7 +139,7 @@ function ChecklistEditor({ template, initialContent, onDone }) {
             contentContainerStyle={[styles.fields, isWide && styles.wideFields]}
             style={styles.fieldsColumn}
           >
-            <OfflineBanner />
+            <OfflineBanner requiresConnection />
             {template && (
               <Banner
                 title="Visits already planned keep their version."
@@ -171,7 +172,7 @@ export function ChecklistEditorScreen({ navigation, route }) {
   if (sourceId && !source) {
     return (
       <DetailPage title="Checklist">
-        <QueryView query={query} />
+        <QueryView query={query} skeleton={<FormSkeleton />} />
       </DetailPage>
     );
   }

@@ -8,11 +8,14 @@ import {
   ListRow,
   StatusChip,
   Text,
+  useFontScale,
   useIsNarrow,
   useIsWide,
 } from '../../../components/ui/index.js';
 import { createStyles } from '../../../theme/index.js';
 import { joinDetails } from '../../../utils/format.js';
+
+const PERSON_WIDTH = 124;
 
 /**
  * One row of "Needs attention".
@@ -34,6 +37,7 @@ export function AttentionRow({
   const styles = useStyles();
   const isWide = useIsWide();
   const isNarrow = useIsNarrow();
+  const fontScale = useFontScale();
   const rowProps = { title, subtitle: detail, onPress };
   const button = (
     <Button
@@ -65,7 +69,7 @@ export function AttentionRow({
         </View>
       }
       trailing={
-        <Inline style={styles.person}>
+        <Inline style={{ width: PERSON_WIDTH * fontScale }}>
           <Avatar name={personName} size={26} />
           <View style={styles.personTexts}>
             <Text variant="secondary" color="text" numberOfLines={1}>
@@ -102,7 +106,6 @@ const useStyles = createStyles(({ sizes, spacing }) => ({
   buttonBelow: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   chipBelow: { alignSelf: 'flex-start', marginTop: 6 },
   chipColumn: { minWidth: 148, alignItems: 'flex-start' },
-  person: { width: 124 },
   personTexts: { flex: 1 },
   reviewSlot: { width: sizes.touch, marginLeft: spacing.xs },
 }));

@@ -2,7 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { differenceInMinutes, isSameDay } from 'date-fns';
 import { useState } from 'react';
 
-import { GroupedList, NumberStrip, PickerSheet, useIsWide } from '../../../components/ui/index.js';
+import {
+  GroupedList,
+  NumberStrip,
+  PickerSheet,
+  useFontScale,
+  useIsWide,
+} from '../../../components/ui/index.js';
 import { ROUTES } from '../../../config/routes.js';
 import { useActiveStaff } from '../../../hooks/dashboard.js';
 import { getDayRange, toDateKey } from '../../../utils/dates.js';
@@ -12,8 +18,6 @@ import {
   formatRelativeDay,
   joinDetails,
 } from '../../../utils/format.js';
-
-const SINGLE_ROW_WIDTH = 1100;
 
 /** Returns the caption of each count, by the count's name. */
 function describeCounts(counts, day, now) {
@@ -57,8 +61,10 @@ function ActiveStaffSheet({ day, onClose }) {
 /** The counts of `day`, as dashes while `counts` is undefined. Each opens its list. */
 export function DayCounts({ counts, day, now }) {
   const navigation = useNavigation();
-  const variant = useIsWide() ? 'large' : 'compact';
-  const isSingleRow = useIsWide(SINGLE_ROW_WIDTH);
+  const isWide = useIsWide();
+  const variant = isWide ? 'large' : 'compact';
+  // Enlarged text leaves no room for three counts in a row, so one strip wraps instead.
+  const isSingleStrip = useFontScale() >= 1.3 || isWide;
   const [isStaffOpen, setIsStaffOpen] = useState(false);
   const details = counts ? describeCounts(counts, day, now) : {};
   const openVisits = (filter) => () =>
@@ -79,9 +85,10 @@ export function DayCounts({ counts, day, now }) {
     tone,
     onPress,
     value: formatNumber(counts?.[name]),
-    detail: details[name],
+    // A blank caption keeps the strip's height while the counts load.
+    detail: details[name] || ' ',
   }));
-  const rows = isSingleRow ? [items] : [items.slice(0, 3), items.slice(3)];
+  const rows = isSingleStrip ? [items] : [items.slice(0, 3), items.slice(3)];
 
   return (
     <>

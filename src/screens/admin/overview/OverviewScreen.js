@@ -11,8 +11,10 @@ import { NewVisitButton } from '../../../components/planning/NewVisitButton.js';
 import { OfflineBanner } from '../../../components/sync/OfflineBanner.js';
 import {
   Banner,
+  Card,
   DateStepper,
   Inline,
+  QueryView,
   Stack,
   TabPage,
   useIsWide,
@@ -38,25 +40,31 @@ function describeDay(counts, reviewCount) {
 
 function Sections({ day, query, needsAttention }) {
   const hasTwoColumns = useIsWide(TWO_COLUMN_WIDTH);
+  const isWide = useIsWide();
   const visitsByHour = <VisitsByHour query={query} day={day} />;
-  const progress = <TeamProgress query={query} day={day} />;
-
-  return hasTwoColumns ? (
-    <Inline gap="xl" style={styles.columns}>
-      <Stack style={styles.mainColumn}>
-        {needsAttention}
-        {visitsByHour}
-      </Stack>
-      <Stack style={styles.sideColumn}>
-        <TeamNow />
-        {progress}
-      </Stack>
-    </Inline>
-  ) : (
+  if (hasTwoColumns) {
+    return (
+      <Inline gap="xl" style={styles.columns}>
+        <Stack style={styles.mainColumn}>
+          {needsAttention}
+          {visitsByHour}
+        </Stack>
+        <Stack style={styles.sideColumn}>
+          <TeamNow />
+          <TeamProgress query={query} day={day} />
+        </Stack>
+      </Inline>
+    );
+  }
+  const Pair = isWide ? Inline : Stack;
+  const halfStyle = isWide && styles.half;
+  return (
     <>
       {needsAttention}
-      {progress}
-      <TeamNow />
+      <Pair gap={isWide ? 'xl' : 'md'} style={isWide && styles.pair}>
+        <TeamProgress query={query} day={day} style={halfStyle} />
+        <TeamNow style={halfStyle} />
+      </Pair>
       {visitsByHour}
     </>
   );
@@ -89,11 +97,13 @@ export function OverviewScreen({ navigation, route }) {
 
   const changeDay = (date) =>
     navigation.setParams({ date: isSameDay(date, now) ? undefined : toDateKey(date) });
+  // One error replaces the sections, which would each repeat it.
+  const hasNoData = query.isLoadingError && reviewQuery.isLoadingError;
   const stepper = <DateStepper value={day} onChange={changeDay} />;
   return (
     <TabPage
       title="Overview"
-      subtitle={describeDay(counts, isWide ? reviewCount : 0)}
+      subtitle={describeDay(counts, isWide ? reviewCount : 0) || ' '}
       width="full"
       actions={
         <>
@@ -114,7 +124,13 @@ export function OverviewScreen({ navigation, route }) {
       )}
       {!isWide && stepper}
       <DayCounts counts={counts} day={day} now={now} />
-      <Sections day={day} query={query} needsAttention={needsAttention} />
+      {hasNoData ? (
+        <Card>
+          <QueryView query={{ ...query, refetch: refetchQueries }} />
+        </Card>
+      ) : (
+        <Sections day={day} query={query} needsAttention={needsAttention} />
+      )}
     </TabPage>
   );
 }
@@ -123,4 +139,6 @@ const styles = StyleSheet.create({
   columns: { alignItems: 'flex-start' },
   mainColumn: { flex: 7 },
   sideColumn: { flex: 3 },
+  pair: { alignItems: 'stretch' },
+  half: { flex: 1 },
 });

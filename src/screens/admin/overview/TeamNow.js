@@ -10,10 +10,10 @@ import { ROUTES } from '../../../config/routes.js';
 import { useLiveLocations } from '../../../hooks/live.js';
 import { formatCount } from '../../../utils/format.js';
 
-const MAP_HEIGHT = 232;
+const MIN_MAP_HEIGHT = 232;
 const MAX_UNCLUSTERED_COUNT = 15;
 
-export function TeamNow() {
+export function TeamNow({ style }) {
   const navigation = useNavigation();
   const { query, live, serverNow } = useLiveLocations();
   const markers = useMemo(
@@ -38,9 +38,14 @@ export function TeamNow() {
     );
 
   return (
-    <Section title="Team now" actionLabel="Open Live Map" onAction={() => openLiveMap()}>
-      <Card isPadded={false}>
-        <QueryView query={query} skeleton={<Skeleton height={MAP_HEIGHT} />}>
+    <Section
+      title="Team now"
+      actionLabel="Open Live Map"
+      onAction={() => openLiveMap()}
+      style={style}
+    >
+      <Card isPadded={false} style={styles.card}>
+        <QueryView query={query} skeleton={<Skeleton style={styles.map} />}>
           {renderMap}
         </QueryView>
       </Card>
@@ -48,4 +53,7 @@ export function TeamNow() {
   );
 }
 
-const styles = StyleSheet.create({ map: { height: MAP_HEIGHT } });
+const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
+  map: { flexGrow: 1, minHeight: MIN_MAP_HEIGHT },
+});

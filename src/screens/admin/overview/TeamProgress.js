@@ -40,7 +40,7 @@ function ProgressRow({ person: { name, completed, total }, onPress }) {
 }
 
 /** The people who are furthest behind on `day`. Renders nothing for a day without visits. */
-export function TeamProgress({ query, day }) {
+export function TeamProgress({ query, day, style }) {
   const navigation = useNavigation();
   const people = query.data?.progress;
   const date = toDateKey(day);
@@ -49,7 +49,7 @@ export function TeamProgress({ query, day }) {
     return null;
   }
   return (
-    <Section title="Progress" detail="Furthest behind first">
+    <Section title="Progress" detail="Furthest behind first" style={style}>
       {people ? (
         <GroupedList>
           {people.map((person) => (

@@ -19,6 +19,7 @@ import {
 } from '../../../components/ui/index.js';
 import { ROUTES } from '../../../config/routes.js';
 import { useAccount, useAccountChange } from '../../../hooks/userManagement.js';
+import { RecordSkeleton } from '../Skeletons.js';
 
 const REMOVAL_ACTIONS = [
   { kind: 'revocation', label: 'Revoke invitation', icon: 'x-circle', states: ['invited'] },
@@ -99,7 +100,7 @@ export function PersonScreen({ navigation, route }) {
       }
     >
       <OfflineBanner />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<RecordSkeleton headerHeight={88} />}>
         {() =>
           account ? (
             <>

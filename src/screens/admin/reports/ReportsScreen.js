@@ -63,7 +63,7 @@ export function ReportsScreen({ navigation, route: { params = {} } }) {
       presets={listReportPresets(today)}
       maxDayCount={MAX_REPORT_DAY_COUNT}
       onChange={(nextDates) => navigation.setParams(toRangeKeys(nextDates))}
-      style={!isWide && styles.growing}
+      style={!isWide && styles.phoneRange}
     />
   );
   const exportMenu = <ExportMenu range={range} />;
@@ -86,7 +86,7 @@ export function ReportsScreen({ navigation, route: { params = {} } }) {
       <OfflineBanner />
       <Toolbar gap="sm" style={isWide && styles.wideToolbar}>
         {!isWide && (
-          <Inline>
+          <Inline shouldWrap>
             {rangePicker}
             {exportMenu}
           </Inline>
@@ -124,6 +124,7 @@ export function ReportsScreen({ navigation, route: { params = {} } }) {
 
 const styles = StyleSheet.create({
   growing: { flex: 1 },
+  phoneRange: { flexGrow: 1, maxWidth: '100%' },
   wideToolbar: { justifyContent: 'space-between' },
   views: { minWidth: 380 },
   search: { flexShrink: 1, width: 280 },

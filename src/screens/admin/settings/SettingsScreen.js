@@ -4,6 +4,7 @@ import { useOrganization } from '../../../hooks/organization.js';
 import { SaveErrorBanner } from '../SaveErrorBanner.js';
 import { SettingsFields } from './SettingsFields.js';
 import { useSettingsForm } from './useSettingsForm.js';
+import { FormSkeleton } from '../Skeletons.js';
 
 const STALE_MESSAGE =
   'Someone else has just changed the settings. Save again to apply your changes on top of theirs.';
@@ -37,7 +38,7 @@ function SettingsForm({ organization }) {
         )
       }
     >
-      <OfflineBanner />
+      <OfflineBanner requiresConnection />
       <SettingsFields control={form.control} onSubmit={submitForm} />
     </TabPage>
   );
@@ -49,7 +50,7 @@ export function SettingsScreen() {
     <SettingsForm organization={query.data} />
   ) : (
     <TabPage title="Settings">
-      <QueryView query={query} />
+      <QueryView query={query} skeleton={<FormSkeleton />} />
     </TabPage>
   );
 }

@@ -1,9 +1,10 @@
+import { OfflineBanner } from '../../../components/sync/OfflineBanner.js';
 import { DetailPage, ProgressBar, Stack, Text } from '../../../components/ui/index.js';
 
 const STEP_TITLES = ['Choose a file', 'Match the columns', 'Check and import'];
 
 /** The page of the import's one-based `step`; without a step, of its result. */
-export function ImportPage({ step, file, ...pageProps }) {
+export function ImportPage({ step, file, children, ...pageProps }) {
   const stepLabel = `Step ${step} of ${STEP_TITLES.length}`;
   return (
     <DetailPage
@@ -20,6 +21,9 @@ export function ImportPage({ step, file, ...pageProps }) {
         )
       }
       {...pageProps}
-    />
+    >
+      <OfflineBanner requiresConnection />
+      {children}
+    </DetailPage>
   );
 }

@@ -94,6 +94,15 @@ test('a file over the limit is refused without being sent', async () => {
   expect(server.listRequests('POST /site-imports/preview')).toEqual([]);
 });
 
+test('says that importing needs a connection while offline', async () => {
+  const { setOnline } = await renderApp({ role: 'admin', url: '/admin/sites/import' });
+  await screen.findByText('Import your list of sites');
+
+  await setOnline(false);
+
+  expect(await screen.findByText(/Changes here need a connection/)).toBeOnTheScreen();
+});
+
 test('an import that failed offline can be repeated', async () => {
   const { setOnline } = await chooseFile();
   await pressButton('Continue');

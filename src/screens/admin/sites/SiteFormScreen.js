@@ -22,6 +22,7 @@ import { useSaveSite, useSite } from '../../../hooks/sites.js';
 import { createId } from '../../../utils/ids.js';
 import { isStaleRecordError, SaveErrorBanner } from '../SaveErrorBanner.js';
 import { SiteLocationFields } from './SiteLocationFields.js';
+import { FormSkeleton } from '../Skeletons.js';
 
 function LimitedField({ limit, requiredMessage, ...fieldProps }) {
   const validate = (text) => validateLength(text, limit, requiredMessage);
@@ -133,7 +134,7 @@ function SiteForm({ site, onDone }) {
         </>
       }
     >
-      <OfflineBanner />
+      <OfflineBanner requiresConnection />
       {isWide ? (
         <Inline gap="lg" style={styles.columns}>
           <Stack style={styles.detailsColumn}>
@@ -159,7 +160,7 @@ export function SiteFormScreen({ navigation, route }) {
   if (siteId && !query.data) {
     return (
       <DetailPage title="Edit site">
-        <QueryView query={query} />
+        <QueryView query={query} skeleton={<FormSkeleton />} />
       </DetailPage>
     );
   }

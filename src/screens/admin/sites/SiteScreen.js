@@ -24,6 +24,7 @@ import { useSaveSite, useSite } from '../../../hooks/sites.js';
 import { formatDate, formatNumber } from '../../../utils/format.js';
 import { useQuickEdit } from '../useQuickEdit.js';
 import { SiteVisits } from './SiteVisits.js';
+import { RecordSkeleton } from '../Skeletons.js';
 
 function SiteDetails({ site }) {
   const { openDialer } = useDeviceLinks();
@@ -120,7 +121,7 @@ export function SiteScreen({ navigation, route }) {
       footer={site && footer}
     >
       <OfflineBanner />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<RecordSkeleton headerHeight={170} />}>
         {() => (
           <>
             {!isPanel && (

@@ -100,7 +100,7 @@ export function VisitForm({ title, templates, followUpOfId, onReload, ...props }
         </>
       }
     >
-      <OfflineBanner />
+      <OfflineBanner requiresConnection />
       {STATUS_NOTES[visit?.status] && <Banner message={STATUS_NOTES[visit.status]} />}
       <VisitFields
         {...{ form, values, visit, plannedVisits, templates }}

@@ -9,6 +9,7 @@ import { useSite } from '../../../hooks/sites.js';
 import { useTemplates } from '../../../hooks/templates.js';
 import { useUser } from '../../../hooks/users.js';
 import { useVisitForEditing } from '../../../hooks/visits/adminVisits.js';
+import { FormSkeleton } from '../Skeletons.js';
 
 function getTitle({ visitId, followUpOfId }) {
   if (visitId) {
@@ -33,7 +34,7 @@ export function VisitFormScreen({ navigation, route: { params = {} } }) {
   if (pendingQuery) {
     return (
       <DetailPage title={title}>
-        <QueryView query={pendingQuery} />
+        <QueryView query={pendingQuery} skeleton={<FormSkeleton fieldCount={6} />} />
       </DetailPage>
     );
   }

@@ -9,20 +9,14 @@ import { VisitHistory } from './VisitHistory.js';
 import { WorkResult } from './WorkResult.js';
 import { useVisitActions } from '../../../components/planning/useVisitActions.js';
 import { OfflineBanner } from '../../../components/sync/OfflineBanner.js';
-import {
-  ActionMenu,
-  DetailPage,
-  EmptyState,
-  QueryView,
-  Skeleton,
-  SkeletonList,
-} from '../../../components/ui/index.js';
+import { ActionMenu, DetailPage, EmptyState, QueryView } from '../../../components/ui/index.js';
 import { IncompleteReportSheet } from '../../../components/visits/IncompleteReportSheet.js';
 import { SavePdfButton } from '../../../components/visits/SavePdfButton.js';
 import { ROUTES } from '../../../config/routes.js';
 import { isOpenVisit } from '../../../domain/visitStatus.js';
 import { useVisitDetail } from '../../../hooks/visits/adminVisits.js';
 import { formatDateTime, joinDetails } from '../../../utils/format.js';
+import { RecordSkeleton } from '../Skeletons.js';
 
 function VisitContent({ visit }) {
   const { verification, submission, incompleteReport, conflict } = visit;
@@ -53,12 +47,6 @@ export function VisitPanelScreen({ navigation, route }) {
   const [isReporting, setIsReporting] = useState(false);
 
   if (!visit) {
-    const skeleton = (
-      <>
-        <Skeleton height={220} />
-        <SkeletonList />
-      </>
-    );
     return (
       <DetailPage title="Visit">
         {query.error?.status === 404 ? (
@@ -71,7 +59,7 @@ export function VisitPanelScreen({ navigation, route }) {
             onAction={() => navigation.navigate(ROUTES.AdminVisits)}
           />
         ) : (
-          <QueryView query={query} skeleton={skeleton} />
+          <QueryView query={query} skeleton={<RecordSkeleton headerHeight={220} />} />
         )}
       </DetailPage>
     );

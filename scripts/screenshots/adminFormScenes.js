@@ -28,6 +28,12 @@ function fillUnique(name, createText) {
 /** The admin's forms and dialogs. Those that save come last in a run, since they change the seed. */
 const FORM_SCENES = [
   { name: 'active-staff', url: '/admin/overview', steps: [click(/Active staff/)] },
+  {
+    name: 'needs-attention-selection',
+    url: '/admin/needs-attention',
+    steps: SELECT_VISIT,
+    states: DIALOG_STATES,
+  },
   { name: 'agenda-date', url: '/admin/agenda', steps: [click(/^Choose a date/)] },
   { name: 'agenda-menu', url: '/admin/agenda', steps: [click(/^Actions for/)] },
   { name: 'agenda-selection', url: '/admin/agenda', steps: SELECT_VISIT, states: DIALOG_STATES },

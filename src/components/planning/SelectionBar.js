@@ -3,6 +3,18 @@ import { StyleSheet } from 'react-native';
 import { formatNumber } from '../../utils/format.js';
 import { Button, IconButton, Inline, Text, useIsWide } from '../ui/index.js';
 
+/** The start of a selection's footer: the button that ends it, and the `count` of visits. */
+export function SelectionSummary({ count, onClose }) {
+  return (
+    <Inline gap="xs" style={useIsWide() ? styles.summary : styles.phoneSummary}>
+      <IconButton icon="x" label="Clear selection" onPress={onClose} style={styles.close} />
+      <Text variant="bodyStrong" aria-live="polite">
+        {count === 0 ? 'Choose visits' : `${formatNumber(count)} selected`}
+      </Text>
+    </Inline>
+  );
+}
+
 /** A page footer with the bulk `actions` (from `useVisitActions`) for the selected `visits`. */
 export function SelectionBar({ visits, actions, onClose }) {
   const isWide = useIsWide();
@@ -20,12 +32,7 @@ export function SelectionBar({ visits, actions, onClose }) {
   );
   return (
     <>
-      <Inline gap="xs" style={isWide ? styles.summary : styles.phoneSummary}>
-        <IconButton icon="x" label="Clear selection" onPress={onClose} style={styles.close} />
-        <Text variant="bodyStrong" aria-live="polite">
-          {isEmpty ? 'Choose visits' : `${formatNumber(visits.length)} selected`}
-        </Text>
-      </Inline>
+      <SelectionSummary count={visits.length} onClose={onClose} />
       {renderButton('Reassign', 'user', actions.reassignVisits)}
       {renderButton('Move', 'clock', actions.moveVisits)}
       {renderButton('Cancel visits', 'x-circle', actions.cancelVisits, 'dangerOutline')}

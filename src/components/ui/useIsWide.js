@@ -2,8 +2,8 @@ import { useSyncExternalStore } from 'react';
 import { Dimensions } from 'react-native';
 
 const SIDEBAR_BREAKPOINT = 900;
-// Leaves a page at least the width that it has beside the sidebar at SIDEBAR_BREAKPOINT.
-const WIDE_BREAKPOINT = 700;
+// A window without the sidebar gives a page the same room when it is this much narrower.
+const SIDEBAR_ALLOWANCE = 200;
 const NARROW_BREAKPOINT = 350;
 
 function subscribeToDimensions(listener) {
@@ -18,14 +18,20 @@ export function useFontScale() {
   return useSyncExternalStore(subscribeToDimensions, getFontScale);
 }
 
+function getScaledWidth(minWidth) {
+  return minWidth
+    ? minWidth * getFontScale()
+    : SIDEBAR_BREAKPOINT * getFontScale() - SIDEBAR_ALLOWANCE;
+}
+
 /**
- * Returns whether the window is at least `minWidth` wide; re-renders only when that changes.
- * Enlarged text needs proportionally more width.
+ * Returns whether the window is at least `minWidth` wide, by default wide enough for tables and
+ * side panels; re-renders only when that changes. Enlarged text needs proportionally more width.
  */
-export function useIsWide(minWidth = WIDE_BREAKPOINT) {
+export function useIsWide(minWidth) {
   return useSyncExternalStore(
     subscribeToDimensions,
-    () => Dimensions.get('window').width >= minWidth * getFontScale(),
+    () => Dimensions.get('window').width >= getScaledWidth(minWidth),
   );
 }
 

@@ -18,6 +18,19 @@ export function useVisitCommands() {
       return result;
     }
 
+    /** Stops at the first failure. The reviews before it stay saved and leave the list. */
+    async function sendReviews(path, reviews) {
+      try {
+        for (const { id, kinds } of reviews) {
+          await api.post(`/visits/${id}/${path}`, { kinds });
+        }
+      } catch (error) {
+        queryClient.invalidateQueries({ queryKey: ['visits'] });
+        throw error;
+      }
+      await queryClient.invalidateQueries({ queryKey: ['visits'] });
+    }
+
     return {
       createVisits: (values) => sendCommand('post', '/visits/batch', values),
       createSeries: (values) => sendCommand('post', '/visit-series', values),
@@ -33,8 +46,8 @@ export function useVisitCommands() {
         const { updatedAt } = await api.get(`/visit-series/${seriesId}`);
         return sendCommand('post', `/visit-series/${seriesId}/end`, { fromVisitId: id, updatedAt });
       },
-      reviewVisit: ({ id }, kinds) => sendCommand('post', `/visits/${id}/review`, { kinds }),
-      undoReview: ({ id }, kinds) => sendCommand('post', `/visits/${id}/review/undo`, { kinds }),
+      reviewVisits: (reviews) => sendReviews('review', reviews),
+      undoReviews: (reviews) => sendReviews('review/undo', reviews),
       changeVisits: (visits) =>
         sendCommand('post', '/visits/bulk-change', {
           visits: visits.map(({ id, updatedAt, scheduledStart, assigneeId }) => ({

@@ -2,23 +2,29 @@ import { useState } from 'react';
 
 import { showErrorToast, showToast } from '../../components/ui/index.js';
 import { useVisitCommands } from '../../hooks/visits/visitCommands.js';
+import { formatCount } from '../../utils/format.js';
 
-/** Marks problems of a visit as reviewed, and reports the outcome in a toast with Undo. */
+/** Marks problems of visits as reviewed, and reports the outcome in a toast with Undo. */
 export function useMarkReviewed() {
-  const { reviewVisit, undoReview } = useVisitCommands();
+  const { reviewVisits, undoReviews } = useVisitCommands();
   const [isSaving, setIsSaving] = useState(false);
 
-  async function markReviewed(visit, kinds) {
+  /** Takes `{id, siteName, kinds}` records, and resolves to whether all of them were saved. */
+  async function markReviewed(reviews) {
     setIsSaving(true);
     try {
-      await reviewVisit(visit, kinds);
+      await reviewVisits(reviews);
+      const subject =
+        reviews.length === 1 ? reviews[0].siteName : formatCount(reviews.length, 'visit');
       showToast({
-        message: `${visit.siteName} marked as reviewed`,
+        message: `${subject} marked as reviewed`,
         actionLabel: 'Undo',
-        onAction: () => undoReview(visit, kinds).catch(showErrorToast),
+        onAction: () => undoReviews(reviews).catch(showErrorToast),
       });
+      return true;
     } catch (error) {
       showErrorToast(error);
+      return false;
     } finally {
       setIsSaving(false);
     }

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import {
   Avatar,
   Button,
+  CheckboxIndicator,
   IconButton,
   Inline,
   ListRow,
@@ -23,6 +24,7 @@ const PERSON_WIDTH = 124;
  * @param {{label: string, tone: string}} props.chip
  * @param {{label: string, onPress: () => void}} props.action
  * @param {() => void} [props.onMarkReviewed] Offered on wide windows; phones review in the panel.
+ * @param {boolean} [props.isSelected] When defined, the row is a checkbox and has no buttons.
  */
 export function AttentionRow({
   chip,
@@ -33,12 +35,16 @@ export function AttentionRow({
   action,
   onPress,
   onMarkReviewed,
+  isSelected,
 }) {
   const styles = useStyles();
   const isWide = useIsWide();
   const isNarrow = useIsNarrow();
   const fontScale = useFontScale();
-  const rowProps = { title, subtitle: detail, onPress };
+  const isSelectable = isSelected !== undefined;
+  const rowProps = { title, subtitle: detail, onPress, isSelected };
+  const checkboxProps = isSelectable && { role: 'checkbox', 'aria-checked': isSelected };
+  const checkbox = isSelectable && <CheckboxIndicator value={isSelected} />;
   const button = (
     <Button
       {...action}
@@ -52,21 +58,31 @@ export function AttentionRow({
   if (!isWide) {
     return (
       <View>
-        <ListRow {...rowProps} hasChevron={false} action={!isNarrow && button}>
+        <ListRow
+          {...rowProps}
+          {...checkboxProps}
+          leading={checkbox}
+          hasChevron={false}
+          action={!isSelectable && !isNarrow && button}
+        >
           <Text variant="caption">{joinDetails(personName !== title && personName, age)}</Text>
           <StatusChip {...chip} style={styles.chipBelow} />
         </ListRow>
-        {isNarrow && <View style={styles.buttonBelow}>{button}</View>}
+        {!isSelectable && isNarrow && <View style={styles.buttonBelow}>{button}</View>}
       </View>
     );
   }
   return (
     <ListRow
       {...rowProps}
+      {...checkboxProps}
       leading={
-        <View style={styles.chipColumn}>
-          <StatusChip {...chip} />
-        </View>
+        <>
+          {checkbox}
+          <View style={styles.chipColumn}>
+            <StatusChip {...chip} />
+          </View>
+        </>
       }
       trailing={
         <Inline style={{ width: PERSON_WIDTH * fontScale }}>
@@ -82,20 +98,22 @@ export function AttentionRow({
         </Inline>
       }
       action={
-        <>
-          {button}
-          <View style={styles.reviewSlot}>
-            {onMarkReviewed && (
-              <IconButton
-                icon="check"
-                label={`Mark as reviewed: ${title}`}
-                variant="outlined"
-                color="textSecondary"
-                onPress={onMarkReviewed}
-              />
-            )}
-          </View>
-        </>
+        !isSelectable && (
+          <>
+            {button}
+            <View style={styles.reviewSlot}>
+              {onMarkReviewed && (
+                <IconButton
+                  icon="check"
+                  label={`Mark as reviewed: ${title}`}
+                  variant="outlined"
+                  color="textSecondary"
+                  onPress={onMarkReviewed}
+                />
+              )}
+            </View>
+          </>
+        )
       }
     />
   );

@@ -6,6 +6,7 @@ import { buildDashboard } from '../../../../test/factories/dashboard.js';
 import { buildSite } from '../../../../test/factories/sites.js';
 import { buildUser } from '../../../../test/factories/users.js';
 import { buildVisit } from '../../../../test/factories/visits.js';
+import { HttpError } from '../../../../test/memoryServer.js';
 import { DESKTOP_WIDTH, renderApp } from '../../../../test/renderApp.js';
 import { getDayRange } from '../../../utils/dates.js';
 
@@ -137,4 +138,63 @@ test('the full list filters by the kind of problem', async () => {
 
   await waitFor(() => expect(screen.queryByText('Elm Park Depot')).not.toBeOnTheScreen());
   expect(screen.getByText('Harbour Clinic')).toBeOnTheScreen();
+});
+
+describe('selecting in the full list', () => {
+  async function selectAllVisits() {
+    const visits = [buildLateVisit(), buildLateVisit()];
+    const app = await renderOverview({ visits, url: '/admin/needs-attention' });
+    await pressButton('Select');
+    await pressButton('Select all');
+    return app;
+  }
+
+  test('reviews every selected visit, and Undo restores them', async () => {
+    await selectAllVisits();
+
+    await pressButton('Mark as reviewed');
+    expect(await screen.findByText('Nothing needs attention')).toBeOnTheScreen();
+    await pressButton('Undo');
+
+    await waitFor(() => expect(screen.getAllByText('Elm Park Depot')).toHaveLength(2));
+  });
+
+  test('keeps the unsaved visits selected after a failure', async () => {
+    const { server } = await selectAllVisits();
+    server.setRoute('POST /visits/{id}/review', ({ db, params }) => {
+      if (server.listRequests('POST /visits/{id}/review').length > 1) {
+        throw new HttpError(503);
+      }
+      db.visits.update(params.id, { reviewKinds: [] });
+    });
+
+    await pressButton('Mark as reviewed');
+
+    expect(await screen.findByText('1 selected')).toBeOnTheScreen();
+  });
+});
+
+test('one Retry reloads the whole page after a failed load', async () => {
+  let isFailing = true;
+  const createHandler = (response) => () => {
+    if (isFailing) {
+      throw new HttpError(400);
+    }
+    return response;
+  };
+  await renderOverview({
+    arrange: ({ server }) => {
+      server.setRoute('GET /dashboard', createHandler(buildDashboard()));
+      server.setRoute(
+        'GET /review-items',
+        createHandler({ items: [], deletionRequests: [], nextCursor: null }),
+      );
+    },
+  });
+  expect(await screen.findAllByText('This didn’t load')).toHaveLength(1);
+
+  isFailing = false;
+  await pressButton('Retry');
+
+  expect(await screen.findByText('Nothing needs attention')).toBeOnTheScreen();
 });

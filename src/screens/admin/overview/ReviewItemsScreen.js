@@ -1,14 +1,18 @@
+import { useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { AttentionRow } from './AttentionRow.js';
 import { NothingToReview } from './NothingToReview.js';
+import { ReviewSelectionBar } from './ReviewSelectionBar.js';
 import { useAttentionRows } from './useAttentionRows.js';
 import { OfflineBanner } from '../../../components/sync/OfflineBanner.js';
 import {
+  Button,
   ChoiceChips,
   createPagingProps,
   DetailPage,
   GroupedListCell,
+  IconButton,
   QueryView,
   SkeletonList,
   useIsWide,
@@ -34,6 +38,29 @@ export function ReviewItemsScreen({ navigation, route }) {
   const counts = useReviewCounts().data;
   const { rows, dialogs } = useAttentionRows(query.data, kind);
   const refreshProps = usePullToRefresh(query.refetch);
+  // Null outside selection mode.
+  const [selectedIds, setSelectedIds] = useState(null);
+  const SelectButton = isWide ? Button : IconButton;
+  const items = query.data?.items ?? [];
+
+  function toggleItem(id) {
+    const nextIds = new Set(selectedIds);
+    if (!nextIds.delete(id)) {
+      nextIds.add(id);
+    }
+    setSelectedIds(nextIds);
+  }
+
+  // A request to delete data cannot be marked as reviewed, so selection mode omits it.
+  const shownRows = selectedIds
+    ? rows
+        .filter((row) => row.onMarkReviewed)
+        .map((row) => ({
+          ...row,
+          isSelected: selectedIds.has(row.id),
+          onPress: () => toggleItem(row.id),
+        }))
+    : rows;
 
   const renderList = () => (
     <>
@@ -47,9 +74,9 @@ export function ReviewItemsScreen({ navigation, route }) {
         }
       />
       <FlatList
-        data={rows}
+        data={shownRows}
         renderItem={({ item, index }) => (
-          <GroupedListCell index={index} rowCount={rows.length}>
+          <GroupedListCell index={index} rowCount={shownRows.length}>
             <AttentionRow {...item} />
           </GroupedListCell>
         )}
@@ -62,7 +89,32 @@ export function ReviewItemsScreen({ navigation, route }) {
   );
 
   return (
-    <DetailPage title="Needs attention" subtitle="Newest first" width="wide" isScrollable={false}>
+    <DetailPage
+      title="Needs attention"
+      subtitle="Newest first"
+      width="wide"
+      isScrollable={false}
+      actions={
+        items.length > 1 && (
+          <SelectButton
+            label="Select"
+            icon="check-square"
+            {...(isWide && { variant: 'secondary' })}
+            onPress={() => setSelectedIds(selectedIds ? null : new Set())}
+          />
+        )
+      }
+      footer={
+        selectedIds && (
+          <ReviewSelectionBar
+            items={items}
+            selectedIds={selectedIds}
+            onSelectionChange={setSelectedIds}
+            onClose={() => setSelectedIds(null)}
+          />
+        )
+      }
+    >
       <OfflineBanner />
       <QueryView query={query} skeleton={<SkeletonList rowCount={8} />}>
         {renderList}

@@ -33,7 +33,7 @@ export function useAttentionRows({ items = [], deletionRequests = [] } = {}, kin
       title: item.siteName,
       action: actions[kind] ?? { label: 'Review', onPress: openVisit },
       onPress: openVisit,
-      onMarkReviewed: () => markReviewed(item, item.kinds),
+      onMarkReviewed: () => markReviewed([item]),
     };
   }
 

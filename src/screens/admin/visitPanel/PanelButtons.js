@@ -35,7 +35,7 @@ export function PanelButtons({ visit }) {
           label="Mark as reviewed"
           shouldGrow={shouldGrow}
           isLoading={isSaving}
-          onPress={() => markReviewed(visit, reviewKinds)}
+          onPress={() => markReviewed([{ id, siteName: visit.siteName, kinds: reviewKinds }])}
         />
       )}
     </>

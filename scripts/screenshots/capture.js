@@ -4,7 +4,8 @@ const { STATES } = require('./states.js');
 const { listViolations } = require('../../e2e/support/browser.js');
 
 const HEIGHTS = { 320: 640, 390: 844, 820: 1180, 1440: 900 };
-const WIDE_LAYOUT_WIDTH = 700;
+// The widths at which tables, and then the sidebar, appear.
+const LAYOUT_BREAKPOINTS = [700, 900];
 const PLACEHOLDER_SELECTOR = '[role=progressbar][aria-label^=Loading]:visible';
 const TRANSITION_MS = 400;
 const MAP_RENDER_MS = 1500;
@@ -23,6 +24,14 @@ const MAP_RENDER_MS = 1500;
 
 const setWidth = (page, width) => page.setViewportSize({ width, height: HEIGHTS[width] });
 
+const getLayoutIndex = (width, { fontScale = 1 }) =>
+  LAYOUT_BREAKPOINTS.filter((breakpoint) => width >= breakpoint * fontScale).length;
+
+async function hasMap(page, state) {
+  const maps = page.getByTestId('map-frame').filter({ visible: true });
+  return !state.lacksData && (await maps.count()) > 0;
+}
+
 async function waitForData(page, state) {
   await page.waitForTimeout(TRANSITION_MS);
   if (!state.isPending) {
@@ -32,7 +41,7 @@ async function waitForData(page, state) {
 
 async function waitForRender(page, state) {
   await waitForData(page, state);
-  if (!state.lacksData && (await page.getByTestId('map-frame').filter({ visible: true }).count())) {
+  if (await hasMap(page, state)) {
     await page.waitForFunction(() => window.isMapSettled);
     await page.waitForTimeout(MAP_RENDER_MS);
   }
@@ -61,21 +70,23 @@ async function captureScene({ context, url, scene, stateName, widths, outputDire
       position: scene.position,
     });
     await state.prepare?.(page);
-    let wasWide = null;
+    let previousLayout = null;
     for (const width of widths) {
-      const isWide = width >= WIDE_LAYOUT_WIDTH * (state.fontScale ?? 1);
+      const layout = getLayoutIndex(width, state);
+      const isNewLayout = layout !== previousLayout;
       await setWidth(page, width);
-      // The other layout mounts other components, which lack the effects of the steps.
-      if (wasWide === null || state.isTransient || (scene.steps && isWide !== wasWide)) {
+      // Another layout mounts components that lack the steps' effects, and a map keeps its zoom.
+      const isStale = isNewLayout && (scene.steps || (await hasMap(page, state)));
+      if (previousLayout === null || state.isTransient || isStale) {
         await openScene(page, url, scene, state);
       }
       await waitForRender(page, state);
       const fileName = `${scene.name}.${stateName}.${width}.png`;
       await page.screenshot({ path: path.join(outputDirectory, fileName) });
-      if (isWide !== wasWide && !state.skipsAudit) {
+      if (isNewLayout && !state.skipsAudit) {
         (await listViolations(page)).forEach((violation) => violations.add(violation));
       }
-      wasWide = isWide;
+      previousLayout = layout;
     }
   } finally {
     await page.unrouteAll({ behavior: 'ignoreErrors' });

@@ -160,7 +160,7 @@ export function PeopleMapLayout({ query, list, ...layoutProps }) {
   const listContent = query.data ? (
     list
   ) : (
-    <ScrollView>
+    <ScrollView tabIndex={0}>
       <QueryView query={query} skeleton={<SkeletonList hasAvatar style={styles.skeleton} />} />
     </ScrollView>
   );

@@ -109,7 +109,8 @@ export function LiveMapScreen({ navigation, route }) {
         lines: day.lines,
         selectedId,
         fitKey: `${selectedId}:${day.isLoaded}`,
-        fitTo: day.positions,
+        // A search without a match would otherwise open on the whole world.
+        fitTo: markers.length > 0 ? day.positions : items,
         onMarkerPress: handleMarkerPress,
       }}
     />

@@ -14,11 +14,12 @@ WEEKDAY_NAMES = (
     ("sundays", "sonntags"),
 )
 
+ASCII_PUNCTUATION = str.maketrans("−–－．，", "---.,")
 NUMBER = r"\d+(?:[.,]\d+)?"
 DEGREES = re.compile(
-    rf"""(?P<prefix>[-+NSEWO]?)\s*(?P<degrees>{NUMBER}(?:E[-+]?\d\d?)?|[.,]\d+)
+    rf"""(?P<prefix>[-+NSEW]?)\s*(?P<degrees>{NUMBER}(?:E[-+]?\d\d?)?|[.,]\d+)
     (?:\s*[°º]\s*(?:(?P<minutes>{NUMBER})\s*['′’]\s*(?:(?P<seconds>{NUMBER})\s*(?:["″”]|''))?)?)?
-    \s*(?P<suffix>[NSEWO]?)""",
+    \s*(?P<suffix>[NSEW]?)""",
     re.VERBOSE,
 )
 TIME = re.compile(
@@ -39,13 +40,18 @@ def parse_latitude(text: str) -> float:
 
 
 def parse_longitude(text: str) -> float:
-    return parse_degrees(text, label="Longitude", limit=180, positive="EO", negative="W")
+    if re.fullmatch(r"O[^A-Z]+|[^A-Z]+O", text.upper()):
+        raise CellError(
+            f"Longitude {quote_cell(text)} has an O, which means east in German but west in "
+            "French and Spanish. Write E or W."
+        )
+    return parse_degrees(text, label="Longitude", limit=180, positive="E", negative="W")
 
 
 def parse_degrees(text: str, *, label: str, limit: int, positive: str, negative: str) -> float:
     if not text:
         raise CellError(f"{label} is missing.")
-    match = DEGREES.fullmatch(re.sub("[−–]", "-", text.upper().lstrip("'")))
+    match = DEGREES.fullmatch(text.upper().lstrip("'").translate(ASCII_PUNCTUATION))
     if match:
         direction = match["prefix"] + match["suffix"]
         degrees, minutes, seconds = (
@@ -54,7 +60,7 @@ def parse_degrees(text: str, *, label: str, limit: int, positive: str, negative:
         )
     if (
         not match
-        or direction not in ("", "+", "-", negative, *positive)
+        or direction not in ("", "+", "-", negative, positive)
         or max(minutes, seconds) >= 60
     ):
         raise CellError(f"{label} {quote_cell(text)} is not a coordinate. Write it like 51.9607.")

@@ -45,6 +45,11 @@ IMPORT_FIELDS = tuple(HEADER_PATTERNS)
 MULTI_COLUMN_FIELD = "address"
 SCHEDULE_FIELDS = ("person", "weekdays", "time")
 
+# Radii are read as metres and durations as minutes, so "Duration (hours)" is neither.
+FOREIGN_UNIT = re.compile(
+    r"[(\[](in )?(h|hrs?|hours?|std|stunden|km|ft|feet|yd|yards|mi|miles)\.?[)\]]"
+)
+
 PREFIX = "((site|store|shop|customer|client|branch|location|gps|geo) ?)?"
 COMPILED_PATTERNS = {
     field: [re.compile(f"{PREFIX}({pattern})") for pattern in patterns]
@@ -102,7 +107,9 @@ def order_columns(
 
 def normalize_header(header: str) -> str:
     """Drop case, accents, punctuation and bracketed units: "Längengrad [DG]" is "langengrad"."""
-    without_units = re.sub(r"\(.*?\)|\[.*?\]", " ", header[:100].casefold())
+    text = header[:100].casefold()
+    is_in_foreign_unit = re.search("radius|duration|dauer", text) and FOREIGN_UNIT.search(text)
+    without_units = text if is_in_foreign_unit else re.sub(r"\(.*?\)|\[.*?\]", " ", text)
     letters = unicodedata.normalize("NFKD", without_units)
     unaccented = "".join(letter for letter in letters if not unicodedata.combining(letter))
     return " ".join(re.findall(r"[^\W_]+", unaccented))

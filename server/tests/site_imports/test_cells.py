@@ -19,6 +19,7 @@ from daymark.site_imports.cells import CellError
         ("+52.5°", 52.5),
         ("33.9 s", -33.9),
         ("N 52.5", 52.5),
+        ("５２．５", 52.5),
         ("52°30'36\"N", 52.51),
         ("52° 30,6′ S", -52.51),
     ],
@@ -33,6 +34,12 @@ def test_latitude_is_read_in_its_usual_notations(text, expected):
 def test_doubtful_latitude_is_refused(text):
     with pytest.raises(CellError, match="Latitude"):
         cells.parse_latitude(text)
+
+
+@pytest.mark.parametrize("text", ["3.7038° O", "o 3,7"])
+def test_longitude_with_the_ambiguous_letter_o_is_refused(text):
+    with pytest.raises(CellError, match="Write E or W"):
+        cells.parse_longitude(text)
 
 
 @given(st.floats(-180, 180), st.sampled_from(".,"))

@@ -100,6 +100,8 @@ def test_any_bytes_give_storable_text_or_an_input_error(content):
         (["Company", "Store name", "Store ID", "GPS"], [None, "name", "externalId", "coordinates"]),
         (["Name", "Contact name", "Öffnungszeiten", "Time"], ["name", "contactName", None, None]),
         (["Assigned to", "Day", "Start time"], ["person", "weekdays", "time"]),
+        (["Radius (ft)", "Radius (m)"], [None, "radiusM"]),
+        (["Person", "Day", "Duration (hours)"], ["person", "weekdays", None]),
     ],
 )
 def test_fields_are_guessed_from_headers(headers, expected_fields):

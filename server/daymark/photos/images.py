@@ -41,7 +41,7 @@ def decode_image(content: bytes) -> Image.Image:
         if image.width * image.height > MAX_MEGAPIXELS * 1_000_000:
             raise Image.DecompressionBombError(f"{image.size} exceeds MAX_MEGAPIXELS")
         # A large JPEG is decoded at a fraction of its size, which saves time and memory.
-        image.draft(None, (LONG_EDGES["full"], LONG_EDGES["full"]))
+        image.draft(None, calculate_reduced_size(image, LONG_EDGES["full"]))
         pixels = reduce_image(image, LONG_EDGES["full"]).convert("RGBA")
         orientation = read_orientation(image)
     except Image.DecompressionBombError:
@@ -66,8 +66,12 @@ def read_orientation(image: Image.Image) -> int | None:
         return None
 
 
-def reduce_image(image: Image.Image, long_edge: int) -> Image.Image:
+def calculate_reduced_size(image: Image.Image, long_edge: int) -> tuple[int, int]:
     """Unlike `Image.thumbnail`, never round the short edge of a narrow image to 0 px."""
     scale = min(1, long_edge / max(image.size))
     width, height = (max(1, round(edge * scale)) for edge in image.size)
-    return image.resize((width, height), Image.Resampling.LANCZOS)
+    return width, height
+
+
+def reduce_image(image: Image.Image, long_edge: int) -> Image.Image:
+    return image.resize(calculate_reduced_size(image, long_edge), Image.Resampling.LANCZOS)

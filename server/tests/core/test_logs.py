@@ -10,7 +10,7 @@ from sqlalchemy import text
 
 from daymark.clock import get_current_time
 from daymark.database import db
-from daymark.request_log import create_log_handler
+from daymark.request_log import configure_logging, create_log_handler
 from tests.factories.sites import SiteFactory
 from tests.factories.users import PASSWORD
 from tests.factories.visits import VisitFactory
@@ -117,3 +117,13 @@ def test_retried_job_logs_no_secret(log, employee_client):
 
 def test_celery_keeps_the_redacting_handler(app):
     assert app.extensions["celery"].conf.worker_hijack_root_logger is False
+
+
+def test_visit_report_logs_nothing_about_its_text(log, employee_client, visit):
+    configure_logging()
+    complete_visit(employee_client, visit)
+
+    response = employee_client.get(f"/visits/{visit.id}/report")
+
+    assert response.status_code == 200
+    assert "fontTools" not in log.getvalue()

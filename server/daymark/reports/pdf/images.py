@@ -8,7 +8,7 @@ from uuid import UUID
 from fpdf.enums import Align, StrokeCapStyle, StrokeJoinStyle
 from PIL import Image
 
-from daymark.photos.images import JPEG_QUALITY, reduce_image
+from daymark.photos.images import JPEG_QUALITY, calculate_reduced_size, reduce_image
 from daymark.photos.storage import get_photo_path
 from daymark.reports.pdf.document import CAPTION, PAGE_MARGIN, SURFACE_COLOR, TEXT_COLOR, Document
 
@@ -27,7 +27,8 @@ COORDINATE = re.compile(r"-?(?:\d+(?:\.\d+)?|\.\d+)")
 def load_photo(photo_key: str) -> Image.Image | None:
     try:
         with Image.open(get_photo_path(UUID(photo_key), "full")) as image:
-            image.draft(None, (PHOTO_LONG_EDGE_PX, PHOTO_LONG_EDGE_PX))
+            # Decodes at half size, provided that both edges stay at least as long as requested.
+            image.draft(None, calculate_reduced_size(image, PHOTO_LONG_EDGE_PX))
             return reduce_image(image, PHOTO_LONG_EDGE_PX)
     except OSError as error:
         logger.warning("Cannot read photo %s: %s", photo_key, type(error).__name__)

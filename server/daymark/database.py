@@ -91,12 +91,14 @@ def insert_rows(model: type[Base], rows: Sequence[Mapping[str, Any]]) -> None:
 
 
 def update_rows(model: type[Base], rows: Sequence[Mapping[str, Any]]) -> None:
-    """Update many `rows` with the same keys, `id` among them, in one statement."""
+    """Update many `rows` with the same keys, the primary key among them, in one statement."""
     if not rows:
         return
     source = create_row_table(model, rows)
-    values = {name: source.c[name] for name in rows[0] if name != "id"}
-    statement = update(model).where(model.__table__.c.id == source.c.id).values(values)
+    key_names = [column.name for column in model.__table__.primary_key]
+    is_same_row = [model.__table__.c[name] == source.c[name] for name in key_names]
+    values = {name: source.c[name] for name in rows[0] if name not in key_names}
+    statement = update(model).where(*is_same_row).values(values)
     db.session.execute(statement, execution_options={"synchronize_session": False})
 
 

@@ -55,7 +55,7 @@ PERIODIC_JOBS = [
     PeriodicJob(auth_jobs.delete_expired_sessions, DAILY),
     PeriodicJob(link_jobs.delete_expired_links, DAILY),
     PeriodicJob(link_jobs.send_pending_mail, timedelta(minutes=2)),
-    PeriodicJob(location_jobs.measure_daily_distances, timedelta(hours=1)),
+    PeriodicJob(location_jobs.measure_daily_distances, timedelta(minutes=2)),
     PeriodicJob(location_jobs.delete_expired_pings, DAILY),
     PeriodicJob(photo_jobs.delete_unreferenced_photos, DAILY),
     PeriodicJob(series_jobs.extend_visit_series, DAILY),

@@ -3,7 +3,7 @@
 from typing import Any
 
 from marshmallow import Schema, fields
-from sqlalchemy import JSON, ColumnElement, Select, Subquery, func, select
+from sqlalchemy import JSON, Select, func, select
 
 from daymark.database import db
 from daymark.schemas import convert_to_camel_case
@@ -21,15 +21,16 @@ class JsonRows(fields.List[Any]):
 
 def fetch_json_rows(statement: Select[*tuple[Any, ...]]) -> list[dict[str, Any]]:
     """Return the rows as the API sends them: JSON values under camelCase keys."""
+    json_rows: list[dict[str, Any]] = db.session.scalars(select_json_rows(statement)).one()
+    return json_rows
+
+
+def select_json_rows(statement: Select[*tuple[Any, ...]]) -> Select[Any]:
+    """Select the rows, in their order, as one JSON array. It can be a column of another row."""
     columns = [
         column.label(convert_to_camel_case(name))
         for name, column in statement.selected_columns.items()
     ]
     rows = statement.with_only_columns(*columns, maintain_column_froms=True).subquery()
-    json_rows: list[dict[str, Any]] = db.session.scalars(select(aggregate_rows(rows))).one()
-    return json_rows
-
-
-def aggregate_rows(rows: Subquery) -> ColumnElement[Any]:
-    """Return `rows` as a JSON array of objects, in their order."""
-    return func.coalesce(func.json_agg(rows.table_valued()), func.json_build_array(), type_=JSON)
+    json_array = func.json_agg(rows.table_valued())
+    return select(func.coalesce(json_array, func.json_build_array(), type_=JSON))

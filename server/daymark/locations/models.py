@@ -81,5 +81,9 @@ class DailyDistance(Base):
     distance_m: Mapped[int] = mapped_column(server_default=text("0"))
     ping_count: Mapped[int]
     measured_ping_count: Mapped[int] = mapped_column(server_default=text("0"))
+    # The fields of the `Checkpoint` from which the next measurement continues.
+    checkpoint_at: Mapped[dt.datetime | None]
+    checkpoint_distance_m: Mapped[float] = mapped_column(server_default=text("0"))
+    checkpoint_ping_count: Mapped[int] = mapped_column(server_default=text("0"))
     # Set when retention deletes the day's pings; `distance_m` is final from then on.
     is_purged: Mapped[bool] = mapped_column(server_default=text("false"))

@@ -51,12 +51,12 @@ def build_path(pings: Iterable[Ping]) -> Path:
     segments = [remove_jitter(run) for run in runs]
     stops = [stop for run in runs for stop in find_stops(run)]
     gaps = [Gap(before[-1].recorded_at, after[0].recorded_at) for before, after in pairwise(runs)]
-    return Path(sum_distance_m(segments), segments, stops, gaps)
+    return Path(round(sum_distance_m(segments)), segments, stops, gaps)
 
 
-def measure_path_distance_m(pings: Iterable[Ping]) -> int:
-    """Return `build_path(pings).distance_m` without the cost of finding stops."""
-    return sum_distance_m(remove_jitter(run) for run in split_valid_pings(pings))
+def build_segments(pings: Iterable[Ping]) -> list[list[Ping]]:
+    """Return `build_path(pings).segments` without the cost of finding stops."""
+    return [remove_jitter(run) for run in split_valid_pings(pings)]
 
 
 def split_valid_pings(pings: Iterable[Ping]) -> list[list[Ping]]:
@@ -119,8 +119,8 @@ def create_stop(cluster: list[Ping]) -> Stop:
     return Stop(middle.lat, middle.lng, cluster[0].recorded_at, cluster[-1].recorded_at)
 
 
-def sum_distance_m(segments: Iterable[Sequence[Ping]]) -> int:
-    return round(sum(measure_step_m(*pair) for segment in segments for pair in pairwise(segment)))
+def sum_distance_m(segments: Iterable[Sequence[Ping]]) -> float:
+    return sum(measure_step_m(*pair) for segment in segments for pair in pairwise(segment))
 
 
 def measure_step_m(start: Ping, end: Ping) -> float:

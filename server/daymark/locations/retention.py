@@ -7,7 +7,7 @@ from sqlalchemy import delete, select, update
 
 from daymark.clock import get_current_time
 from daymark.database import db
-from daymark.locations.history import measure_outdated_days
+from daymark.locations.daily_distances import measure_outdated_days
 from daymark.locations.models import DailyDistance, LiveLocation, LocationPing, SharingPeriod
 from daymark.organization.models import Organization
 from daymark.organization.working_hours import get_instant, get_local_date

@@ -1,12 +1,13 @@
 """Distance by person and day, from the same measurements as the Activity screen."""
 
-from collections import defaultdict
-from collections.abc import Sequence
 from typing import Any
+from uuid import UUID
 
-from sqlalchemy import BigInteger, ColumnElement, Select, exists, func, select
+from sqlalchemy import BigInteger, ColumnElement, exists, func, select
 
-from daymark.locations.history import list_daily_distances, measure_outdated_days
+from daymark.database import db, match_any
+from daymark.json_rows import select_json_rows
+from daymark.locations.daily_distances import measure_outdated_days
 from daymark.locations.models import DailyDistance
 from daymark.pagination import Page, fetch_page
 from daymark.reports.date_range import DateRange
@@ -14,33 +15,29 @@ from daymark.search import match_search
 from daymark.users.models import USER_NAME_ORDER, User
 
 
-def select_people(date_range: DateRange) -> Select[User]:
-    """Select the people who shared their location on a day of the range."""
-    return select(User).where(
-        exists().where(DailyDistance.user_id == User.id, match_days(date_range))
-    )
-
-
 def match_days(date_range: DateRange) -> ColumnElement[bool]:
     return DailyDistance.date.between(date_range.first_day, date_range.last_day)
 
 
 def list_person_distances(query: dict[str, Any]) -> Page:
-    date_range = query["date_range"]
-    statement = select_people(date_range).where(match_search(query["search"], User.name))
+    """Return a page of the people who shared their location on a day of the range."""
+    is_in_range = match_days(query["date_range"])
+    statement = select(User.id).where(match_search(query["search"], User.name))
     sort_columns: list[Any] = [*USER_NAME_ORDER]
     if query["sort"].removeprefix("-") == "distanceM":
         # Only this order needs everyone measured. The name order measures one page.
-        measure_outdated_days(match_days(date_range))
+        measure_outdated_days(is_in_range)
         total_m = func.sum(DailyDistance.distance_m, type_=BigInteger).label("total_m")
         totals = (
             select(DailyDistance.user_id, total_m)
-            .where(match_days(date_range))
+            .where(is_in_range)
             .group_by(DailyDistance.user_id)
             .subquery()
         )
         statement = statement.join(totals, totals.c.user_id == User.id)
         sort_columns.insert(0, totals.c.total_m)
+    else:
+        statement = statement.where(exists().where(DailyDistance.user_id == User.id, is_in_range))
     page = fetch_page(
         statement,
         sort_columns,
@@ -48,23 +45,24 @@ def list_person_distances(query: dict[str, Any]) -> Page:
         limit=query["limit"],
         is_descending=query["sort"].startswith("-"),
     )
-    return Page(describe_distances(page.items, date_range), page.next_cursor)
+    return Page(describe_distances(page.items, is_in_range), page.next_cursor)
 
 
-def describe_distances(people: Sequence[User], date_range: DateRange) -> list[dict[str, Any]]:
-    """Return each person's total and days, oldest day first."""
-    user_ids = [person.id for person in people]
-    days_by_user_id = defaultdict(list)
-    rows = list_daily_distances(date_range.first_day, date_range.last_day, user_ids)
-    for user_id, day, distance_m in sorted(rows, key=lambda row: row.date):
-        days_by_user_id[user_id].append({"date": day, "distance_m": distance_m})
-    return [
-        {
-            "id": person.id,
-            "name": person.name,
-            "email": person.email,
-            "distance_m": sum(day["distance_m"] for day in days_by_user_id[person.id]),
-            "days": days_by_user_id[person.id],
-        }
-        for person in people
-    ]
+def describe_distances(
+    user_ids: list[UUID], is_in_range: ColumnElement[bool]
+) -> list[dict[str, Any]]:
+    """Return each person's total and days, oldest day first, in the order of `user_ids`."""
+    measure_outdated_days(is_in_range, match_any(DailyDistance.user_id, user_ids))
+    days = (
+        select(DailyDistance.date, DailyDistance.distance_m)
+        .where(DailyDistance.user_id == User.id, is_in_range)
+        .correlate(User)
+        .order_by(DailyDistance.date)
+    )
+    statement = select(User.id, User.name, select_json_rows(days).label("days"))
+    rows = db.session.execute(statement.where(match_any(User.id, user_ids))).mappings()
+    people = {
+        row["id"]: {**row, "distance_m": sum(day["distanceM"] for day in row["days"])}
+        for row in rows
+    }
+    return [people[user_id] for user_id in user_ids]

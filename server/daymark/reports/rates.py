@@ -2,11 +2,23 @@
 
 from typing import Any
 
-from sqlalchemy import Date, Double, Select, String, Subquery, cast, func, select
+from sqlalchemy import (
+    ARRAY,
+    DateTime,
+    Double,
+    Select,
+    String,
+    Subquery,
+    cast,
+    func,
+    literal,
+    select,
+)
 from sqlalchemy.orm import Bundle
 
 from daymark.database import db
 from daymark.organization.service import get_organization
+from daymark.organization.working_hours import get_day_period
 from daymark.pagination import Page, fetch_page
 from daymark.reports.date_range import DateRange
 from daymark.search import match_search
@@ -31,18 +43,20 @@ SORTED_RATES = {
 def count_visits(date_range: DateRange, group_column: Any) -> Subquery:
     """Return the visit counts for each value of `group_column`, which is named `group_key`."""
     # An open visit does not lower the completion rate until its day is over.
-    is_upcoming = Visit.is_open & (Visit.scheduled_start >= get_start_of_today())
-    conditions = {
-        "due_count": ~is_upcoming,
-        "completed_count": Visit.completed_at.is_not(None),
-        "upcoming_count": is_upcoming,
-        "verified_count": Visit.verified_at.is_not(None),
-        "on_time_count": Visit.verified_at <= Visit.scheduled_start + LATE_THRESHOLD,
-        "mismatch_count": Visit.mismatch,
-    }
-    counts = [func.count().filter(condition).label(name) for name, condition in conditions.items()]
+    upcoming_count = func.count().filter(
+        Visit.scheduled_start >= get_start_of_today(), Visit.is_open
+    )
+    is_on_time = Visit.verified_at <= Visit.scheduled_start + LATE_THRESHOLD
     return (
-        select(group_column.label("group_key"), *counts)
+        select(
+            group_column.label("group_key"),
+            (func.count() - upcoming_count).label("due_count"),
+            func.count(Visit.completed_at).label("completed_count"),
+            upcoming_count.label("upcoming_count"),
+            func.count(Visit.verified_at).label("verified_count"),
+            func.count().filter(is_on_time).label("on_time_count"),
+            func.count().filter(Visit.mismatch).label("mismatch_count"),
+        )
         .where(date_range.match_visits(), Visit.status != "cancelled")
         .group_by("group_key")
         .subquery()
@@ -58,13 +72,19 @@ def add_rates(counts: dict[str, Any]) -> dict[str, Any]:
 
 def summarize_rates(date_range: DateRange) -> dict[str, Any]:
     """Return the rates of the whole range and of each of its days."""
-    local_date = cast(func.timezone(get_organization().time_zone, Visit.scheduled_start), Date)
-    counts = count_visits(date_range, local_date)
-    rows = {row["group_key"]: dict(row) for row in db.session.execute(select(counts)).mappings()}
+    organization, days = get_organization(), date_range.list_days()
+    day_starts = [get_day_period(organization, day).start for day in days]
+    # A binary search, which is much faster than converting each visit's time to the local date.
+    day_number = func.width_bucket(
+        Visit.scheduled_start, literal(day_starts, ARRAY(DateTime(timezone=True)))
+    )
+    counts = count_visits(date_range, day_number)
+    results = db.session.execute(select(counts)).mappings()
+    rows = {days[row["group_key"] - 1]: dict(row) for row in results}
     zeros = {column.name: 0 for column in counts.c if column is not counts.c.group_key}
     return {
         "totals": add_rates({name: sum(row[name] for row in rows.values()) for name in zeros}),
-        "days": [add_rates(rows.get(day, zeros)) | {"date": day} for day in date_range.list_days()],
+        "days": [add_rates(rows.get(day, zeros)) | {"date": day} for day in days],
     }
 
 

@@ -2,6 +2,7 @@ from typing import Any
 
 from marshmallow import ValidationError, fields, post_load, validate, validates_schema
 
+from daymark.json_rows import JsonRows
 from daymark.pagination import PageQuerySchema
 from daymark.reports.date_range import DateRange
 from daymark.schemas import BaseSchema, CalendarDate, Text, create_sort_field
@@ -80,4 +81,4 @@ class PersonDistanceSchema(BaseSchema):
     id = fields.UUID(required=True)
     name = fields.String(required=True)
     distance_m = fields.Integer(required=True)
-    days = fields.List(fields.Nested(DayDistanceSchema), required=True)
+    days = JsonRows(DayDistanceSchema, required=True)

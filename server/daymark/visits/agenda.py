@@ -5,7 +5,7 @@ from typing import Any
 from sqlalchemy import ColumnElement, Text, and_, cast, func, literal, select
 
 from daymark.database import db, match_any
-from daymark.json_rows import aggregate_rows
+from daymark.json_rows import select_json_rows
 from daymark.pagination import Page, fetch_page
 from daymark.search import match_search
 from daymark.sites.models import Site
@@ -52,29 +52,27 @@ def render_page(page: Page, person_count: int, is_shown: ColumnElement[bool]) ->
     visits = (
         select(
             Visit.id,
-            site_name.label("siteName"),
-            Visit.scheduled_start.label("scheduledStart"),
-            Visit.duration_minutes.label("durationMinutes"),
+            site_name.label("site_name"),
+            Visit.scheduled_start,
+            Visit.duration_minutes,
             Visit.status,
             Visit.mismatch,
-            match_status("missed").label("isMissed"),
-            Visit.incomplete_reason.label("incompleteReason"),
-            Visit.series_id.label("seriesId"),
-            Visit.updated_at.label("updatedAt"),
+            match_status("missed").label("is_missed"),
+            Visit.incomplete_reason,
+            Visit.series_id,
+            Visit.updated_at,
         )
         .where(is_shown, Visit.assignee_id == User.id)
         .correlate(User)
         .order_by(Visit.scheduled_start, Visit.id)
-        .subquery()
     )
     people = (
-        select(User.id, User.name, User.active, select(aggregate_rows(visits)).label("visits"))
+        select(User.id, User.name, User.active, select_json_rows(visits).label("visits"))
         .where(match_any(User.id, page.items))
         .order_by(*USER_NAME_ORDER)
-        .subquery()
     )
     agenda = select(
-        select(aggregate_rows(people)).label("items"),
+        select_json_rows(people).label("items"),
         cast(literal(page.next_cursor), Text).label("nextCursor"),
         literal(person_count).label("personCount"),
     ).subquery()

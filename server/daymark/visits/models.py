@@ -92,6 +92,20 @@ class Visit(UuidPrimaryKey, UpdatedAt, Base):
         create_partial_index("follow_up", "follow_up_of_id IS NOT NULL", "follow_up_of_id"),
         create_partial_index("mismatch", "mismatch", "scheduled_start"),
         create_partial_index("incomplete", "incomplete_reason IS NOT NULL", "scheduled_start"),
+        # Lets the rate reports count visits without reading the table.
+        Index(
+            "ix_visits_rates",
+            "scheduled_start",
+            postgresql_include=[
+                "site_id",
+                "assignee_id",
+                "status",
+                "verified_at",
+                "completed_at",
+                "mismatch",
+                "incomplete_reason",
+            ],
+        ),
     )
 
     site_id: Mapped[UUID] = mapped_column(ForeignKey("sites.id"))

@@ -1,14 +1,14 @@
-from datetime import date, time
+from datetime import time
 
 import pytest
-from sqlalchemy import func, select
+from sqlalchemy import delete, func, select
 
 from daymark.database import db
-from daymark.locations.history import list_daily_distances
+from daymark.locations.daily_distances import measure_outdated_days
 from daymark.locations.jobs import delete_expired_pings, measure_daily_distances
 from daymark.locations.models import DailyDistance, LiveLocation, LocationPing, SharingPeriod
 from daymark.locations.sharing import delete_location_data
-from tests.support.locations import MONDAY, create_ping
+from tests.support.locations import MONDAY, create_ping, parse_time
 
 FRIDAY = "2027-01-08"
 THURSDAY = "2027-01-07"
@@ -21,7 +21,8 @@ def get_path(device, employee):
 
 
 def get_distances():
-    rows = list_daily_distances(date(2027, 1, 1), date(2027, 1, 31))
+    measure_outdated_days()
+    rows = db.session.execute(select(DailyDistance.date, DailyDistance.distance_m))
     return {row.date.isoformat(): row.distance_m for row in rows}
 
 
@@ -69,6 +70,25 @@ def test_a_late_upload_updates_the_stored_distance(device, get_path):
     device.upload(create_ping("10:02", 900))
 
     assert get_distances() == {MONDAY: get_path()["distanceM"]} == {MONDAY: 900}
+
+
+def test_a_ping_before_the_checkpoint_updates_the_stored_distance(device):
+    device.upload(create_ping("10:01", 300), create_ping("10:02", 900))
+    measure_daily_distances()
+
+    device.upload(create_ping("10:00"))
+
+    assert get_distances() == {MONDAY: 900}
+
+
+def test_a_new_ping_is_measured_without_the_pings_before_the_checkpoint(device):
+    device.upload(create_ping("10:00"), create_ping("10:01", 300))
+    measure_daily_distances()
+    db.session.execute(delete(LocationPing).where(LocationPing.recorded_at < parse_time("10:01")))
+
+    device.upload(create_ping("10:02", 900))
+
+    assert get_distances() == {MONDAY: 900}
 
 
 def test_the_periodic_job_stores_the_distance(device):

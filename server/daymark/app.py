@@ -29,6 +29,7 @@ def create_app(config: Mapping[str, Any] | None = None) -> Flask:
     app = Flask("daymark", static_folder=None)
     app.request_class = ApiRequest
     app.config.update(config or read_config(os.environ))
+    app.json.sort_keys = False  # type: ignore[attr-defined]
 
     register_request_log(app)
     app.after_request(add_response_headers)

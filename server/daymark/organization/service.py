@@ -11,9 +11,13 @@ from daymark.push.events import notify_everyone
 
 def get_organization() -> Organization:
     """Return the organization. The first call creates it from the configuration."""
-    organization = db.session.get(Organization, ORGANIZATION_ID)
-    if organization is not None:
-        return organization
+    organization = db.session.get(Organization, ORGANIZATION_ID) or create_organization()
+    # The identity map holds weak references, so each call would otherwise repeat the query.
+    db.session.info["organization"] = organization
+    return organization
+
+
+def create_organization() -> Organization:
     db.session.execute(
         insert(Organization)
         .values(

@@ -47,7 +47,11 @@ const DAY_SCENES = [
     url: '/visits/new',
     steps: [click(/^Site/), (page) => page.getByLabel('Search', { exact: true }).fill('zzz')],
   },
-  { name: 'plan-visit-leave', url: '/visits/new', steps: [...CHOOSE_SITE, click('Back')] },
+  {
+    name: 'plan-visit-leave',
+    url: '/visits/new',
+    steps: [...CHOOSE_SITE, click(/^(Back|Close)$/)],
+  },
   {
     name: 'plan-visit-waiting',
     url: '/visits/new',

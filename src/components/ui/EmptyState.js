@@ -44,12 +44,13 @@ export function EmptyState({
 }
 
 export function NoResults({ search, hasFilters = true, onClear }) {
+  const filterAdvice = search ? 'Try another search or fewer filters.' : 'Try fewer filters.';
   return (
     <EmptyState
       icon="search"
       tone="neutral"
       title={search ? `No results for “${search}”` : 'No results'}
-      message={hasFilters ? 'Try another search or fewer filters.' : 'Try another search.'}
+      message={hasFilters ? filterAdvice : 'Try another search.'}
       actionLabel={hasFilters ? 'Clear filters' : 'Show all'}
       actionVariant="secondary"
       onAction={onClear}

@@ -3,21 +3,21 @@ import { StyleSheet } from 'react-native';
 import { Banner } from './Banner.js';
 import { Button } from './Button.js';
 import { Card } from './Card.js';
-import { Columns } from './Columns.js';
+import { Columns, useHasColumns } from './Columns.js';
 import { DetailPage } from './DetailPage.js';
 import { Section } from './Section.js';
 import { Stack } from './Stack.js';
 import { useIsWide } from './useIsWide.js';
 
 /**
- * A page for one short form, whose fields are `children`. The submit button is in the footer on
- * phones and below the fields on wide windows.
+ * A page for one short form, whose fields are `children`. The submit button is below the fields
+ * when the page has columns, and otherwise in the footer.
  *
  * @param {object} props
  * @param {string} props.heading The heading of the form's card.
  * @param {{errors: object, isSubmitting: boolean}} props.formState From react-hook-form.
  * @param {import('react').ReactNode} [props.notices] Shown above the form.
- * @param {import('react').ReactNode} props.aside Shown beside the form, or on phones below it.
+ * @param {import('react').ReactNode} props.aside Shown beside the form, or below it without columns.
  */
 export function FormPage({
   title,
@@ -30,6 +30,7 @@ export function FormPage({
   children,
 }) {
   const isWide = useIsWide();
+  const hasColumns = useHasColumns();
   const errorBanner = errors.root && <Banner tone="danger" message={errors.root.message} />;
   const submitButton = (
     <Button
@@ -37,7 +38,7 @@ export function FormPage({
       shouldGrow={!isWide}
       isLoading={isSubmitting}
       onPress={onSubmit}
-      style={isWide && styles.wideButton}
+      style={hasColumns && styles.wideButton}
     />
   );
 
@@ -45,7 +46,7 @@ export function FormPage({
     <DetailPage
       title={title}
       width="wide"
-      footer={!isWide && submitButton}
+      footer={!hasColumns && submitButton}
       footerNote={errorBanner}
     >
       {notices}
@@ -54,8 +55,8 @@ export function FormPage({
           <Card>
             <Stack gap="lg">
               {children}
-              {isWide && errorBanner}
-              {isWide && submitButton}
+              {hasColumns && errorBanner}
+              {hasColumns && submitButton}
             </Stack>
           </Card>
         </Section>

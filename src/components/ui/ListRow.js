@@ -41,7 +41,9 @@ export function ListRow({
   ...bodyProps
 }) {
   const styles = useStyles();
-  const flexBasis = useFontScale() >= 1.5 ? ENLARGED_TEXT_WIDTH : MIN_TEXT_WIDTH;
+  const isEnlarged = useFontScale() >= 1.5;
+  const flexBasis = isEnlarged ? ENLARGED_TEXT_WIDTH : MIN_TEXT_WIDTH;
+  const lineCount = isEnlarged ? 2 * numberOfLines : numberOfLines;
   const Body = onPress ? Touchable : View;
   return (
     <View style={[styles.row, isSelected && styles.selected, style]}>
@@ -55,11 +57,11 @@ export function ListRow({
         {leading}
         <View style={styles.content}>
           <View style={[styles.texts, { flexBasis }]}>
-            <Text variant="bodyStrong" color={titleColor} numberOfLines={numberOfLines}>
+            <Text variant="bodyStrong" color={titleColor} numberOfLines={lineCount}>
               {title}
             </Text>
             {Boolean(subtitle) && (
-              <Text variant="secondary" color={subtitleColor} numberOfLines={numberOfLines}>
+              <Text variant="secondary" color={subtitleColor} numberOfLines={lineCount}>
                 {subtitle}
               </Text>
             )}

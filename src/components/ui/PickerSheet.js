@@ -74,7 +74,7 @@ export function PickerSheet({
       keyboardShouldPersistTaps="handled"
       ListEmptyComponent={
         appliedSearch ? (
-          <NoResults search={appliedSearch} />
+          <NoResults search={appliedSearch} hasFilters={false} />
         ) : (
           <EmptyState title="Nothing to choose from" message={emptyMessage} />
         )

@@ -63,7 +63,11 @@ function PeriodFields({ control, logId }) {
   const start = startField.value;
   const end = resolveEnd(start, endField.value, now);
   const isValid = !validateEnd(start, end);
-  const timeStyle = { flexGrow: 1, flexBasis: MIN_TIME_FIELD_WIDTH * useFontScale() };
+  const timeStyle = {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: MIN_TIME_FIELD_WIDTH * useFontScale(),
+  };
   const duration = isValid ? formatDuration(getLogMinutes({ start, end })) : undefined;
 
   return (

@@ -13,6 +13,7 @@ import {
   GroupedList,
   QueryView,
   Section,
+  SkeletonList,
   Text,
   useConfirm,
 } from '../../../components/ui/index.js';
@@ -62,7 +63,9 @@ function TodayLogs() {
       detail={logs.length > 0 ? formatDuration(totalMinutes) : undefined}
     >
       {logs.length === 0 ? (
-        <QueryView query={query}>{renderEmptyState}</QueryView>
+        <QueryView query={query} skeleton={<SkeletonList rowCount={2} />}>
+          {renderEmptyState}
+        </QueryView>
       ) : (
         <GroupedList>
           {logs.map((log) => (

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { RoutePlan } from './RoutePlan.js';
+import { RoutePlan, RoutePlanSkeleton } from './RoutePlan.js';
 import { DetailPage, EmptyState, QueryView } from '../../../components/ui/index.js';
 import { ROUTES } from '../../../config/routes.js';
 import { selectRouteVisits } from '../../../domain/route.js';
@@ -13,7 +13,7 @@ export function PlannerScreen({ navigation }) {
   const { visits, query } = useMyVisits();
   const routeVisits = useMemo(() => selectRouteVisits(selectDayVisits(visits, now)), [visits, now]);
 
-  if (routeVisits.length === 0) {
+  if (routeVisits.length === 0 && !query.isPending) {
     return (
       <DetailPage title="Visit planner">
         <QueryView query={query}>
@@ -33,11 +33,15 @@ export function PlannerScreen({ navigation }) {
   }
   return (
     <DetailPage title="Visit planner" isScrollable={false} isPadded={false}>
-      <RoutePlan
-        visits={routeVisits}
-        now={now}
-        onVisitPress={(visitId) => navigation.navigate(ROUTES.Visit, { visitId })}
-      />
+      {routeVisits.length === 0 ? (
+        <RoutePlanSkeleton />
+      ) : (
+        <RoutePlan
+          visits={routeVisits}
+          now={now}
+          onVisitPress={(visitId) => navigation.navigate(ROUTES.Visit, { visitId })}
+        />
+      )}
     </DetailPage>
   );
 }

@@ -6,7 +6,14 @@ import { RouteMap } from './RouteMap.js';
 import { RouteSummary } from './RouteSummary.js';
 import { StopRow } from './StopRow.js';
 import { MapSheet } from '../../../components/map/MapSheet.js';
-import { Divider, useIsWide } from '../../../components/ui/index.js';
+import {
+  Divider,
+  Skeleton,
+  SkeletonList,
+  Stack,
+  useFontScale,
+  useIsWide,
+} from '../../../components/ui/index.js';
 import { useIsOnline } from '../../../context/SyncContext.js';
 import { listStops } from '../../../domain/route.js';
 import { useTravelRoute } from '../../../hooks/route.js';
@@ -14,11 +21,13 @@ import { createStyles } from '../../../theme/index.js';
 
 // Percentages give the sheet its height in the first frame, before the layout is measured.
 const SHEET_PERCENTAGES = { collapsed: 44, expanded: 90 };
+const PANEL_WIDTH = 400;
 
 /** The stops beside the map, in a sheet over it on phones, or alone while offline. */
 export function RoutePlan({ visits, now, onVisitPress }) {
   const styles = useStyles();
   const isWide = useIsWide();
+  const panelWidth = PANEL_WIDTH * useFontScale();
   const isOnline = useIsOnline();
   const insets = useSafeAreaInsets();
   const [height, setHeight] = useState(0);
@@ -42,7 +51,9 @@ export function RoutePlan({ visits, now, onVisitPress }) {
   if (isWide || !isOnline) {
     return (
       <View style={styles.row}>
-        <View style={[styles.panel, isWide ? styles.sidePanel : styles.fill]}>
+        <View
+          style={[styles.panel, isWide ? [styles.sidePanel, { width: panelWidth }] : styles.fill]}
+        >
           {summary}
           {list}
         </View>
@@ -66,10 +77,32 @@ export function RoutePlan({ visits, now, onVisitPress }) {
   );
 }
 
+/** The loading state of `RoutePlan`. */
+export function RoutePlanSkeleton() {
+  const styles = useStyles();
+  const isWide = useIsWide();
+  const panelSize = isWide ? { width: PANEL_WIDTH } : { height: `${SHEET_PERCENTAGES.collapsed}%` };
+  return (
+    <View style={isWide ? styles.row : styles.reversedColumn}>
+      <View style={[styles.panel, panelSize]}>
+        <Stack gap="sm" style={styles.summary}>
+          <Skeleton width={200} height={20} />
+          <Skeleton width={160} height={12} />
+        </Stack>
+        <SkeletonList hasAvatar rowCount={3} style={styles.skeletonList} />
+      </View>
+      <Skeleton height="auto" style={styles.skeletonMap} />
+    </View>
+  );
+}
+
 const useStyles = createStyles(({ colors, spacing }) => ({
   fill: { flex: 1 },
   row: { flex: 1, flexDirection: 'row' },
+  reversedColumn: { flex: 1, flexDirection: 'column-reverse' },
+  skeletonList: { borderWidth: 0 },
+  skeletonMap: { flex: 1, borderRadius: 0 },
   panel: { paddingTop: spacing.md, backgroundColor: colors.card },
-  sidePanel: { width: 420, borderRightWidth: 1, borderRightColor: colors.border },
+  sidePanel: { borderRightWidth: 1, borderRightColor: colors.border },
   summary: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
 }));

@@ -4,6 +4,7 @@ import {
   Button,
   GroupedList,
   IconBadge,
+  IconButton,
   ListRow,
   showErrorToast,
   Text,
@@ -13,6 +14,7 @@ import { getLogMinutes } from '../../../domain/officeLogs.js';
 import { useOfficeLogDraft } from '../../../hooks/officeLogs.js';
 import { formatDuration, joinDetails } from '../../../utils/format.js';
 
+/** `variant` is a `Button` variant, or `icon` where a label would not fit. */
 export function StartOfficeWorkButton({ variant }) {
   const navigation = useNavigation();
   const { draft, saveDraft } = useOfficeLogDraft();
@@ -22,8 +24,14 @@ export function StartOfficeWorkButton({ variant }) {
     navigation.navigate(ROUTES.OfficeLog);
   }
 
-  return draft?.start ? null : (
-    <Button label="Start office work" icon="briefcase" variant={variant} onPress={startWork} />
+  if (draft?.start) {
+    return null;
+  }
+  const props = { label: 'Start office work', icon: 'briefcase', onPress: startWork };
+  return variant === 'icon' ? (
+    <IconButton {...props} variant="outlined" />
+  ) : (
+    <Button {...props} variant={variant} />
   );
 }
 
@@ -38,7 +46,10 @@ export function RunningOfficeWork({ now }) {
     <GroupedList>
       <ListRow
         title="Office work is running"
-        subtitle={joinDetails(draft.title?.trim(), formatDuration(minutes))}
+        subtitle={joinDetails(
+          draft.title?.trim(),
+          minutes > 0 ? formatDuration(minutes) : 'Just started',
+        )}
         leading={<IconBadge icon="briefcase" tone="accent" />}
         trailing={
           <Text variant="label" weight="semibold" color="accent">

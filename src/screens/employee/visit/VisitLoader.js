@@ -1,11 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { VisitSkeleton } from './VisitSkeleton.js';
 import { DetailPage, EmptyState, QueryView } from '../../../components/ui/index.js';
 import { ROUTES } from '../../../config/routes.js';
 import { useMyVisit } from '../../../hooks/visits/myVisits.js';
 
-/** Renders `children(visit)`, or a page with the loading, error or not-found state. */
-export function VisitLoader({ visitId, title, children }) {
+/**
+ * Renders `children(visit)`, or a page with the loading, error or not-found state.
+ * `skeleton` replaces the visit page's.
+ */
+export function VisitLoader({ visitId, title, skeleton, children }) {
   const navigation = useNavigation();
   const { visit, isRefused, query } = useMyVisit(visitId);
 
@@ -13,7 +17,7 @@ export function VisitLoader({ visitId, title, children }) {
     return children(visit);
   }
   return (
-    <DetailPage title={title}>
+    <DetailPage title={title} width={skeleton ? 'content' : 'wide'}>
       {isRefused ? (
         <EmptyState
           icon="calendar"
@@ -24,7 +28,7 @@ export function VisitLoader({ visitId, title, children }) {
           onAction={() => navigation.navigate(ROUTES.Today)}
         />
       ) : (
-        <QueryView query={query} />
+        <QueryView query={query} skeleton={skeleton ?? <VisitSkeleton />} />
       )}
     </DetailPage>
   );

@@ -16,6 +16,7 @@ import {
   TabPage,
   usePullToRefresh,
 } from '../../../components/ui/index.js';
+import { VisitListSkeleton } from '../../../components/visits/VisitListSkeleton.js';
 import { VisitRow } from '../../../components/visits/VisitRow.js';
 import { VisitsMap } from '../../../components/visits/VisitsMap.js';
 import { ROUTES } from '../../../config/routes.js';
@@ -111,7 +112,9 @@ export function VisitsScreen({ navigation, route }) {
     >
       <ListWithMap
         variant="column"
-        map={<VisitsMap visits={listedVisits} onVisitPress={openVisit} />}
+        map={
+          <VisitsMap visits={listedVisits} isLoading={query.isPending} onVisitPress={openVisit} />
+        }
       >
         <Stack style={styles.toolbar}>
           <OfflineBanner />
@@ -130,7 +133,9 @@ export function VisitsScreen({ navigation, route }) {
             />
           </Inline>
         </Stack>
-        <QueryView query={query}>{renderList}</QueryView>
+        <QueryView query={query} skeleton={<VisitListSkeleton />}>
+          {renderList}
+        </QueryView>
       </ListWithMap>
     </TabPage>
   );

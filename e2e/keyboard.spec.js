@@ -1,11 +1,19 @@
 const { set, startOfToday } = require('date-fns');
 
 const { expect, offsetPosition, test } = require('./support/index.js');
+const { getField } = require('./support/locators.js');
 
 const MAX_TAB_COUNT = 60;
 
 const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getAfternoon = () => set(startOfToday(), { hours: 14 });
+
+/** Runs in the page. A control has an outline, and an input a ring on the box around it. */
+function hasFocusIndicator(element) {
+  const hasOutline = getComputedStyle(element).outlineStyle !== 'none';
+  const hasRing = getComputedStyle(element.parentElement).boxShadow !== 'none';
+  return hasOutline || hasRing;
+}
 
 /** Presses Tab until `control` has the focus. `locator.press` would skip the tab order. */
 async function tabTo(control) {
@@ -14,6 +22,13 @@ async function tabTo(control) {
     await control.page().keyboard.press('Tab');
   }
   await expect(control).toBeFocused();
+  await expect(control).toBeInViewport();
+  expect(await control.evaluate(hasFocusIndicator)).toBe(true);
+}
+
+async function typeInto(field, text) {
+  await tabTo(field);
+  await field.page().keyboard.type(text);
 }
 
 async function activateControl(control, key = 'Enter') {
@@ -106,9 +121,59 @@ test('an admin invites a person by keyboard', async ({ admin, openPage }) => {
 
   await activateControl(page.getByRole('link', { name: 'People', exact: true }));
   await activateControl(getButton(page, /^Invite/).first());
-  await tabTo(page.getByLabel('E-mail addresses'));
-  await page.keyboard.type('ada.byron@example.com');
+  await typeInto(page.getByLabel('E-mail addresses'), 'ada.byron@example.com');
   await activateControl(getButton(page, /^Send/));
 
   await expect(page.getByRole('row', { name: /ada\.byron@example\.com/ })).toBeVisible();
+});
+
+test('an admin edits a checklist by keyboard', async ({ factory, admin, openPage }) => {
+  await factory.createTemplate();
+  const page = await openPage(admin, { url: '/admin/checklists' });
+
+  await activateControl(getButton(page, /^Store check/));
+  await activateControl(getButton(page, 'Add question'));
+  await activateControl(page.getByRole('menuitem', { name: 'Number' }));
+  await typeInto(getField(page, 'Question'), 'Shelf count');
+  await activateControl(page.getByRole('switch', { name: 'Required' }), 'Space');
+  await activateControl(getButton(page, 'Move up'));
+  await activateControl(getButton(page, 'Save checklist'));
+
+  await expect(page.getByText('Store check saved as version 2')).toBeVisible();
+  const [template] = (await admin.api.get('/templates')).items;
+  expect(template.items.at(-2)).toMatchObject({ label: 'Shelf count', required: false });
+});
+
+test('an admin adds a site by keyboard', async ({ admin, openPage }) => {
+  const page = await openPage(admin, { url: '/admin/sites' });
+
+  await activateControl(getButton(page, 'New site'));
+  await typeInto(getField(page, 'Name'), 'Harbour Clinic');
+  await typeInto(getField(page, 'Position'), '52.24, -0.9');
+  await activateControl(getButton(page, 'Save site'));
+
+  await expect(page.getByRole('row', { name: /Harbour Clinic/ })).toBeVisible();
+});
+
+test('an admin exports visits by keyboard', async ({ admin, openPage }) => {
+  const page = await openPage(admin, { url: '/admin/reports' });
+
+  const download = page.waitForEvent('download');
+  await activateControl(getButton(page, 'Export CSV'));
+  await activateControl(page.getByRole('menuitem', { name: /^Visits/ }));
+
+  expect((await download).suggestedFilename()).toMatch(/visits.*\.csv$/);
+  await expect(getButton(page, 'Export CSV')).toBeFocused();
+});
+
+test('a closed panel returns the focus to its row', async ({ factory, admin, openPage }) => {
+  await factory.createSite();
+  const page = await openPage(admin, { url: '/admin/sites' });
+  const row = page.getByRole('row', { name: /Riverside Pharmacy/ });
+
+  await activateControl(row);
+  await tabTo(getButton(page, 'Edit'));
+  await page.keyboard.press('Escape');
+
+  await expect(row).toBeFocused();
 });

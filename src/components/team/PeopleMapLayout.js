@@ -192,6 +192,8 @@ const useStyles = createStyles(({ colors, radius, shadows, spacing }) => ({
     maxWidth: '90%',
     overflow: 'hidden',
     borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.card,
     boxShadow: shadows.overlay,
   },

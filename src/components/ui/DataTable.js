@@ -7,6 +7,7 @@ import { GroupedListCell } from './GroupedList.js';
 import { ListRow } from './ListRow.js';
 import { createPagingProps } from './paging.js';
 import { QueryView } from './QueryView.js';
+import { ScrollableCard } from './ScrollableCard.js';
 import { SkeletonList } from './Skeleton.js';
 import { useIsWide } from './useIsWide.js';
 import { usePullToRefresh } from './usePullToRefresh.js';
@@ -103,7 +104,7 @@ export function DataTable({
 
   function renderContent() {
     if (rows.length === 0) {
-      return <Card>{emptyState}</Card>;
+      return <ScrollableCard>{emptyState}</ScrollableCard>;
     }
     const listProps = {
       data: rows,
@@ -152,7 +153,7 @@ export function DataTable({
   }
   const skeleton = isWide ? <DataTableSkeleton columns={columns} /> : <SkeletonList rowCount={8} />;
   return (
-    <QueryView query={query} skeleton={skeleton}>
+    <QueryView query={query} skeleton={skeleton} errorContainer={ScrollableCard}>
       {renderContent}
     </QueryView>
   );

@@ -38,7 +38,7 @@ export function SegmentedControl({ label, options, value, onChange, style }) {
   );
 }
 
-const useStyles = createStyles(({ colors, radius, shadows, sizes, spacing }) => ({
+const useStyles = createStyles(({ isDark, colors, radius, shadows, sizes, spacing }) => ({
   track: {
     flexDirection: 'row',
     // With large text, segments move to a second row instead of breaking their words.
@@ -57,5 +57,6 @@ const useStyles = createStyles(({ colors, radius, shadows, sizes, spacing }) => 
     paddingHorizontal: spacing.sm,
     borderRadius: spacing.sm,
   },
-  selected: { backgroundColor: colors.card, boxShadow: shadows.low },
+  // In the dark theme a card is darker than the track.
+  selected: { backgroundColor: isDark ? colors.inputBorder : colors.card, boxShadow: shadows.low },
 }));

@@ -38,6 +38,7 @@ export { createPagingProps, LoadMoreButton } from './paging.js';
 export { PickerSheet } from './PickerSheet.js';
 export { ProgressBar } from './ProgressBar.js';
 export { QueryView } from './QueryView.js';
+export { ScrollableCard } from './ScrollableCard.js';
 export { SearchField } from './SearchField.js';
 export { SearchPicker } from './SearchPicker.js';
 export { Section, SectionHeader } from './Section.js';

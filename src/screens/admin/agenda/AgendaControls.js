@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { STATUS_FILTER_OPTIONS } from '../../../components/planning/statusFilters.js';
 import {
+  ActionMenu,
   DateStepper,
   FilterSelect,
   Inline,
@@ -49,25 +50,46 @@ export function PeriodControls({ day, days, onChange }) {
   );
 }
 
+/** On a narrow window it is an icon, filled while it filters, so that the toolbar takes one row. */
+function StatusFilter({ value, onChange }) {
+  if (!useIsNarrow()) {
+    return (
+      <FilterSelect
+        label="Status"
+        options={STATUS_FILTER_OPTIONS}
+        value={value}
+        onChange={onChange}
+        style={styles.status}
+      />
+    );
+  }
+  const actions = STATUS_FILTER_OPTIONS.map((option) => ({
+    label: option.label,
+    isSelected: option.value === value,
+    onPress: () => onChange(option.value),
+  }));
+  return (
+    <ActionMenu
+      label="Status"
+      icon="filter"
+      variant={value ? 'primary' : 'outlined'}
+      actions={actions}
+    />
+  );
+}
+
 export function FilterControls({ searchFieldProps, status, onChange, onStartSelecting }) {
   const isWide = useIsWide();
-  const isNarrow = useIsNarrow();
   const hasLegend = useIsWide(LEGEND_MIN_WIDTH);
   return (
     <Inline shouldWrap>
       <SearchField
         label="Search people or sites"
         placeholder={isWide ? 'Search people or sites' : 'Search'}
-        style={[isWide ? styles.search : styles.phoneSearch, isNarrow && styles.narrowSearch]}
+        style={isWide ? styles.search : styles.phoneSearch}
         {...searchFieldProps}
       />
-      <FilterSelect
-        label="Status"
-        options={STATUS_FILTER_OPTIONS}
-        value={status}
-        onChange={(value) => onChange({ status: value })}
-        style={isNarrow ? styles.narrowStatus : styles.status}
-      />
+      <StatusFilter value={status} onChange={(value) => onChange({ status: value })} />
       {onStartSelecting && (
         <ToolbarButton
           label="Select"
@@ -93,7 +115,5 @@ const styles = StyleSheet.create({
   search: { width: 260 },
   phoneSearch: { flex: 1 },
   status: { maxWidth: '45%' },
-  narrowSearch: { flexBasis: '100%' },
-  narrowStatus: { flex: 1 },
   legend: { flex: 1, justifyContent: 'flex-end' },
 });

@@ -13,10 +13,10 @@ import { parseStatusFilter } from '../../../components/planning/statusFilters.js
 import { OfflineBanner } from '../../../components/sync/OfflineBanner.js';
 import {
   Banner,
-  Card,
   EmptyState,
   NoResults,
   QueryView,
+  ScrollableCard,
   TabPage,
   useIsWide,
   useSearchParam,
@@ -72,7 +72,7 @@ export function AgendaScreen({ navigation, route: { params = {} } }) {
       );
     }
     return (
-      <Card>
+      <ScrollableCard>
         {search || status ? (
           <NoResults
             search={search}
@@ -87,7 +87,7 @@ export function AgendaScreen({ navigation, route: { params = {} } }) {
             onAction={() => navigation.navigate(ROUTES.People)}
           />
         )}
-      </Card>
+      </ScrollableCard>
     );
   }
 
@@ -131,7 +131,7 @@ export function AgendaScreen({ navigation, route: { params = {} } }) {
           onAction={() => navigation.navigate(ROUTES.VisitForm, { start: toDateKey(day) })}
         />
       )}
-      <QueryView query={agenda.query} skeleton={<AgendaSkeleton />}>
+      <QueryView query={agenda.query} skeleton={<AgendaSkeleton />} errorContainer={ScrollableCard}>
         {renderContent}
       </QueryView>
       {dialogs}

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { enterText, pressButton } from '../../../../test/actions.js';
 import { buildOfficeLog } from '../../../../test/factories/officeLogs.js';
@@ -27,6 +27,15 @@ test('a day without visits offers to plan one', async () => {
   await pressButton('Plan a visit');
 
   expect(await screen.findByRole('heading', { name: 'New visit' })).toBeOnTheScreen();
+});
+
+test('a narrow phone filters by status from a menu', async () => {
+  const { server } = await renderAgenda({ visits: [] }, { width: 320 });
+
+  await pressButton('Status');
+  await pressButton('Late', 'radio');
+
+  await waitFor(() => expect(server.listRequests('GET /agenda').at(-1).query.status).toBe('late'));
 });
 
 describe.each([PHONE_WIDTH, DESKTOP_WIDTH])('at a width of %d', (width) => {

@@ -14,13 +14,17 @@ const MIN_BLOCK_WIDTH = 12;
 
 /** Returns the scale of the time `axis`. The track is wider than a narrow board, which scrolls. */
 export function createTimeScale(axis, boardWidth, fontScale) {
+  const textScale = Math.max(fontScale, 1);
   const hourCount = (axis.end - axis.start) / HOUR_MS;
-  const hourWidth = Math.max((boardWidth - NAME_COLUMN_WIDTH) / hourCount, MIN_HOUR_WIDTH);
+  const hourWidth = Math.max(
+    (boardWidth - NAME_COLUMN_WIDTH) / hourCount,
+    MIN_HOUR_WIDTH * textScale,
+  );
   return {
     axis,
     hourWidth,
     trackWidth: hourWidth * hourCount,
-    blockHeight: Math.round(BASE_BLOCK_HEIGHT * Math.max(fontScale, 1)),
+    blockHeight: Math.round(BASE_BLOCK_HEIGHT * textScale),
     hours: Array.from({ length: Math.ceil(hourCount) }, (_, index) => axis.start + index * HOUR_MS),
     toX: (time) => ((time - axis.start) / HOUR_MS) * hourWidth,
     toDurationMs: (width) => (width / hourWidth) * HOUR_MS,

@@ -9,6 +9,7 @@ import {
   IconBadge,
   ListRow,
   QueryView,
+  SkeletonList,
   StatusChip,
   TabPage,
   ToolbarButton,
@@ -100,7 +101,11 @@ export function ChecklistsScreen({ navigation, route }) {
         onChange={(value) => navigation.setParams({ show: value ? 'archived' : undefined })}
         style={isWide && styles.wideFilter}
       />
-      <QueryView query={query}>
+      <QueryView
+        query={query}
+        skeleton={<SkeletonList rowCount={3} hasAvatar />}
+        errorContainer={Card}
+      >
         {({ items: templates }) =>
           templates.length === 0 ? (
             <Card>{emptyState}</Card>

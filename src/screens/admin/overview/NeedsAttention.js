@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { AttentionRow } from './AttentionRow.js';
 import { NothingToReview } from './NothingToReview.js';
 import { useAttentionRows } from './useAttentionRows.js';
-import { GroupedList, QueryView, Section } from '../../../components/ui/index.js';
+import { Card, GroupedList, QueryView, Section } from '../../../components/ui/index.js';
 import { ROUTES } from '../../../config/routes.js';
 import { formatNumber } from '../../../utils/format.js';
 
@@ -28,7 +28,9 @@ export function NeedsAttention({ query, totalCount }) {
       actionLabel={totalCount > 0 ? `View all ${formatNumber(totalCount)}` : undefined}
       onAction={() => navigation.navigate(ROUTES.ReviewItems)}
     >
-      <QueryView query={query}>{renderRows}</QueryView>
+      <QueryView query={query} errorContainer={Card}>
+        {renderRows}
+      </QueryView>
       {dialogs}
     </Section>
   );

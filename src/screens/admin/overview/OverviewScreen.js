@@ -125,9 +125,7 @@ export function OverviewScreen({ navigation, route }) {
       {!isWide && stepper}
       <DayCounts counts={counts} day={day} now={now} />
       {hasNoData ? (
-        <Card>
-          <QueryView query={{ ...query, refetch: refetchQueries }} />
-        </Card>
+        <QueryView query={{ ...query, refetch: refetchQueries }} errorContainer={Card} />
       ) : (
         <Sections day={day} query={query} needsAttention={needsAttention} />
       )}

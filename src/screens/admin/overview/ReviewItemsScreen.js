@@ -14,6 +14,7 @@ import {
   GroupedListCell,
   IconButton,
   QueryView,
+  ScrollableCard,
   SkeletonList,
   useIsWide,
   usePullToRefresh,
@@ -116,7 +117,11 @@ export function ReviewItemsScreen({ navigation, route }) {
       }
     >
       <OfflineBanner />
-      <QueryView query={query} skeleton={<SkeletonList rowCount={8} />}>
+      <QueryView
+        query={query}
+        skeleton={<SkeletonList rowCount={8} />}
+        errorContainer={ScrollableCard}
+      >
         {renderList}
       </QueryView>
       {dialogs}

@@ -81,7 +81,7 @@ export function ReportSummary({ range, onOpenView }) {
   return (
     <ScrollView tabIndex={0} {...refreshProps}>
       <Stack style={styles.content}>
-        <QueryView query={query} skeleton={skeleton}>
+        <QueryView query={query} skeleton={skeleton} errorContainer={Card}>
           {(summary) => <SummaryContent {...{ summary, range, onOpenView }} />}
         </QueryView>
       </Stack>

@@ -1,18 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
 import { createContext, useContext } from 'react';
-import { StyleSheet, View } from 'react-native';
 
+import { FocusScope } from './FocusScope.js';
 import { ErrorBoundary } from '../components/ErrorBoundary.js';
 import { DetailPage, PageContext, SkeletonList, TabPage } from '../components/ui/index.js';
-
-/** In a browser, a covered screen stays in the document and would otherwise take keyboard focus. */
-function FocusScope({ children }) {
-  return (
-    <View inert={!useIsFocused()} style={styles.scope}>
-      {children}
-    </View>
-  );
-}
 
 const FallbackPageContext = createContext(null);
 
@@ -39,5 +29,3 @@ export function ScreenFrame({ title, isTab = false, children, ...pageContext }) 
     </PageContext.Provider>
   );
 }
-
-const styles = StyleSheet.create({ scope: { flex: 1 } });

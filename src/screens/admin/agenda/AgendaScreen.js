@@ -116,7 +116,8 @@ export function AgendaScreen({ navigation, route: { params = {} } }) {
       }
     >
       <OfflineBanner />
-      {!isWide && periodControls}
+      {/* Another day would end the selection, and its footer needs the room. */}
+      {!isWide && !selectedIds && periodControls}
       <FilterControls
         searchFieldProps={fieldProps}
         status={status}

@@ -20,6 +20,11 @@ function getBlockColors(status, { colors, tones }) {
   return tones[DISPLAY_STATUSES[status].tone];
 }
 
+/** The colours of a visit that cannot be selected, in selection mode. */
+function getMutedColors({ colors }) {
+  return { text: colors.caption, background: colors.subtle, border: colors.subtle };
+}
+
 function BlockLabel({ title, start, icon, color, width }) {
   const styles = useStyles();
   if (width < MIN_WIDTH_FOR_TIME) {
@@ -67,7 +72,8 @@ export function VisitBlock({ entry, frame, personName, now, state, handlers, onT
   const anchorRef = useRef(null);
   const { visit } = entry;
   const status = getDisplayStatus(visit, now);
-  const blockColors = getBlockColors(status, useTheme());
+  const theme = useTheme();
+  const blockColors = state.isMuted ? getMutedColors(theme) : getBlockColors(status, theme);
   const times = formatTimeRange(entry.start, entry.end);
 
   function openMenu(event) {
@@ -85,7 +91,7 @@ export function VisitBlock({ entry, frame, personName, now, state, handlers, onT
       {state.isSelected && <View style={styles.selectionRing} />}
       <Touchable
         aria-label={`${visit.siteName}, ${times}, ${personName}, ${DISPLAY_STATUSES[status].label}`}
-        {...(state.isSelecting && { role: 'checkbox', 'aria-checked': state.isSelected })}
+        {...(state.isSelectable && { role: 'checkbox', 'aria-checked': state.isSelected })}
         onPress={(event) => handlers.pressVisit(visit, event)}
         onLongPress={openMenu}
         delayLongPress={700}

@@ -51,6 +51,7 @@ export const BoardRow = memo(function BoardRow({
       const openLog = () => handlers.openOfficeLog(entry.officeLog, person);
       return <OfficeLogBlock key={entry.id} entry={entry} frame={frame} onPress={openLog} />;
     }
+    const isChangeable = isChangeableVisit(entry.visit);
     const contentY = row.offset + frame.top + frame.height / 2;
     return (
       <VisitBlock
@@ -58,12 +59,13 @@ export const BoardRow = memo(function BoardRow({
         {...{ entry, frame, now, handlers }}
         personName={person.name}
         state={{
-          isSelecting: selectedIds !== null,
+          isSelectable: selectedIds !== null && isChangeable,
+          isMuted: selectedIds !== null && !isChangeable,
           isSelected: selectedIds?.has(entry.id) ?? entry.id === openedId,
           isDragged: entry.id === draggedId,
         }}
         onTouch={
-          isChangeableVisit(entry.visit)
+          isChangeable
             ? (event) => onBlockTouch(event, { entry, source: person, contentY })
             : undefined
         }

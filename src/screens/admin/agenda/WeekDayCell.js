@@ -87,7 +87,12 @@ export function WeekDayCell({ person, day, visits, now, hasDayLabel, handlers, s
       onPress={() =>
         isFree ? handlers.planVisit(person, toDateKey(day)) : handlers.openDay(person, day)
       }
-      style={[styles.cell, (isCompact || isFree) && styles.centered, style]}
+      style={[
+        styles.cell,
+        (isCompact || isFree) && styles.centered,
+        hasDayLabel && styles.labelled,
+        style,
+      ]}
     >
       {hasDayLabel && (
         <Text variant="caption" maxFontSizeMultiplier={1.3}>
@@ -110,6 +115,7 @@ const useStyles = createStyles(({ sizes, spacing }) => ({
     paddingVertical: spacing.sm,
   },
   centered: { alignItems: 'center', justifyContent: 'center' },
+  labelled: { justifyContent: 'flex-start' },
   plus: { lineHeight: 21 },
   preview: { flex: 1 },
   status: { alignItems: 'center', width: 12 },

@@ -3,13 +3,14 @@ import { useCallback, useRef } from 'react';
 import { View } from 'react-native';
 
 import { ScreenFrame } from './ScreenFrame.js';
-import { Backdrop, SlideIn, useIsWide, useOverlays } from '../components/ui/index.js';
-import { createStyles } from '../theme/index.js';
+import { Backdrop, SlideIn, useFontScale, useIsWide, useOverlays } from '../components/ui/index.js';
+import { createStyles, useTheme } from '../theme/index.js';
 
 /** Shows a screen as a side panel on wide windows, and as a full page on narrow ones. */
 export function PanelFrame({ title, onBack, children }) {
   const styles = useStyles();
   const isWide = useIsWide();
+  const width = useTheme().sizes.panel * useFontScale();
   const panelRef = useRef(null);
   const { topOverlayId, confirmDialog } = useOverlays();
 
@@ -34,7 +35,7 @@ export function PanelFrame({ title, onBack, children }) {
       style={styles.layer}
     >
       {isWide && <Backdrop onPress={onBack} />}
-      <SlideIn axis="x" style={isWide ? styles.panel : styles.layer}>
+      <SlideIn axis="x" style={isWide ? [styles.panel, { width }] : styles.layer}>
         <ScreenFrame title={title} onBack={onBack} isPanel={isWide}>
           {children}
         </ScreenFrame>
@@ -43,12 +44,11 @@ export function PanelFrame({ title, onBack, children }) {
   );
 }
 
-const useStyles = createStyles(({ colors, shadows, sizes }) => ({
+const useStyles = createStyles(({ colors, shadows }) => ({
   layer: { flex: 1 },
   panel: {
     flex: 1,
     alignSelf: 'flex-end',
-    width: sizes.panel,
     borderLeftWidth: 1,
     borderLeftColor: colors.border,
     backgroundColor: colors.card,

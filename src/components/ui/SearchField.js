@@ -1,12 +1,13 @@
 import { IconButton } from './IconButton.js';
 import { TextField } from './TextField.js';
+import { useFontScale } from './useIsWide.js';
 
-/** A search input whose `label` is also its placeholder. */
+/** A search input whose `label` is also its placeholder, unless enlarged text would cut it. */
 export function SearchField({ label, value, onChangeText, ...textFieldProps }) {
   return (
     <TextField
       label={label}
-      placeholder={label}
+      placeholder={useFontScale() < 1.3 ? label : 'Search'}
       isLabelHidden
       isCompact
       icon="search"

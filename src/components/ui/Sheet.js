@@ -7,8 +7,10 @@ import { Overlay } from './Overlay.js';
 import { SlideIn } from './SlideIn.js';
 import { Inline } from './Stack.js';
 import { Text } from './Text.js';
-import { useIsNarrow, useIsWide } from './useIsWide.js';
+import { useFontScale, useIsNarrow, useIsWide } from './useIsWide.js';
 import { createStyles, useTheme } from '../../theme/index.js';
+
+const DIALOG_WIDTH = 480;
 
 /**
  * A bottom sheet on phones; on wide windows a centred dialog or a side panel (`variant`).
@@ -35,7 +37,8 @@ export function Sheet({
   children,
 }) {
   const styles = useStyles();
-  const { spacing } = useTheme();
+  const { sizes, spacing } = useTheme();
+  const fontScale = useFontScale();
   const insets = useSafeAreaInsets();
   const isNarrow = useIsNarrow();
   const layout = useIsWide() ? variant : 'bottom';
@@ -60,6 +63,9 @@ export function Sheet({
         style={[
           styles.surface,
           styles[layout],
+          layout !== 'bottom' && {
+            width: (layout === 'panel' ? sizes.panel : DIALOG_WIDTH) * fontScale,
+          },
           !isScrollable && layout !== 'panel' && styles.tall,
           safeArea,
         ]}
@@ -96,7 +102,7 @@ export function Sheet({
   );
 }
 
-const useStyles = createStyles(({ colors, radius, shadows, sizes, spacing }) => ({
+const useStyles = createStyles(({ colors, radius, shadows, spacing }) => ({
   bottomLayer: { justifyContent: 'flex-end', alignItems: 'center' },
   dialogLayer: { justifyContent: 'center', alignItems: 'center', paddingBottom: spacing.xl },
   panelLayer: { alignItems: 'flex-end' },
@@ -107,8 +113,8 @@ const useStyles = createStyles(({ colors, radius, shadows, sizes, spacing }) => 
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },
-  dialog: { width: 480, paddingHorizontal: spacing.xs, borderRadius: radius.sheet },
-  panel: { flexGrow: 1, width: sizes.panel, paddingHorizontal: spacing.sm },
+  dialog: { paddingHorizontal: spacing.xs, borderRadius: radius.sheet },
+  panel: { flexGrow: 1, paddingHorizontal: spacing.sm },
   tall: { height: 620 },
   header: { padding: spacing.xs, paddingLeft: spacing.lg, paddingTop: spacing.md },
   titles: { flex: 1 },

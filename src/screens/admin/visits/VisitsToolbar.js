@@ -17,6 +17,7 @@ import { useSite } from '../../../hooks/sites.js';
 import { useUser } from '../../../hooks/users.js';
 import { UNKNOWN_VALUE } from '../../../utils/format.js';
 
+const SINGLE_ROW_WIDTH = 1160;
 const MISMATCH_OPTIONS = [{ value: 'true', label: 'Mismatch' }];
 
 function RecordFilter({ id, record, onChange, ...pickerProps }) {
@@ -35,14 +36,14 @@ function RecordFilter({ id, record, onChange, ...pickerProps }) {
 
 /** `onChange` receives the route parameters to change. */
 export function VisitsToolbar({ filters, searchFieldProps, onChange }) {
-  const isWide = useIsWide();
+  const isSingleRow = useIsWide(SINGLE_ROW_WIDTH);
   const assignee = useUser(filters.assigneeId).data;
   const site = useSite(filters.siteId).data;
 
   const searchField = (
     <SearchField
       label="Search people or sites"
-      style={isWide && styles.search}
+      style={isSingleRow && styles.search}
       {...searchFieldProps}
     />
   );
@@ -87,7 +88,7 @@ export function VisitsToolbar({ filters, searchFieldProps, onChange }) {
     </>
   );
 
-  return isWide ? (
+  return isSingleRow ? (
     <Inline shouldWrap>
       {searchField}
       {controls}

@@ -59,7 +59,7 @@ export function listVisitColumns({ now, hasDetails, listMenuItems }) {
     {
       title: 'Status',
       sortKey: 'status',
-      width: hasDetails ? 272 : 140,
+      width: hasDetails ? 272 : 168,
       render: (visit) => <VisitStatusChip visit={visit} now={now} hasFlags />,
     },
     { title: 'Actions', isTitleHidden: true, width: 60, render: renderMenu },
@@ -71,7 +71,7 @@ export function getVisitRowProps(visit, now) {
   return {
     title: visit.siteName,
     subtitle: `${formatDateTime(visit.scheduledStart)}\n${visit.assigneeName}`,
-    trailing: <VisitStatusChip visit={visit} now={now} />,
+    trailing: <VisitStatusChip visit={visit} now={now} hasFlags />,
   };
 }
 

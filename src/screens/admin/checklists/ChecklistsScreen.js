@@ -124,5 +124,5 @@ export function ChecklistsScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
   chipBelow: { alignSelf: 'flex-start', marginTop: 6 },
-  wideFilter: { alignSelf: 'flex-start' },
+  wideFilter: { alignSelf: 'flex-start', minWidth: 180 },
 });

@@ -94,7 +94,7 @@ export function SitesScreen({ navigation, route }) {
           onChange={(isArchived) =>
             navigation.setParams({ show: isArchived ? 'archived' : undefined })
           }
-          style={!isWide && styles.fill}
+          style={isWide ? styles.wideFilter : styles.fill}
         />
         <MapToggle
           isMapShown={view === 'map'}
@@ -114,5 +114,6 @@ export function SitesScreen({ navigation, route }) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   search: { width: '100%' },
+  wideFilter: { minWidth: 180 },
   wideSearch: { width: 320 },
 });

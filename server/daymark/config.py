@@ -58,8 +58,6 @@ def read_core_config(environ: Mapping[str, str]) -> dict[str, Any]:
                 # JIT compilation takes longer than the queries that it would speed up, and the
                 # default random_page_cost of 4 describes a spinning disk.
                 "options": "-c timezone=UTC -c jit=off -c random_page_cost=1.1",
-                # A prepared statement's generic plan ignores date ranges and partial indexes.
-                "prepare_threshold": None,
             },
         },
     }

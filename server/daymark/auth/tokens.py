@@ -7,6 +7,7 @@ from jwt import PyJWTError
 from daymark.auth.models import AuthSession
 from daymark.database import db
 from daymark.errors import UnauthorizedError
+from daymark.prepared_statements import PREPARED
 from daymark.users.models import User
 
 
@@ -30,7 +31,7 @@ def authenticate_token(token: str, token_type: Literal["access", "refresh"]) -> 
     if claims["type"] != token_type:
         raise invalid_token_error
 
-    session = db.session.get(AuthSession, claims["sid"])
+    session = db.session.get(AuthSession, claims["sid"], execution_options=PREPARED)
     # Deleting an account deletes its sessions and keeps the user's row.
     user = session.user if session else db.session.get(User, claims["sub"])
     if user and user.deleted_at:

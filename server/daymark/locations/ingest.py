@@ -18,6 +18,7 @@ from daymark.locations.retention import get_retention_start
 from daymark.organization.models import Organization
 from daymark.organization.service import get_organization
 from daymark.organization.working_hours import Period, get_local_date, list_working_periods
+from daymark.prepared_statements import PREPARED
 
 MAX_CLOCK_LEAD = timedelta(minutes=5)
 STORE_PINGS = text(files(__package__).joinpath("store_pings.sql").read_text())
@@ -52,6 +53,7 @@ def store_pings(
             "accuracies_m": [float(ping.accuracy_m) for ping in candidates],
             "local_dates": [get_local_date(organization, ping.recorded_at) for ping in candidates],
         },
+        execution_options=PREPARED,
     ).one()
     if result.has_moved:
         announce_live_change(user_id)

@@ -6,12 +6,14 @@ from sqlalchemy.dialects.postgresql import insert
 from daymark.concurrency import check_unchanged
 from daymark.database import db
 from daymark.organization.models import ORGANIZATION_ID, Organization
+from daymark.prepared_statements import PREPARED
 from daymark.push.events import notify_everyone
 
 
 def get_organization() -> Organization:
     """Return the organization. The first call creates it from the configuration."""
-    organization = db.session.get(Organization, ORGANIZATION_ID) or create_organization()
+    stored = db.session.get(Organization, ORGANIZATION_ID, execution_options=PREPARED)
+    organization = stored or create_organization()
     # The identity map holds weak references, so each call would otherwise repeat the query.
     db.session.info["organization"] = organization
     return organization

@@ -6,13 +6,15 @@ from typing import Any
 
 from flask import Flask
 from flask_smorest import Api, Blueprint
-from marshmallow import fields
+from marshmallow import Schema, fields
 
 from daymark.request_body import ArgumentsParser
 from daymark.schemas import BaseSchema
 from daymark.transactions import commit_transaction
 
 API_PREFIX = "/api"
+
+View = Callable[..., Any]
 
 
 class ErrorSchema(BaseSchema):
@@ -32,8 +34,13 @@ class ApiBlueprint(Blueprint):  # type: ignore[misc]
 
     ARGUMENTS_PARSER = ArgumentsParser()
 
+    def arguments(self, schema_class: type[Schema], **options: Any) -> Callable[[View], View]:
+        """Instantiate `schema_class` once. webargs would do so for each request."""
+        decorator: Callable[[View], View] = super().arguments(schema_class(), **options)
+        return decorator
+
     def add_url_rule(
-        self, rule: str, endpoint: str | None, view_func: Callable[..., Any], **options: Any
+        self, rule: str, endpoint: str | None, view_func: View, **options: Any
     ) -> None:
         @wraps(view_func)
         def run_in_transaction(**arguments: Any) -> Any:

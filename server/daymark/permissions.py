@@ -1,18 +1,16 @@
 """Authorization. Put these decorators directly under the route decorator, above `arguments`."""
 
 import uuid
-from collections.abc import Callable
 from functools import wraps
 from typing import Any
 
 from flask import g, request
 
+from daymark.api import View
 from daymark.auth.models import AuthSession
 from daymark.auth.tokens import authenticate_token
 from daymark.errors import ForbiddenError
 from daymark.users.models import User
-
-View = Callable[..., Any]
 
 
 def require_user(view: View) -> View:

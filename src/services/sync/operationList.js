@@ -31,6 +31,23 @@ export function createOperationList({ storage, locks }, userId) {
     }
   }
 
+  /** Listing the keys costs far less than reading hundreds of operations. */
+  async function reloadIfKeysDiffer() {
+    const storedIds = new Set(await operationStorage.listKeys());
+    const operations = store.getState();
+    if (storedIds.size !== operations.length || operations.some(({ id }) => !storedIds.has(id))) {
+      await reload();
+    }
+  }
+
+  async function reloadIfOperationDiffers(id) {
+    const storedOperation = await operationStorage.read(id);
+    const operation = store.getState().find((candidate) => candidate.id === id);
+    if (JSON.stringify(storedOperation) !== JSON.stringify(operation)) {
+      await reload();
+    }
+  }
+
   async function add(type, payload) {
     const definition = getDefinition(type);
     const operation = {
@@ -75,6 +92,8 @@ export function createOperationList({ storage, locks }, userId) {
     subscribe: store.subscribe,
     /** Reads the list from storage, where another browser tab may have changed it. */
     reload: () => runSerially(reload),
+    reloadIfKeysDiffer: () => runSerially(reloadIfKeysDiffer),
+    reloadIfOperationDiffers: (id) => runSerially(() => reloadIfOperationDiffers(id)),
     add: (type, payload) => runSerially(() => add(type, payload)),
     update: (id, changes) => runSerially(() => update(id, changes)),
     remove: (id) => runSerially(() => remove(id)),

@@ -74,16 +74,20 @@ export function createSyncQueue({ adapters, api, userId, isOnline, saveResult, o
 
   /** Sends what can be sent, in order. Resolves to whether anything needs another attempt. */
   async function sendOperations() {
-    await operations.reload();
+    await operations.reloadIfKeysDiffer();
     const blockedRecordIds = new Set();
     let needsRetry = false;
     for (const { id, recordId } of operations.getState()) {
+      if (blockedRecordIds.has(recordId)) {
+        continue;
+      }
+      // The user may have discarded or retried it meanwhile, here or in another browser tab.
+      await operations.reloadIfOperationDiffers(id);
       if (isStopped) {
         break;
       }
-      // The user may have discarded or retried it while an earlier one was being sent.
       const operation = findOperation(id);
-      if (!operation || blockedRecordIds.has(recordId)) {
+      if (!operation) {
         continue;
       }
       const outcome = operation.failure ? 'rejected' : await attemptDelivery(operation);

@@ -221,6 +221,28 @@ test('two tabs that share a queue send each operation once', async () => {
   expect(server.listRequests('POST /office-logs')).toHaveLength(1);
 });
 
+test('sends the stored payload when another tab changed it without a broadcast', async () => {
+  adapters.network.setOnline(false);
+  const operation = await enqueueAndSend('createOfficeLog', buildLogPayload());
+  const changedOperation = { ...operation, payload: { ...operation.payload, title: 'Stocktake' } };
+  const key = `user/${user.id}/operations/${operation.id}`;
+  await adapters.storage.setItem(key, JSON.stringify(changedOperation));
+
+  adapters.network.setOnline(true);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(server.db.officeLogs.list()).toMatchObject([{ title: 'Stocktake' }]);
+});
+
+test('sending does not read the whole queue from storage while it is unchanged', async () => {
+  const getMany = jest.spyOn(adapters.storage, 'getMany');
+
+  await enqueueAndSend('createOfficeLog', buildLogPayload());
+
+  expect(listTypes()).toEqual([]);
+  expect(getMany).not.toHaveBeenCalled();
+});
+
 test('an operation of a newer app version stays in storage, unsent', async () => {
   const key = `user/${user.id}/operations/newer`;
   await adapters.storage.setItem(key, JSON.stringify({ formatVersion: 2, type: 'createTask' }));

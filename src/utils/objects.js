@@ -6,3 +6,8 @@ export function pickChanges(original, values) {
     ),
   );
 }
+
+/** Returns an object with the keys of `object` and `mapValue(value)` for each of its values. */
+export function mapValues(object, mapValue) {
+  return Object.fromEntries(Object.entries(object).map(([key, value]) => [key, mapValue(value)]));
+}

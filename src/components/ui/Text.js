@@ -1,7 +1,7 @@
 import { Text as NativeText } from 'react-native';
 
-import { useForegroundColor } from './useForegroundColor.js';
 import { createStyles } from '../../theme/index.js';
+import { mapValues } from '../../utils/objects.js';
 
 const SECONDARY_VARIANTS = new Set(['label', 'secondary', 'caption']);
 
@@ -25,7 +25,7 @@ export function Text({
   ...textProps
 }) {
   const styles = useStyles();
-  const textColor = useForegroundColor(color);
+  const colorStyles = useColorStyles();
   return (
     <NativeText
       role={headingLevel ? 'heading' : undefined}
@@ -35,13 +35,19 @@ export function Text({
         styles[weight],
         styles[align],
         isTabular && styles.tabular,
-        { color: textColor },
+        colorStyles[color] ?? { color },
         style,
       ]}
       {...textProps}
     />
   );
 }
+
+// In a browser, a style from a style sheet is compiled once and an inline style on every render.
+const useColorStyles = createStyles(({ colors, tones }) => ({
+  ...mapValues(colors, (color) => ({ color })),
+  ...mapValues(tones, (tone) => ({ color: tone.text })),
+}));
 
 const useStyles = createStyles(({ typography, fonts }) => ({
   ...typography,

@@ -10,23 +10,27 @@ export function useIsOnline() {
   return useSyncExternalStore(subscribeToNetwork, getIsOnline);
 }
 
+export function countOperations(operations) {
+  const failedCount = operations.filter((operation) => operation.failure).length;
+  return { failedCount, pendingCount: operations.length - failedCount };
+}
+
 /** Returns the signed-in user's queued operations, with counts, and the queue's actions. */
 export function useSync() {
   const { queue } = useServices();
   const operations = useSyncExternalStore(queue.subscribe, queue.getState);
   const isOnline = useIsOnline();
 
-  return useMemo(() => {
-    const failedCount = operations.filter((operation) => operation.failure).length;
-    return {
+  return useMemo(
+    () => ({
       isOnline,
       operations,
-      failedCount,
-      pendingCount: operations.length - failedCount,
+      ...countOperations(operations),
       enqueue: queue.enqueue,
       retry: queue.retry,
       discard: queue.discard,
       sendNow: queue.sendNow,
-    };
-  }, [queue, operations, isOnline]);
+    }),
+    [queue, operations, isOnline],
+  );
 }

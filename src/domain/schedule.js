@@ -5,9 +5,20 @@ import { formatCount } from '../utils/format.js';
 
 export const UPCOMING_DAY_COUNT = 14;
 
-const getStartTime = (visit) => new Date(visit.scheduledStart).getTime();
-const startsInRange = (visit, { from, to }) =>
-  getStartTime(visit) >= from && getStartTime(visit) < to;
+// Visits are immutable, and each render filters and sorts the whole schedule.
+const startTimes = new WeakMap();
+
+function getStartTime(visit) {
+  if (!startTimes.has(visit)) {
+    startTimes.set(visit, new Date(visit.scheduledStart).getTime());
+  }
+  return startTimes.get(visit);
+}
+
+function startsInRange(visit, { from, to }) {
+  const startTime = getStartTime(visit);
+  return startTime >= from && startTime < to;
+}
 
 /** Returns the half-open range of today and the upcoming days, in the device's time zone. */
 export function getScheduleRange(now) {
@@ -16,7 +27,7 @@ export function getScheduleRange(now) {
 }
 
 export function sortVisitsByStart(visits) {
-  // Each timestamp is parsed once, not once per comparison.
+  // Each start time is looked up once, not once per comparison.
   return visits
     .map((visit) => ({ visit, startTime: getStartTime(visit) }))
     .sort((first, second) => first.startTime - second.startTime)

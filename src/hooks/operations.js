@@ -1,7 +1,8 @@
 import { useMemo, useSyncExternalStore } from 'react';
 
+import { useDeferredStore } from './useDeferredStore.js';
 import { useServices } from '../context/ServicesContext.js';
-import { useSync } from '../context/SyncContext.js';
+import { countOperations, useSync } from '../context/SyncContext.js';
 import { applyPendingOperations } from '../services/sync/applyPendingOperations.js';
 import { describeOperation, listPhotoKeys } from '../services/sync/operations/index.js';
 
@@ -11,9 +12,14 @@ const NO_RECORDS = [];
 function createOperationSelector(queue, resource, recordId) {
   const isSelected = (operation) =>
     operation.resource === resource && (!recordId || operation.recordId === recordId);
+  let queueState = null;
   let selection = [];
   return () => {
-    const operations = queue.getState().filter(isSelected);
+    if (queue.getState() === queueState) {
+      return selection;
+    }
+    queueState = queue.getState();
+    const operations = queueState.filter(isSelected);
     const isUnchanged =
       operations.length === selection.length &&
       operations.every((operation, index) => operation === selection[index]);
@@ -22,14 +28,18 @@ function createOperationSelector(queue, resource, recordId) {
   };
 }
 
-/** Returns the queued operations on `resource`, or only those on its record `recordId`. */
-function useOperations(resource, recordId) {
+function useOperationSelector(resource, recordId) {
   const { queue } = useServices();
-  const getOperations = useMemo(
+  return useMemo(
     () => createOperationSelector(queue, resource, recordId),
     [queue, resource, recordId],
   );
-  return useSyncExternalStore(queue.subscribe, getOperations);
+}
+
+/** Returns the queued operations on `resource`, or only those on its record `recordId`. */
+function useOperations(resource, recordId) {
+  const { queue } = useServices();
+  return useSyncExternalStore(queue.subscribe, useOperationSelector(resource, recordId));
 }
 
 /**
@@ -41,6 +51,15 @@ export function useRecordsWithOperations(resource, records = NO_RECORDS) {
   return useMemo(() => applyPendingOperations(records, operations), [records, operations]);
 }
 
+/** Like `useRecordsWithOperations`, but a change of the queue renders as a transition. */
+export function useDeferredRecordsWithOperations(resource, records = NO_RECORDS) {
+  const operations = useDeferredStore(
+    useServices().queue.subscribe,
+    useOperationSelector(resource),
+  );
+  return useMemo(() => applyPendingOperations(records, operations), [records, operations]);
+}
+
 /** Returns the record `recordId` with its queued operations applied; `record` may be undefined. */
 export function useRecordWithOperations(resource, recordId, record) {
   const operations = useOperations(resource, recordId);
@@ -48,6 +67,12 @@ export function useRecordWithOperations(resource, recordId, record) {
     () => applyPendingOperations(record ? [record] : [], operations)[0],
     [record, operations],
   );
+}
+
+/** Returns the counts of queued operations. A change renders as a transition. */
+export function useDeferredOperationCounts() {
+  const { queue } = useServices();
+  return countOperations(useDeferredStore(queue.subscribe, queue.getState));
 }
 
 /** Returns the queued operations as the Sync screen lists them. */

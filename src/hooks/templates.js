@@ -19,7 +19,8 @@ export function createTemplateVersionQuery(api, templateId, version) {
   return {
     queryKey: ['templateVersions', templateId, version],
     queryFn: ({ signal }) => api.get(`/templates/${templateId}/versions/${version}`, { signal }),
-    staleTime: Infinity,
+    // Unlike Infinity, `static` also ignores the invalidation that follows each start.
+    staleTime: (query) => (query.state.data ? 'static' : 0),
   };
 }
 

@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 
 import { useSharing } from './sharing.js';
 import { useAdapters } from '../context/AdaptersContext.js';
@@ -17,15 +17,11 @@ const MAX_FIX_AGE_MS = 5 * 60_000;
  */
 export function useCurrentPosition({ minDistanceM = 10 } = {}) {
   const { location } = useAdapters();
-  const isFocused = useIsFocused();
   // Turning sharing on can grant the permission while the screen is open.
   const sharingKind = useSharing().status?.kind;
   const [position, setPosition] = useState(null);
 
-  useEffect(() => {
-    if (!isFocused) {
-      return undefined;
-    }
+  const watchPosition = useCallback(() => {
     let isCancelled = false;
     let stopWatch = null;
 
@@ -46,7 +42,10 @@ export function useCurrentPosition({ minDistanceM = 10 } = {}) {
       isCancelled = true;
       stopWatch?.();
     };
-  }, [location, isFocused, sharingKind, minDistanceM]);
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- `sharingKind` restarts the watch.
+  }, [location, sharingKind, minDistanceM]);
+  // Unlike `useIsFocused`, this does not render the screen again as another one covers it.
+  useFocusEffect(watchPosition);
 
   return position;
 }

@@ -35,6 +35,7 @@ export const ChecklistItemCard = memo(function ChecklistItemCard({
   onChange,
   shouldShowError = false,
   isPreview = false,
+  ref,
 }) {
   const styles = useStyles();
   const isNarrow = useIsNarrow();
@@ -45,7 +46,7 @@ export const ChecklistItemCard = memo(function ChecklistItemCard({
   const handleBlur = () => setWasBlurred(true);
 
   return (
-    <Card style={[styles.card, error && styles.invalid]}>
+    <Card ref={ref} style={[styles.card, error && styles.invalid]}>
       <Stack gap="xs">
         <Inline shouldWrap={isNarrow} style={styles.heading}>
           <Text weight="semibold" style={styles.label}>

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { ROUTES } from '../../config/routes.js';
-import { useSync } from '../../context/SyncContext.js';
+import { useIsOnline } from '../../context/SyncContext.js';
+import { useDeferredOperationCounts } from '../../hooks/operations.js';
 import { formatCount } from '../../utils/format.js';
 import { Banner, useDebouncedValue } from '../ui/index.js';
 
@@ -14,7 +15,8 @@ const SLOW_SEND_DELAY_MS = 8000;
  */
 export function OfflineBanner({ requiresConnection = false, style }) {
   const navigation = useNavigation();
-  const { isOnline, pendingCount, failedCount } = useSync();
+  const isOnline = useIsOnline();
+  const { pendingCount, failedCount } = useDeferredOperationCounts();
   const isSendingSlowly = useDebouncedValue(isOnline && pendingCount > 0, SLOW_SEND_DELAY_MS);
   const openSync = () => navigation.navigate(ROUTES.Sync);
   const pendingChanges = formatCount(pendingCount, 'change');

@@ -21,7 +21,6 @@ const LABEL_COLORS = {
  * @param {'large'|'small'} [props.size] 52 or 44 points high. Phones default to large.
  * @param {string} [props.icon] A Feather icon name.
  * @param {boolean} [props.isLoading] Shows a spinner and ignores presses.
- * @param {boolean} [props.isBusy] Ignores presses during a write that is too brief for a spinner.
  * @param {boolean} [props.isDisabled]
  * @param {boolean} [props.shouldGrow] Fills the free width of a row.
  */
@@ -31,7 +30,6 @@ export function Button({
   size,
   icon,
   isLoading = false,
-  isBusy = false,
   isDisabled = false,
   shouldGrow = false,
   style,
@@ -44,8 +42,8 @@ export function Button({
   const iconColor = variant === 'floating' ? 'accent' : labelColor;
   return (
     <Touchable
-      aria-busy={isLoading || isBusy}
-      isDisabled={isDisabled || isLoading || isBusy}
+      aria-busy={isLoading}
+      isDisabled={isDisabled || isLoading}
       style={[
         styles.button,
         isLarge && styles.large,

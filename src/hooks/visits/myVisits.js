@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { useApi } from '../../context/ApiContext.js';
 import { useAuth } from '../../context/AuthContext.js';
 import { getScheduleRange, sortVisitsByStart } from '../../domain/schedule.js';
-import { useRecordsWithOperations, useRecordWithOperations } from '../operations.js';
+import { useDeferredRecordsWithOperations, useRecordWithOperations } from '../operations.js';
 
 // The key holds no date, so the cached schedule still opens offline on a later day.
 const SCHEDULE_KEY = ['visits', 'mine'];
@@ -42,7 +42,7 @@ function useEmployeeVisit(visitId, serverVisit) {
 export function useMyVisits() {
   const query = useScheduleQuery();
   const userId = useAuth().user?.id;
-  const unsortedVisits = useRecordsWithOperations('visits', query.data?.items);
+  const unsortedVisits = useDeferredRecordsWithOperations('visits', query.data?.items);
   const visits = useMemo(
     () => sortVisitsByStart(unsortedVisits.map((visit) => markReassignment(visit, userId))),
     [unsortedVisits, userId],

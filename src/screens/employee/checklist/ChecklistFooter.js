@@ -1,7 +1,7 @@
 import { Button, IconButton, useIsWide } from '../../../components/ui/index.js';
 
 /** Submit, and the page controls of a long checklist. Submit is primary on the last page. */
-export function ChecklistFooter({ pageIndex, pageCount, isSubmitting, onPageChange, onSubmit }) {
+export function ChecklistFooter({ pageIndex, pageCount, onPageChange, onSubmit }) {
   const isWide = useIsWide();
   const hasNextPage = pageIndex < pageCount - 1;
 
@@ -20,7 +20,6 @@ export function ChecklistFooter({ pageIndex, pageCount, isSubmitting, onPageChan
         label="Submit"
         variant={hasNextPage ? 'secondary' : 'primary'}
         shouldGrow={!isWide}
-        isBusy={isSubmitting}
         onPress={onSubmit}
       />
       {hasNextPage && (

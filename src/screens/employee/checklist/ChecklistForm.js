@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useRef, useState } from 'react';
+import { memo, useCallback, useRef, useState } from 'react';
 import { Keyboard, ScrollView } from 'react-native';
 
 import { ChecklistFooter } from './ChecklistFooter.js';
@@ -21,11 +21,11 @@ const PAGE_SIZE = 20;
 
 const getPageIndex = (itemIndex) => Math.floor(Math.max(itemIndex, 0) / PAGE_SIZE);
 
-function FormPage({ visit, items, isSubmitting, onSubmit }) {
+/** `onSubmit` receives the API's answers and resolves to whether they were stored. */
+export const ChecklistForm = memo(function ChecklistForm({ visit, items, onSubmit }) {
   const styles = useStyles();
   const isWide = useIsWide();
   const scrollRef = useRef(null);
-  // `isSubmitting` is deferred, so it cannot stop a double tap.
   const hasSubmittedRef = useRef(false);
   const { answers, hasSaveFailed, changeAnswer, removeDraft } = useChecklistDraft(visit.id);
   const [shouldShowErrors, setShouldShowErrors] = useState(false);
@@ -105,7 +105,7 @@ function FormPage({ visit, items, isSubmitting, onSubmit }) {
       }
       footer={
         <ChecklistFooter
-          {...{ pageIndex, pageCount, isSubmitting }}
+          {...{ pageIndex, pageCount }}
           onPageChange={changePage}
           onSubmit={submitAnswers}
         />
@@ -134,13 +134,7 @@ function FormPage({ visit, items, isSubmitting, onSubmit }) {
       )}
     </DetailPage>
   );
-}
-
-/** `onSubmit` receives the API's answers and resolves to whether they were stored. */
-export function ChecklistForm(props) {
-  // Submit changes the props twice. Rendering the form for each would delay the screen after it.
-  return useDeferredValue(<FormPage {...props} />);
-}
+});
 
 const useStyles = createStyles(({ spacing }) => ({
   wideContent: { paddingTop: 0 },

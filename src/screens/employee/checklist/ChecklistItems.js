@@ -1,5 +1,4 @@
 import { useDeferredValue, useEffect, useRef } from 'react';
-import { View } from 'react-native';
 
 import { ChecklistItemCard } from '../../../components/checklists/ChecklistItemCard.js';
 import { Stack } from '../../../components/ui/index.js';
@@ -34,18 +33,14 @@ export function ChecklistItems({
   return (
     <Stack ref={listRef} collapsable={false}>
       {mountedItems.map((item) => (
-        <View
+        <ChecklistItemCard
           key={item.id}
           ref={item.id === scrollTarget?.itemId ? targetRef : undefined}
-          collapsable={false}
-        >
-          <ChecklistItemCard
-            item={item}
-            answer={answers[item.id]}
-            shouldShowError={shouldShowErrors}
-            onChange={onChange}
-          />
-        </View>
+          item={item}
+          answer={answers[item.id]}
+          shouldShowError={shouldShowErrors}
+          onChange={onChange}
+        />
       ))}
     </Stack>
   );

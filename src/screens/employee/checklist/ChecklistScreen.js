@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useDeferredValue, useState } from 'react';
 
 import { ChecklistForm } from './ChecklistForm.js';
 import {
@@ -15,32 +15,43 @@ import { useTemplateVersion } from '../../../hooks/templates.js';
 import { useVisitSteps } from '../../../hooks/visits/visitSteps.js';
 import { VisitLoader } from '../visit/VisitLoader.js';
 
-function ChecklistPage({ visit, navigation }) {
-  const templateQuery = useTemplateVersion(visit.templateId, visit.templateVersion);
+/** `submitAnswers` stores the answers and opens the completion screen, or resolves to false. */
+function useSubmission(visit, navigation) {
   const { submitChecklist } = useVisitSteps();
   const [isSubmitting, setIsSubmitting] = useState(false);
-  const params = { visitId: visit.id };
-  const step = getNextStep(visit);
 
-  async function handleSubmit(answers) {
-    const sizeError = validateAnswersSize(answers);
-    if (sizeError) {
-      showToast({ message: sizeError, tone: 'danger' });
-      return false;
-    }
-    setIsSubmitting(true);
-    try {
-      await submitChecklist(visit, answers);
-    } catch (error) {
-      setIsSubmitting(false);
-      showErrorToast(error);
-      return false;
-    }
-    // Back from the completion screen leads to the tabs, not to the finished form.
-    const [tabsRoute] = navigation.getState().routes;
-    navigation.reset({ index: 1, routes: [tabsRoute, { name: ROUTES.VisitCompleted, params }] });
-    return true;
-  }
+  const submitAnswers = useCallback(
+    async (answers) => {
+      const sizeError = validateAnswersSize(answers);
+      if (sizeError) {
+        showToast({ message: sizeError, tone: 'danger' });
+        return false;
+      }
+      setIsSubmitting(true);
+      try {
+        await submitChecklist(visit, answers);
+      } catch (error) {
+        setIsSubmitting(false);
+        showErrorToast(error);
+        return false;
+      }
+      // Back from the completion screen leads to the tabs, not to the finished form.
+      const [tabsRoute] = navigation.getState().routes;
+      const completionRoute = { name: ROUTES.VisitCompleted, params: { visitId: visit.id } };
+      navigation.reset({ index: 1, routes: [tabsRoute, completionRoute] });
+      return true;
+    },
+    [navigation, submitChecklist, visit],
+  );
+  return { isSubmitting, submitAnswers };
+}
+
+function ChecklistPage({ visit, navigation }) {
+  const templateQuery = useTemplateVersion(visit.templateId, visit.templateVersion);
+  // Submit changes `visit`. Rendering the form for that would delay the screen that replaces it.
+  const formVisit = useDeferredValue(visit);
+  const { isSubmitting, submitAnswers } = useSubmission(formVisit, navigation);
+  const step = getNextStep(visit);
 
   if (step !== 'checklist' && !isSubmitting) {
     return (
@@ -50,7 +61,7 @@ function ChecklistPage({ visit, navigation }) {
           tone="neutral"
           title={step ? 'Start the visit first' : 'This checklist is closed'}
           actionLabel="Open the visit"
-          onAction={() => navigation.popTo(ROUTES.Visit, params)}
+          onAction={() => navigation.popTo(ROUTES.Visit, { visitId: visit.id })}
         />
       </DetailPage>
     );
@@ -63,12 +74,7 @@ function ChecklistPage({ visit, navigation }) {
     );
   }
   return (
-    <ChecklistForm
-      visit={visit}
-      items={templateQuery.data.items}
-      isSubmitting={isSubmitting}
-      onSubmit={handleSubmit}
-    />
+    <ChecklistForm visit={formVisit} items={templateQuery.data.items} onSubmit={submitAnswers} />
   );
 }
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useRef } from 'react';
 
 import { Button, showErrorToast } from '../../../components/ui/index.js';
 import { ROUTES } from '../../../config/routes.js';
@@ -10,18 +10,21 @@ import { useVisitSteps } from '../../../hooks/visits/visitSteps.js';
 export function NextStepButton({ visit, isLocating = false, shouldGrow = true, onVerify }) {
   const navigation = useNavigation();
   const { startVisit } = useVisitSteps();
-  const [isStarting, setIsStarting] = useState(false);
+  const isStartingRef = useRef(false);
   const openChecklist = () => navigation.navigate(ROUTES.Checklist, { visitId: visit.id });
 
   async function handleStart() {
-    setIsStarting(true);
+    if (isStartingRef.current) {
+      return;
+    }
+    isStartingRef.current = true;
     try {
       await startVisit(visit);
       openChecklist();
     } catch (error) {
       showErrorToast(error);
     }
-    setIsStarting(false);
+    isStartingRef.current = false;
   }
 
   const buttonProps = {
@@ -31,6 +34,6 @@ export function NextStepButton({ visit, isLocating = false, shouldGrow = true, o
   }[getNextStep(visit)];
 
   return buttonProps ? (
-    <Button shouldGrow={shouldGrow} isLoading={isLocating} isBusy={isStarting} {...buttonProps} />
+    <Button shouldGrow={shouldGrow} isLoading={isLocating} {...buttonProps} />
   ) : null;
 }

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { pressButton } from '../../../../test/actions.js';
 import { buildSite } from '../../../../test/factories/sites.js';
@@ -35,6 +35,23 @@ test("summarizes the employee's last visit to the site", async () => {
   expect(await screen.findByRole('button', { name: /Last visit/ })).toHaveTextContent(
     /All checks passed/,
   );
+});
+
+test('a double tap on Start sends one request', async () => {
+  const verification = { ...buildStartedFields().verification, startedAt: null };
+  const { server } = await renderVisit({
+    path,
+    visit: { status: 'verified', verification },
+  });
+  const startButton = await screen.findByRole('button', { name: 'Start' });
+
+  await act(async () => {
+    fireEvent.press(startButton);
+    fireEvent.press(startButton);
+  });
+
+  await screen.findByRole('button', { name: 'Submit' });
+  expect(server.listRequests('POST /visits/{id}/start')).toHaveLength(1);
 });
 
 test('reports a visit that cannot be completed, with a photo', async () => {

@@ -89,6 +89,8 @@ async function captureScene({ context, url, scene, stateName, widths, outputDire
       previousLayout = layout;
     }
   } finally {
+    // Removing a route releases its held writes, which must not reach the server.
+    await context.setOffline(true);
     await page.unrouteAll({ behavior: 'ignoreErrors' });
     await page.close();
   }

@@ -21,7 +21,7 @@ const OPEN_PROFILE = (page) =>
     .first()
     .click();
 const CHOOSE_SITE = [click(/^Site/), click(/Riverside Pharmacy/)];
-const ADD_TASK = [fill('Add a task', 'Book van service'), click('Add task')];
+const ADD_TASK = [fill('Add a task', 'Return the spare scanner'), click('Add task')];
 const ADD_TASK_OFFLINE = [holdChanges, disconnectNetwork, ...ADD_TASK];
 
 const DAY_SCENES = [

@@ -7,6 +7,8 @@ const ADMIN = { ...ACCOUNTS.find(({ role }) => role === 'admin'), name: 'Sam Rei
 const EMPLOYEE = { ...ACCOUNTS.find(({ role }) => role === 'employee'), name: 'Maya Okafor' };
 const USERS = { admin: ADMIN, employee: EMPLOYEE };
 const ACTION_TIMEOUT_MS = 15_000;
+// An access token expires after 15 minutes, and a full run takes longer.
+const CLIENT_MAX_AGE_MS = 10 * 60_000;
 
 /** Starts a server with the development seed or, if `isEmpty`, with only the two users. */
 async function startOrganization({ browser, port, webDirectory, isEmpty, errors }) {
@@ -44,13 +46,21 @@ async function startOrganization({ browser, port, webDirectory, isEmpty, errors 
     return context;
   }
 
+  let clients = null;
+  let signedInAt = 0;
+
+  async function getClients() {
+    if (Date.now() - signedInAt > CLIENT_MAX_AGE_MS) {
+      signedInAt = Date.now();
+      const admin = await createSignedInClient(ADMIN);
+      clients = { server, admin, employee: await createSignedInClient(EMPLOYEE) };
+    }
+    return clients;
+  }
+
   const contexts = {};
   return {
-    clients: {
-      server,
-      admin: await createSignedInClient(ADMIN),
-      employee: await createSignedInClient(EMPLOYEE),
-    },
+    getClients,
     getContext: (role) => (contexts[role] ??= createContext(role)),
     stop: server.stop,
   };

@@ -65,7 +65,8 @@ async function runCapture(capture, organization, errors) {
   const violations = await captureScene({
     ...capture,
     context: await organization.getContext(scene.role),
-    url: typeof scene.url === 'string' ? scene.url : await scene.url(organization.clients),
+    url:
+      typeof scene.url === 'string' ? scene.url : await scene.url(await organization.getClients()),
     outputDirectory: OUTPUT_DIRECTORY,
   }).catch((error) => [error.message]);
   const consoleErrors = errors

@@ -76,7 +76,7 @@ export function createMarkerLayers(sourceId, colors) {
         'text-size': 13,
         // Labels are placed top marker first; a collision hides the covered marker's label.
         'symbol-sort-key': ['*', -1, MARKER_ORDER],
-        'text-padding': 3,
+        'text-padding': 7,
       },
       paint: { 'text-color': colors.label },
     },

@@ -3,7 +3,8 @@ import { useMemo } from 'react';
 import { createMarkerCollection, createShapeCollection } from './features.js';
 import { createMarkerLayers, SHAPE_LAYERS } from './layers.js';
 
-const CLUSTERING = { radius: 32, maxZoom: 14 };
+// The radius exceeds a person's marker, so that two markers never overlap.
+const CLUSTERING = { radius: 44, maxZoom: 15 };
 
 function createMarkerSource(id, markers, selectedId, colors) {
   return {

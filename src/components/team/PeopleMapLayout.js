@@ -14,11 +14,15 @@ import {
   SkeletonList,
   Stack,
   Text,
+  useFontScale,
   useIsWide,
   usePageContext,
 } from '../ui/index.js';
 
 const COLLAPSED_SHEET_RATIO = 0.42;
+// Fits an error with its Retry button.
+const MIN_SHEET_HEIGHT = 290;
+const PANEL_WIDTH = 340;
 const SEARCH_BAR_HEIGHT = 68;
 const CARD_WIDTH = 400;
 const CARD_CLEARANCE = 200;
@@ -39,10 +43,11 @@ function WideLayout({ title, status, search, banner, filters, list, card, mapPro
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bottomInset = usePageContext().hasTabBar ? 0 : insets.bottom;
+  const width = PANEL_WIDTH * Math.min(useFontScale(), 1.5);
   const padding = { top: insets.top, bottom: bottomInset + (card ? CARD_CLEARANCE : 0) };
   return (
     <View style={styles.wide}>
-      <View style={[styles.panel, { paddingTop: insets.top, paddingBottom: bottomInset }]}>
+      <View style={[styles.panel, { width, paddingTop: insets.top, paddingBottom: bottomInset }]}>
         <Stack gap="sm" style={styles.panelHeader}>
           <TitleRow title={title} status={status} variant="title" />
           <Inline style={styles.gutter}>
@@ -78,7 +83,7 @@ function PhoneLayout({
   const [cardHeight, setCardHeight] = useState(0);
   const [isExpanded, setIsExpanded] = useState(false);
   const top = topInset + SEARCH_BAR_HEIGHT;
-  const collapsedHeight = Math.round(height * COLLAPSED_SHEET_RATIO);
+  const collapsedHeight = Math.max(Math.round(height * COLLAPSED_SHEET_RATIO), MIN_SHEET_HEIGHT);
   const hasCard = Boolean(card);
   const padding = { top, bottom: hasCard ? cardHeight : collapsedHeight };
 
@@ -175,7 +180,6 @@ const useStyles = createStyles(({ colors, radius, shadows, spacing }) => ({
   gutter: { paddingHorizontal: spacing.lg },
   titleRow: { justifyContent: 'space-between', minHeight: 32, paddingHorizontal: spacing.lg },
   panel: {
-    width: 340,
     borderRightWidth: 1,
     borderRightColor: colors.border,
     backgroundColor: colors.card,

@@ -11,6 +11,8 @@ import { useFontScale, useIsNarrow, useIsWide } from './useIsWide.js';
 import { createStyles, useTheme } from '../../theme/index.js';
 
 const DIALOG_WIDTH = 480;
+// The header does not scroll, so it must leave room for the content.
+const HEADER_FONT_SCALE = 1.4;
 
 /**
  * A bottom sheet on phones; on wide windows a centred dialog or a side panel (`variant`).
@@ -73,10 +75,14 @@ export function Sheet({
         <Inline gap="md" style={styles.header}>
           {icon && !isNarrow && <IconBadge icon={icon} tone={tone} />}
           <View style={styles.titles}>
-            <Text variant="heading" headingLevel={2}>
+            <Text variant="heading" headingLevel={2} maxFontSizeMultiplier={HEADER_FONT_SCALE}>
               {title}
             </Text>
-            {Boolean(subtitle) && <Text variant="secondary">{subtitle}</Text>}
+            {Boolean(subtitle) && (
+              <Text variant="secondary" maxFontSizeMultiplier={HEADER_FONT_SCALE}>
+                {subtitle}
+              </Text>
+            )}
           </View>
           <IconButton icon="x" label="Close" color="caption" onPress={() => onClose()} />
         </Inline>

@@ -36,7 +36,7 @@ function OperationRow({ summary, onDiscard }) {
   );
 }
 
-export function SyncScreen() {
+export function SyncScreen({ navigation }) {
   const { isOnline, discard, sendNow } = useSync();
   const summaries = useOperationSummaries();
   const confirm = useConfirm();
@@ -77,24 +77,23 @@ export function SyncScreen() {
           tone="success"
           title="Everything is sent"
           message="Work you do without a connection waits here and sends by itself."
+          actionLabel="Done"
+          actionVariant="secondary"
+          onAction={navigation.goBack}
         />
       </DetailPage>
     );
   }
+  const sendButton = canSend && (
+    <Button label="Send now" shouldGrow={!isWide} isLoading={isSending} onPress={sendChanges} />
+  );
   return (
     <DetailPage
       title="Sync"
       isScrollable={false}
-      footer={
-        canSend && (
-          <Button
-            label="Send now"
-            shouldGrow={!isWide}
-            isLoading={isSending}
-            onPress={sendChanges}
-          />
-        )
-      }
+      width="wide"
+      actions={isWide && sendButton}
+      footer={!isWide && sendButton}
     >
       <Banner
         tone={isOnline ? 'info' : 'warning'}

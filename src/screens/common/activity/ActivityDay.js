@@ -33,9 +33,8 @@ export function ActivityDay({ userId, date, deviceVisits = NO_VISITS, onVisitPre
   const dateKey = toDateKey(date);
   const pathQuery = usePath(userId, dateKey);
   const visitsQuery = usePersonVisits(userId, date, 'completedAt');
-  const refreshProps = usePullToRefresh(() =>
-    Promise.all([pathQuery.refetch(), visitsQuery.refetch()]),
-  );
+  const refetchDay = () => Promise.all([pathQuery.refetch(), visitsQuery.refetch()]);
+  const refreshProps = usePullToRefresh(refetchDay);
   const path = pathQuery.data;
   const visits = useMemo(
     () => listCompletedVisits(visitsQuery.data ?? [], deviceVisits, dateKey),
@@ -43,6 +42,9 @@ export function ActivityDay({ userId, date, deviceVisits = NO_VISITS, onVisitPre
   );
   const hasVisits = Boolean(visitsQuery.data) || visits.length > 0;
 
+  if (!path && !hasVisits && pathQuery.isError && visitsQuery.isError) {
+    return <QueryView query={{ error: pathQuery.error, isError: true, refetch: refetchDay }} />;
+  }
   const map = (
     <ActivityMap
       pathQuery={pathQuery}

@@ -1,6 +1,7 @@
 import { useCallback, useDeferredValue, useState } from 'react';
 
 import { ChecklistForm } from './ChecklistForm.js';
+import { ChecklistSkeleton } from './ChecklistSkeleton.js';
 import {
   DetailPage,
   EmptyState,
@@ -69,7 +70,7 @@ function ChecklistPage({ visit, navigation }) {
   if (!templateQuery.data) {
     return (
       <DetailPage title={visit.templateName} subtitle={visit.site.name}>
-        <QueryView query={templateQuery} />
+        <QueryView query={templateQuery} skeleton={<ChecklistSkeleton />} />
       </DetailPage>
     );
   }
@@ -80,7 +81,7 @@ function ChecklistPage({ visit, navigation }) {
 
 export function ChecklistScreen({ navigation, route }) {
   return (
-    <VisitLoader visitId={route.params.visitId} title="Checklist">
+    <VisitLoader visitId={route.params.visitId} title="Checklist" skeleton={<ChecklistSkeleton />}>
       {(visit) => <ChecklistPage key={visit.id} visit={visit} navigation={navigation} />}
     </VisitLoader>
   );

@@ -7,9 +7,12 @@ import { TaskSheet } from './TaskSheet.js';
 import { OfflineBanner } from '../../../components/sync/OfflineBanner.js';
 import {
   Card,
+  Columns,
   EmptyState,
   QueryView,
+  Section,
   showErrorToast,
+  SkeletonList,
   TabPage,
   Text,
   useIsWide,
@@ -51,6 +54,17 @@ function createSections({ pending, completedGroups, pendingQuery, completedQuery
   ];
 }
 
+const SKELETON = (
+  <Columns>
+    <Section title="Pending">
+      <SkeletonList hasAvatar rowCount={3} />
+    </Section>
+    <Section title="Completed">
+      <SkeletonList hasAvatar rowCount={2} />
+    </Section>
+  </Columns>
+);
+
 const renderEmptyState = () => (
   <EmptyState
     icon="check-square"
@@ -79,7 +93,11 @@ export function TasksScreen() {
 
   function renderLists() {
     if (pending.length === 0 && completedGroups.length === 0) {
-      return <QueryView query={pendingQuery}>{renderEmptyState}</QueryView>;
+      return (
+        <QueryView query={pendingQuery} skeleton={SKELETON}>
+          {renderEmptyState}
+        </QueryView>
+      );
     }
     const sections = createSections(tasks);
     if (!isWide) {

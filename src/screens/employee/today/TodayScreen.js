@@ -7,14 +7,14 @@ import { NextVisitCard } from './NextVisitCard.js';
 import { RunningOfficeWork, StartOfficeWorkButton } from './OfficeWork.js';
 import { ScheduleChangeNotice } from './ScheduleChangeNotice.js';
 import { TodayAgenda } from './TodayAgenda.js';
+import { TodaySkeleton } from './TodaySkeleton.js';
 import { ListWithMap } from '../../../components/map/ListWithMap.js';
 import { OfflineBanner } from '../../../components/sync/OfflineBanner.js';
 import {
   FLOATING_ACTION_CLEARANCE,
   QueryView,
-  Skeleton,
-  SkeletonList,
   TabPage,
+  useIsNarrow,
   useIsWide,
   usePullToRefresh,
 } from '../../../components/ui/index.js';
@@ -33,16 +33,11 @@ import { useOfflinePrefetch } from '../../../hooks/visits/offlineData.js';
 import { createStyles } from '../../../theme/index.js';
 import { formatLongDate } from '../../../utils/format.js';
 
-const SKELETON = (
-  <>
-    <Skeleton height={168} />
-    <SkeletonList />
-  </>
-);
-
 function TodayPage({ visits, query, navigation }) {
   const styles = useStyles();
   const isWide = useIsWide();
+  // On a narrow window a floating button would cover the next visit's actions.
+  const isButtonFloating = !useIsNarrow() && !isWide;
   const now = useNow();
   const { logs, query: logsQuery } = useMyOfficeLogs(now);
   const refreshProps = usePullToRefresh(() => Promise.all([query.refetch(), logsQuery.refetch()]));
@@ -71,14 +66,17 @@ function TodayPage({ visits, query, navigation }) {
       subtitle={formatLongDate(now)}
       width="full"
       isScrollable={false}
-      actions={isWide && <StartOfficeWorkButton variant="secondary" />}
-      floatingAction={!isWide && <StartOfficeWorkButton variant="floating" />}
+      actions={
+        !isButtonFloating && <StartOfficeWorkButton variant={isWide ? 'secondary' : 'icon'} />
+      }
+      floatingAction={isButtonFloating && <StartOfficeWorkButton variant="floating" />}
     >
       <ListWithMap
         variant="column"
         map={
           <VisitsMap
             isNumbered
+            isLoading={query.isPending}
             visits={todayVisits}
             selectedId={nextVisit?.id}
             onVisitPress={openVisit}
@@ -90,7 +88,7 @@ function TodayPage({ visits, query, navigation }) {
           <ScheduleChangeNotice />
           <DayProgress visits={todayVisits} />
           <RunningOfficeWork now={now} />
-          <QueryView query={query} skeleton={SKELETON}>
+          <QueryView query={query} skeleton={<TodaySkeleton />}>
             {renderDay}
           </QueryView>
         </ScrollView>

@@ -1,8 +1,17 @@
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator } from 'react-native';
 
 import { useForegroundColor } from './useForegroundColor.js';
 
 export function Spinner({ size = 20, color = 'accent', label = 'Loading', ...viewProps }) {
   const spinnerColor = useForegroundColor(color);
-  return <ActivityIndicator aria-label={label} size={size} color={spinnerColor} {...viewProps} />;
+  return (
+    <ActivityIndicator
+      accessible
+      role="progressbar"
+      aria-label={label}
+      size={size}
+      color={spinnerColor}
+      {...viewProps}
+    />
+  );
 }

@@ -1,4 +1,21 @@
 /**
+ * Shows the messages of an API `error` at the fields of a react-hook-form `form`, and focuses the
+ * first. Returns whether any field got one.
+ *
+ * @param {Record<string, string>} [namesByPath] The form's names that differ from the API's paths.
+ */
+export function setFieldErrors(form, error, namesByPath = {}) {
+  const values = form.getValues();
+  const fieldErrors = Object.entries(error.fields ?? {})
+    .map(([path, message]) => ({ name: namesByPath[path] ?? path, message }))
+    .filter(({ name }) => Object.hasOwn(values, name));
+  fieldErrors.forEach(({ name, message }, index) =>
+    form.setError(name, { message }, { shouldFocus: index === 0 }),
+  );
+  return fieldErrors.length > 0;
+}
+
+/**
  * Returns a function that submits a react-hook-form `form` to `sendValues`, one submission at a
  * time. A rejection appears at the fields that the API names, or else as `errors.root`.
  */
@@ -8,9 +25,7 @@ export function createSubmitHandler(form, sendValues) {
     try {
       await sendValues(values);
     } catch (error) {
-      const fieldNames = Object.keys(values).filter((name) => error.fields?.[name]);
-      fieldNames.forEach((name) => form.setError(name, { message: error.fields[name] }));
-      if (fieldNames.length === 0) {
+      if (!setFieldErrors(form, error)) {
         form.setError('root', { message: error.message });
       }
     }

@@ -1,19 +1,15 @@
-import { useFormState } from 'react-hook-form';
+import { Button, createSubmitHandler, FormSheet } from '../../components/ui/index.js';
 
-import { Banner, Button, Sheet, useCloseGuard, useIsWide } from '../../components/ui/index.js';
+/** A form sheet with Save and Delete. It closes after either succeeds. */
+export function EditSheet({ form, onSave, onDelete, onClose, ...sheetProps }) {
+  const saveRecord = createSubmitHandler(form, async (values) => {
+    await onSave(values);
+    onClose();
+  });
 
-/**
- * A sheet around the fields of a react-hook-form `form`, with Save and Delete. It closes after
- * either succeeds, shows the error if one rejects, and asks before it discards edits.
- */
-export function EditSheet({ title, form, onSave, onDelete, onClose, children }) {
-  const isWide = useIsWide();
-  const { isDirty, isSubmitting, errors } = useFormState({ control: form.control });
-  const requestClose = useCloseGuard(isDirty, onClose);
-
-  async function runThenClose(action) {
+  async function deleteRecord() {
     try {
-      await action();
+      await onDelete();
       onClose();
     } catch (error) {
       form.setError('root', { message: error.message });
@@ -21,28 +17,15 @@ export function EditSheet({ title, form, onSave, onDelete, onClose, children }) 
   }
 
   return (
-    <Sheet
-      title={title}
-      onClose={requestClose}
-      footer={
-        <>
-          <Button
-            label="Delete"
-            icon="trash-2"
-            variant="dangerOutline"
-            onPress={() => runThenClose(onDelete)}
-          />
-          <Button
-            label="Save"
-            shouldGrow={!isWide}
-            isLoading={isSubmitting}
-            onPress={form.handleSubmit((values) => runThenClose(() => onSave(values)))}
-          />
-        </>
+    <FormSheet
+      {...sheetProps}
+      form={form}
+      submitLabel="Save"
+      secondaryButton={
+        <Button label="Delete" icon="trash-2" variant="dangerOutline" onPress={deleteRecord} />
       }
-    >
-      {children}
-      {errors.root && <Banner tone="danger" message={errors.root.message} />}
-    </Sheet>
+      onSubmit={saveRecord}
+      onClose={onClose}
+    />
   );
 }

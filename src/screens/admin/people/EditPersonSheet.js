@@ -1,9 +1,14 @@
 import { useForm, useWatch } from 'react-hook-form';
 
-import { FormSheet } from './FormSheet.js';
 import { NameField } from '../../../components/accounts/NameField.js';
 import { RoleField } from '../../../components/accounts/RoleField.js';
-import { Banner, createSubmitHandler, FormField, showToast } from '../../../components/ui/index.js';
+import {
+  Banner,
+  createSubmitHandler,
+  FormField,
+  FormSheet,
+  showToast,
+} from '../../../components/ui/index.js';
 import { useAuth } from '../../../context/AuthContext.js';
 import { useSaveRecord } from '../../../hooks/records.js';
 import { pickChanges } from '../../../utils/objects.js';

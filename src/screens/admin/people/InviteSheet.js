@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { FormSheet } from './FormSheet.js';
 import { RoleField } from '../../../components/accounts/RoleField.js';
 import {
   Banner,
   createSubmitHandler,
   FormField,
+  FormSheet,
   FormTextField,
   GroupedList,
   ListRow,

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { showToast, useConfirm } from '../../../components/ui/index.js';
+import { setFieldErrors, showToast, useConfirm } from '../../../components/ui/index.js';
 import {
   buildOrganizationChanges,
   createOrganizationValues,
@@ -46,9 +46,7 @@ export function useSettingsForm(organization) {
       form.reset(createOrganizationValues(saved));
       showToast({ message: 'Settings saved' });
     } catch (error) {
-      for (const [name, message] of Object.entries(error.fields)) {
-        form.setError(name, { message });
-      }
+      setFieldErrors(form, error);
     }
   });
 

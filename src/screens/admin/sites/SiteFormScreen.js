@@ -11,6 +11,7 @@ import {
   Inline,
   QueryView,
   Section,
+  setFieldErrors,
   showToast,
   Stack,
   useIsWide,
@@ -51,9 +52,7 @@ function SiteForm({ site, onDone }) {
       allowLeave();
       onDone();
     } catch (error) {
-      for (const [name, message] of Object.entries(error.fields)) {
-        form.setError(name, { message }, { shouldFocus: true });
-      }
+      setFieldErrors(form, error);
     }
   });
   const lineProps = { control, onSubmitEditing: submitForm };

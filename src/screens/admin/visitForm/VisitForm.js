@@ -11,6 +11,7 @@ import {
   Banner,
   Button,
   DetailPage,
+  setFieldErrors,
   showToast,
   useIsWide,
   useLeaveGuard,
@@ -58,9 +59,7 @@ export function VisitForm({ title, templates, followUpOfId, onReload, ...props }
       navigation.goBack();
     } catch (error) {
       setSaveError(error);
-      Object.entries(error.fields ?? {})
-        .filter(([path]) => FIELD_NAMES_BY_PATH[path])
-        .forEach(([path, message]) => form.setError(FIELD_NAMES_BY_PATH[path], { message }));
+      setFieldErrors(form, error, FIELD_NAMES_BY_PATH);
     }
   }
 

@@ -12,9 +12,6 @@ export const FIELD_NAMES_BY_PATH = {
   siteIds: 'sites',
   assigneeId: 'assignee',
   scheduledStart: 'start',
-  durationMinutes: 'durationMinutes',
-  templateId: 'templateId',
-  notes: 'notes',
   'recurrence.endsOn': 'endsOn',
 };
 

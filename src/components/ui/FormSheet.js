@@ -1,12 +1,20 @@
 import { useFormState } from 'react-hook-form';
 
-import { Banner, Button, Sheet, useCloseGuard, useIsWide } from '../../../components/ui/index.js';
+import { Banner } from './Banner.js';
+import { Button } from './Button.js';
+import { Sheet } from './Sheet.js';
+import { useIsWide } from './useIsWide.js';
+import { useCloseGuard } from './useLeaveGuard.js';
 
-/** A sheet around the fields of a react-hook-form `form`. It asks before it discards edits. */
+/**
+ * A sheet around the fields of a react-hook-form `form`. It asks before it discards edits.
+ * `secondaryButton` replaces the button that closes it.
+ */
 export function FormSheet({
   form,
   submitLabel,
   closeLabel = 'Cancel',
+  secondaryButton,
   onSubmit,
   onClose,
   children,
@@ -22,7 +30,9 @@ export function FormSheet({
       onClose={requestClose}
       footer={
         <>
-          <Button label={closeLabel} variant="secondary" onPress={requestClose} />
+          {secondaryButton ?? (
+            <Button label={closeLabel} variant="secondary" onPress={requestClose} />
+          )}
           <Button
             label={submitLabel}
             shouldGrow={shouldGrow}

@@ -2,20 +2,18 @@ import { StyleSheet } from 'react-native';
 
 import { STATUS_FILTER_OPTIONS } from '../../../components/planning/statusFilters.js';
 import {
-  ActionMenu,
   DateStepper,
-  FilterSelect,
   Inline,
   SearchField,
   SegmentedControl,
   StatusChip,
   ToolbarButton,
-  useIsNarrow,
   useIsWide,
 } from '../../../components/ui/index.js';
 import { DISPLAY_STATUSES } from '../../../domain/visitStatus.js';
 import { toDateKey } from '../../../utils/dates.js';
 import { formatDateRange, formatShortDay } from '../../../utils/format.js';
+import { ToolbarFilter } from '../ToolbarFilter.js';
 
 const LEGEND_MIN_WIDTH = 1360;
 const LEGEND_STATUSES = ['planned', 'in_progress', 'completed', 'late', 'not_completed'];
@@ -50,34 +48,6 @@ export function PeriodControls({ day, days, onChange }) {
   );
 }
 
-/** On a narrow window it is an icon, filled while it filters, so that the toolbar takes one row. */
-function StatusFilter({ value, onChange }) {
-  if (!useIsNarrow()) {
-    return (
-      <FilterSelect
-        label="Status"
-        options={STATUS_FILTER_OPTIONS}
-        value={value}
-        onChange={onChange}
-        style={styles.status}
-      />
-    );
-  }
-  const actions = STATUS_FILTER_OPTIONS.map((option) => ({
-    label: option.label,
-    isSelected: option.value === value,
-    onPress: () => onChange(option.value),
-  }));
-  return (
-    <ActionMenu
-      label="Status"
-      icon="filter"
-      variant={value ? 'primary' : 'outlined'}
-      actions={actions}
-    />
-  );
-}
-
 export function FilterControls({ searchFieldProps, status, onChange, onStartSelecting }) {
   const isWide = useIsWide();
   const hasLegend = useIsWide(LEGEND_MIN_WIDTH);
@@ -89,7 +59,13 @@ export function FilterControls({ searchFieldProps, status, onChange, onStartSele
         style={isWide ? styles.search : styles.phoneSearch}
         {...searchFieldProps}
       />
-      <StatusFilter value={status} onChange={(value) => onChange({ status: value })} />
+      <ToolbarFilter
+        label="Status"
+        options={STATUS_FILTER_OPTIONS}
+        style={styles.status}
+        value={status}
+        onChange={(value) => onChange({ status: value })}
+      />
       {onStartSelecting && (
         <ToolbarButton
           label="Select"

@@ -12,7 +12,9 @@ import {
   SkeletonList,
   StatusChip,
   TabPage,
+  Text,
   ToolbarButton,
+  useIsNarrow,
   useIsWide,
 } from '../../../components/ui/index.js';
 import { ROUTES } from '../../../config/routes.js';
@@ -23,6 +25,7 @@ import { useQuickEdit } from '../useQuickEdit.js';
 
 function TemplateRow({ template, onOpen }) {
   const isWide = useIsWide();
+  const isNarrow = useIsNarrow();
   const { saveChanges, archive, restore } = useQuickEdit(useSaveTemplate());
   const { id, name, items, isDefault, archivedAt } = template;
   const isOptional = !isDefault && !archivedAt;
@@ -52,14 +55,20 @@ function TemplateRow({ template, onOpen }) {
         `Version ${template.version}`,
         isWide && `Changed ${formatShortDate(template.updatedAt)}`,
       )}
-      leading={<IconBadge icon="clipboard" />}
+      leading={!isNarrow && <IconBadge icon="clipboard" />}
       trailing={isWide && defaultChip}
       action={
         <ActionMenu label={`Actions for ${name}`} title={name} actions={actions.filter(Boolean)} />
       }
       onPress={() => onOpen({ templateId: id })}
     >
-      {!isWide && defaultChip}
+      {isWide ? (
+        <Text variant="caption" color="caption" numberOfLines={1} style={styles.questions}>
+          {joinDetails(...items.map((item) => item.label))}
+        </Text>
+      ) : (
+        defaultChip
+      )}
     </ListRow>
   );
 }
@@ -124,5 +133,6 @@ export function ChecklistsScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
   chipBelow: { alignSelf: 'flex-start', marginTop: 6 },
+  questions: { marginTop: 2 },
   wideFilter: { alignSelf: 'flex-start', minWidth: 180 },
 });

@@ -103,7 +103,7 @@ export function OverviewScreen({ navigation, route }) {
   return (
     <TabPage
       title="Overview"
-      subtitle={describeDay(counts, isWide ? reviewCount : 0) || ' '}
+      subtitle={describeDay(counts, isWide ? reviewCount : 0) || (query.isPending && ' ')}
       width="full"
       actions={
         <>

@@ -8,7 +8,6 @@ import { ROLE_OPTIONS } from '../../../components/accounts/roles.js';
 import { OfflineBanner } from '../../../components/sync/OfflineBanner.js';
 import {
   ChoiceChips,
-  FilterSelect,
   Inline,
   NoResults,
   SearchField,
@@ -20,6 +19,7 @@ import {
 import { ROUTES } from '../../../config/routes.js';
 import { useUserSummaries } from '../../../hooks/userManagement.js';
 import { formatCount } from '../../../utils/format.js';
+import { ToolbarFilter } from '../ToolbarFilter.js';
 
 const ROLE_FILTERS = [{ value: '', label: 'All roles' }, ...ROLE_OPTIONS];
 
@@ -40,7 +40,7 @@ export function PeopleScreen({ navigation, route }) {
 
   const stateFilter = (
     <ChoiceChips
-      label="State"
+      label="Status"
       options={[
         { value: undefined, label: 'All', count: totalCount },
         ...Object.entries(STATES).map(([value, { label }]) => ({
@@ -58,7 +58,7 @@ export function PeopleScreen({ navigation, route }) {
   return (
     <TabPage
       title="People"
-      subtitle={counts ? formatCount(totalCount, 'person', 'people') : ' '}
+      subtitle={counts ? formatCount(totalCount, 'person', 'people') : query.isPending && ' '}
       width="full"
       isScrollable={false}
       actions={<ToolbarButton label="Invite" icon="user-plus" onPress={startInviting} />}
@@ -70,7 +70,7 @@ export function PeopleScreen({ navigation, route }) {
           {...fieldProps}
           style={isWide ? styles.wideSearch : styles.search}
         />
-        <FilterSelect
+        <ToolbarFilter
           label="Role"
           options={ROLE_FILTERS}
           value={role ?? ''}
@@ -91,5 +91,5 @@ export function PeopleScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
   search: { flex: 1 },
-  wideSearch: { width: 320 },
+  wideSearch: { flexGrow: 1, flexBasis: 180, maxWidth: 320 },
 });

@@ -18,6 +18,7 @@ const renderState = (user) => <StatusChip {...getStateChip(user)} style={styles.
 const COLUMNS = [
   {
     title: 'Person',
+    flex: 5,
     render: (user) => (
       <Inline gap="md">
         {renderAvatar(user)}
@@ -27,11 +28,11 @@ const COLUMNS = [
       </Inline>
     ),
   },
-  { title: 'Role', width: 110, render: ({ role }) => ROLES[role].label },
-  { title: 'State', width: 170, render: renderState },
+  { title: 'Role', flex: 2, render: ({ role }) => ROLES[role].label },
+  { title: 'Status', flex: 3, render: renderState },
   {
     title: 'Last seen',
-    width: 120,
+    flex: 2,
     render: ({ lastSeenAt }) =>
       lastSeenAt ? formatAge(lastSeenAt) : <Text variant="secondary">Never</Text>,
   },

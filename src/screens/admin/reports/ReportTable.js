@@ -11,7 +11,11 @@ export function ReportTable({ name, range, search, columns, emptyState, ...table
   const sort = isKnownSort ? requestedSort : 'name';
   const query = useReportTable(name, range, { search, sort });
   const noResults = (
-    <NoResults search={search} onClear={() => navigation.setParams({ search: undefined })} />
+    <NoResults
+      search={search}
+      hasFilters={false}
+      onClear={() => navigation.setParams({ search: undefined })}
+    />
   );
 
   return (

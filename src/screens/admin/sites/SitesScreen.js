@@ -48,7 +48,11 @@ export function SitesScreen({ navigation, route }) {
   function renderEmptyState() {
     if (search) {
       return (
-        <NoResults search={search} onClear={() => navigation.setParams({ search: undefined })} />
+        <NoResults
+          search={search}
+          hasFilters={false}
+          onClear={() => navigation.setParams({ search: undefined })}
+        />
       );
     }
     return filter.isArchived ? (
@@ -69,10 +73,13 @@ export function SitesScreen({ navigation, route }) {
     );
   }
 
+  const table = <SitesTable query={query} emptyState={renderEmptyState()} onSitePress={openSite} />;
+  const hasNoSites = query.isLoadingError || query.data?.items.length === 0;
+
   return (
     <TabPage
       title="Sites"
-      subtitle={query.data ? formatCount(query.data.totalCount, 'site') : ' '}
+      subtitle={query.data ? formatCount(query.data.totalCount, 'site') : query.isPending && ' '}
       width="full"
       isScrollable={false}
       actions={
@@ -101,12 +108,16 @@ export function SitesScreen({ navigation, route }) {
           onChange={(isMapShown) => navigation.setParams({ view: isMapShown ? 'map' : undefined })}
         />
       </Inline>
-      <ListWithMap
-        isMapShown={view === 'map'}
-        map={<SitesMap filter={filter} onSitePress={openSite} />}
-      >
-        <SitesTable query={query} emptyState={renderEmptyState()} onSitePress={openSite} />
-      </ListWithMap>
+      {hasNoSites ? (
+        table
+      ) : (
+        <ListWithMap
+          isMapShown={view === 'map'}
+          map={<SitesMap filter={filter} onSitePress={openSite} />}
+        >
+          {table}
+        </ListWithMap>
+      )}
     </TabPage>
   );
 }

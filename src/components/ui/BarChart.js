@@ -3,12 +3,14 @@ import { View } from 'react-native';
 
 import { Inline } from './Stack.js';
 import { Text } from './Text.js';
+import { useFontScale } from './useIsWide.js';
 import { createStyles, useTheme } from '../../theme/index.js';
 import { formatNumber } from '../../utils/format.js';
 
 const MIN_LABEL_WIDTH = 48;
 const MIN_TOTAL_WIDTH = 22;
 const DIGIT_WIDTH = 8;
+const MAX_TEXT_SCALE = 1.2;
 
 function useSeriesColors(series) {
   const { colors, tones } = useTheme();
@@ -42,10 +44,12 @@ export function BarChart({ series, bars, height = 144 }) {
   const [chartWidth, setChartWidth] = useState(0);
   const totals = bars.map(({ values }) => values.reduce((sum, value) => sum + value, 0));
   const scale = height / Math.max(...totals, 1);
-  const slotWidth = chartWidth > 0 ? chartWidth / bars.length : MIN_LABEL_WIDTH;
-  const labelInterval = Math.ceil(MIN_LABEL_WIDTH / slotWidth);
+  const textScale = Math.min(useFontScale(), MAX_TEXT_SCALE);
+  const labelWidth = MIN_LABEL_WIDTH * textScale;
+  const slotWidth = chartWidth > 0 ? chartWidth / bars.length : labelWidth;
+  const labelInterval = Math.ceil(labelWidth / slotWidth);
   const totalWidth = formatNumber(Math.max(...totals, 0)).length * DIGIT_WIDTH;
-  const hasTotals = slotWidth >= Math.max(totalWidth, MIN_TOTAL_WIDTH);
+  const hasTotals = slotWidth >= Math.max(totalWidth, MIN_TOTAL_WIDTH) * textScale;
   const describeBar = ({ label, values }) =>
     `${label}: ${values.map((value, index) => `${formatNumber(value)} ${series[index].label}`).join(', ')}`;
 
@@ -59,9 +63,9 @@ export function BarChart({ series, bars, height = 144 }) {
           aria-label={describeBar(bar)}
           style={styles.slot}
         >
-          <View style={[styles.plot, { minHeight: height + 20 }]}>
+          <View style={[styles.plot, { minHeight: height + 20 * textScale }]}>
             {hasTotals && totals[barIndex] > 0 && (
-              <Text variant="caption" maxFontSizeMultiplier={1.2}>
+              <Text variant="caption" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
                 {formatNumber(totals[barIndex])}
               </Text>
             )}
@@ -75,7 +79,12 @@ export function BarChart({ series, bars, height = 144 }) {
             </View>
           </View>
           {barIndex % labelInterval === 0 && (
-            <Text variant="caption" align="center" maxFontSizeMultiplier={1.2} style={styles.label}>
+            <Text
+              variant="caption"
+              align="center"
+              maxFontSizeMultiplier={MAX_TEXT_SCALE}
+              style={{ width: labelWidth }}
+            >
               {bar.label}
             </Text>
           )}
@@ -98,6 +107,5 @@ const useStyles = createStyles(({ colors, spacing }) => ({
     borderRadius: spacing.xs,
     backgroundColor: colors.track,
   },
-  label: { width: MIN_LABEL_WIDTH },
   swatch: { width: 8, height: 8, borderRadius: 2 },
 }));

@@ -11,8 +11,18 @@ import { formatNumber } from '../../utils/format.js';
  * @param {{value: any, label: string, count?: number, accessibilityLabel?: string}[]} props.options
  * @param {any} props.value The selected value, or an array of values when `isMultiple`.
  * @param {boolean} [props.isScrollable] Scrolls in one line instead of wrapping.
+ * @param {boolean} [props.isDense] Fits seven short options in one line of a phone.
  */
-export function ChoiceChips({ label, options, value, onChange, isMultiple, isScrollable, style }) {
+export function ChoiceChips({
+  label,
+  options,
+  value,
+  onChange,
+  isMultiple,
+  isScrollable,
+  isDense,
+  style,
+}) {
   const styles = useStyles();
 
   function renderChip(option) {
@@ -26,7 +36,7 @@ export function ChoiceChips({ label, options, value, onChange, isMultiple, isScr
         aria-checked={isSelected}
         aria-label={option.accessibilityLabel}
         onPress={() => onChange(isMultiple ? toggleValue() : option.value)}
-        style={[styles.chip, isSelected && styles.selected]}
+        style={[styles.chip, isDense && styles.denseChip, isSelected && styles.selected]}
         activeStyle={isSelected ? styles.selected : undefined}
       >
         <Text variant="label" weight="semibold" color={isSelected ? 'accent' : 'text'}>
@@ -41,7 +51,7 @@ export function ChoiceChips({ label, options, value, onChange, isMultiple, isScr
     <View
       role={isMultiple ? 'group' : 'radiogroup'}
       aria-label={label}
-      style={[styles.group, !isScrollable && styles.wrapping, style]}
+      style={[styles.group, !isScrollable && styles.wrapping, isDense && styles.denseGroup, style]}
     >
       {options.map(renderChip)}
     </View>
@@ -77,5 +87,7 @@ const useStyles = createStyles(({ colors, radius, sizes, spacing }) => ({
     borderColor: colors.inputBorder,
     backgroundColor: colors.card,
   },
+  denseGroup: { gap: 2 },
+  denseChip: { paddingHorizontal: spacing.sm },
   selected: { borderColor: colors.accentText, backgroundColor: colors.accentSoft },
 }));

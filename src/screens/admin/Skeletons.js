@@ -1,6 +1,8 @@
 import { StyleSheet } from 'react-native';
 
-import { Card, Skeleton, SkeletonList, Stack } from '../../components/ui/index.js';
+import { Card, Inline, Skeleton, SkeletonList, Stack } from '../../components/ui/index.js';
+
+const BAR_HEIGHTS = [96, 128, 144, 112, 64, 104, 136, 80];
 
 /** The loading state of a form. */
 export function FormSkeleton({ fieldCount = 4 }) {
@@ -16,6 +18,17 @@ export function FormSkeleton({ fieldCount = 4 }) {
   );
 }
 
+/** The loading state of a bar chart. */
+export function ChartSkeleton() {
+  return (
+    <Inline gap="md" style={styles.chart}>
+      {BAR_HEIGHTS.map((height) => (
+        <Skeleton key={height} height={height} style={styles.bar} />
+      ))}
+    </Inline>
+  );
+}
+
 /** The loading state of a record: a map or a summary of `headerHeight`, above a list. */
 export function RecordSkeleton({ headerHeight }) {
   return (
@@ -26,4 +39,8 @@ export function RecordSkeleton({ headerHeight }) {
   );
 }
 
-const styles = StyleSheet.create({ form: { gap: 20 } });
+const styles = StyleSheet.create({
+  form: { gap: 20 },
+  chart: { height: 186, alignItems: 'flex-end', justifyContent: 'space-around' },
+  bar: { flexShrink: 1, maxWidth: 56 },
+});

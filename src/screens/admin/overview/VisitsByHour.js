@@ -7,11 +7,11 @@ import {
   EmptyState,
   QueryView,
   Section,
-  Skeleton,
 } from '../../../components/ui/index.js';
 import { ROUTES } from '../../../config/routes.js';
 import { HOUR_MS, toDateKey } from '../../../utils/dates.js';
 import { formatHour } from '../../../utils/format.js';
+import { ChartSkeleton } from '../Skeletons.js';
 
 const SERIES = [
   { key: 'completed', label: 'Completed', tone: 'success' },
@@ -52,7 +52,7 @@ export function VisitsByHour({ query, day }) {
   return (
     <Section title="Visits by hour" trailing={<ChartLegend series={series} />}>
       <Card>
-        <QueryView query={query} skeleton={<Skeleton height={184} />}>
+        <QueryView query={query} skeleton={<ChartSkeleton />}>
           {renderChart}
         </QueryView>
       </Card>

@@ -1,5 +1,5 @@
 import { showDownloadError } from '../../../components/sync/showDownloadError.js';
-import { ActionMenu, Button } from '../../../components/ui/index.js';
+import { ActionMenu, ToolbarButton } from '../../../components/ui/index.js';
 import { useSaveExport } from '../../../hooks/reports.js';
 
 const EXPORTS = {
@@ -17,10 +17,9 @@ export function ExportMenu({ range }) {
 
   return (
     <ActionMenu
-      component={Button}
+      component={ToolbarButton}
       label="Export CSV"
       icon="download"
-      size="small"
       isLoading={isPending}
       subtitle="For the chosen dates. Opens in Excel."
       actions={items}

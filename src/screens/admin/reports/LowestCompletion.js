@@ -8,7 +8,7 @@ const ROW_COUNT = 5;
 const TITLES = { people: 'Lowest completion by person', sites: 'Lowest completion by site' };
 const [COMPLETION] = RATES;
 
-export function LowestCompletion({ name, range, onViewAll, style }) {
+export function LowestCompletion({ name, range, onViewAll }) {
   const query = useReportTable(name, range, { sort: COMPLETION.key, limit: ROW_COUNT });
   const openVisits = useVisitsLink(name, range);
   const renderRow = (row) => (
@@ -23,12 +23,7 @@ export function LowestCompletion({ name, range, onViewAll, style }) {
   );
 
   return (
-    <Section
-      title={TITLES[name]}
-      actionLabel="View all"
-      onAction={() => onViewAll(COMPLETION.key)}
-      style={style}
-    >
+    <Section title={TITLES[name]} actionLabel="View all" onAction={() => onViewAll(COMPLETION.key)}>
       <QueryView query={query}>
         {({ items }) => (
           <GroupedList>

@@ -6,7 +6,7 @@ import { RateBar } from './RateBar.js';
 import { RATES } from './rates.js';
 import { ReportTable } from './ReportTable.js';
 import { useVisitsLink } from './useVisitsLink.js';
-import { Text } from '../../../components/ui/index.js';
+import { Text, useFontScale, useIsNarrow } from '../../../components/ui/index.js';
 import { formatRate } from '../../../domain/reports.js';
 import { formatCount, formatNumber, joinDetails } from '../../../utils/format.js';
 
@@ -30,24 +30,31 @@ function listColumns(nameTitle) {
   ];
 }
 
+function Completion({ row }) {
+  // Enlarged text on a phone moves it below the row's title.
+  const isEnlarged = useFontScale() >= 1.5;
+  const align = useIsNarrow() && isEnlarged ? 'left' : 'right';
+  return (
+    <View>
+      <Text variant="bodyStrong" align={align} isTabular>
+        {formatRate(row.completionRate)} done
+      </Text>
+      <Text variant="secondary" align={align}>
+        of {formatCount(row.dueCount, 'visit')}
+      </Text>
+    </View>
+  );
+}
+
 function getRowProps(row) {
   const arrivalRates =
     row.verifiedCount > 0
-      ? [`${formatRate(row.onTimeRate)} on time`, `${formatRate(row.mismatchRate)} mismatch`]
+      ? [`${formatRate(row.onTimeRate)} on time`, `${formatRate(row.mismatchRate)}\u00A0mismatch`]
       : ['No arrivals'];
   return {
     title: row.name,
     subtitle: joinDetails(...arrivalRates),
-    trailing: (
-      <View>
-        <Text variant="bodyStrong" align="right" isTabular>
-          {formatRate(row.completionRate)} done
-        </Text>
-        <Text variant="secondary" align="right">
-          of {formatCount(row.dueCount, 'visit')}
-        </Text>
-      </View>
-    ),
+    trailing: <Completion row={row} />,
   };
 }
 

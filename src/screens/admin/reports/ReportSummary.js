@@ -7,10 +7,9 @@ import { RATES } from './rates.js';
 import { VisitsChart } from './VisitsChart.js';
 import {
   Card,
-  Inline,
+  Columns,
   NumberStrip,
   QueryView,
-  Skeleton,
   SkeletonList,
   Stack,
   useIsWide,
@@ -19,26 +18,26 @@ import {
 import { formatRate } from '../../../domain/reports.js';
 import { useRefetchReports, useReportSummary } from '../../../hooks/reports.js';
 import { formatNumber } from '../../../utils/format.js';
+import { ChartSkeleton } from '../Skeletons.js';
 
-function listNumbers(totals) {
+/** The period's figures, as dashes while `totals` is undefined. */
+function Totals({ totals }) {
   const visitsDue = {
     label: 'Visits due',
-    value: formatNumber(totals.dueCount),
-    detail: `${formatNumber(totals.upcomingCount)} more still to come`,
+    value: formatNumber(totals?.dueCount),
+    detail: totals && `${formatNumber(totals.upcomingCount)} more still to come`,
     tone: 'neutral',
   };
   const rates = RATES.map(({ key, label, tone, describeCounts }) => ({
     label,
     tone,
-    value: formatRate(totals[key]),
-    detail: describeCounts(totals),
+    value: totals && formatRate(totals[key]),
+    detail: totals && describeCounts(totals),
   }));
-  return [visitsDue, ...rates];
+  return <NumberStrip variant={useIsWide() ? 'large' : 'compact'} items={[visitsDue, ...rates]} />;
 }
 
 function SummaryContent({ summary: { totals, days }, range, onOpenView }) {
-  const isWide = useIsWide();
-  const Columns = isWide ? Inline : Stack;
   if (totals.dueCount + totals.upcomingCount === 0) {
     return (
       <Card>
@@ -48,17 +47,16 @@ function SummaryContent({ summary: { totals, days }, range, onOpenView }) {
   }
   return (
     <>
-      <NumberStrip variant={isWide ? 'large' : 'compact'} items={listNumbers(totals)} />
+      <Totals totals={totals} />
       <VisitsChart days={days} />
       {totals.completedCount < totals.dueCount && (
-        <Columns gap={isWide ? 'xl' : 'md'} style={isWide && styles.columns}>
+        <Columns>
           {['people', 'sites'].map((name) => (
             <LowestCompletion
               key={name}
               name={name}
               range={range}
               onViewAll={(sort) => onOpenView(name, sort)}
-              style={isWide && styles.column}
             />
           ))}
         </Columns>
@@ -73,8 +71,10 @@ export function ReportSummary({ range, onOpenView }) {
   const refreshProps = usePullToRefresh(useRefetchReports());
   const skeleton = (
     <>
-      <Skeleton height={96} />
-      <Skeleton height={220} />
+      <Totals />
+      <Card>
+        <ChartSkeleton />
+      </Card>
       <SkeletonList />
     </>
   );
@@ -91,6 +91,4 @@ export function ReportSummary({ range, onOpenView }) {
 
 const styles = StyleSheet.create({
   content: { paddingBottom: 24 },
-  columns: { alignItems: 'flex-start' },
-  column: { flex: 1 },
 });

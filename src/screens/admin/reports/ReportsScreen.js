@@ -63,10 +63,8 @@ export function ReportsScreen({ navigation, route: { params = {} } }) {
       presets={listReportPresets(today)}
       maxDayCount={MAX_REPORT_DAY_COUNT}
       onChange={(nextDates) => navigation.setParams(toRangeKeys(nextDates))}
-      style={!isWide && styles.phoneRange}
     />
   );
-  const exportMenu = <ExportMenu range={range} />;
 
   return (
     <TabPage
@@ -75,22 +73,15 @@ export function ReportsScreen({ navigation, route: { params = {} } }) {
       width="full"
       isScrollable={false}
       actions={
-        isWide && (
-          <>
-            {rangePicker}
-            {exportMenu}
-          </>
-        )
+        <>
+          {isWide && rangePicker}
+          <ExportMenu range={range} />
+        </>
       }
     >
       <OfflineBanner />
       <Toolbar gap="sm" style={isWide && styles.wideToolbar}>
-        {!isWide && (
-          <Inline shouldWrap>
-            {rangePicker}
-            {exportMenu}
-          </Inline>
-        )}
+        {!isWide && rangePicker}
         <SegmentedControl
           label="Report"
           options={VIEWS}
@@ -124,7 +115,6 @@ export function ReportsScreen({ navigation, route: { params = {} } }) {
 
 const styles = StyleSheet.create({
   growing: { flex: 1 },
-  phoneRange: { flexGrow: 1, maxWidth: '100%' },
   wideToolbar: { justifyContent: 'space-between' },
   views: { minWidth: 380 },
   search: { flexShrink: 1, width: 280 },

@@ -17,5 +17,5 @@ export function SortMenu({ name, value = 'name', onChange }) {
     isSelected: sort === value,
     onPress: () => onChange(sort),
   }));
-  return <ActionMenu label="Sort" icon="sliders" actions={actions} />;
+  return <ActionMenu label="Sort" icon="sliders" variant="outlined" actions={actions} />;
 }

@@ -1,24 +1,24 @@
 import { format, parse } from 'date-fns';
 import { useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
+import { SettingsSection } from './SettingsSection.js';
 import { WEEKDAY_OPTIONS } from '../../../components/planning/weekdayOptions.js';
 import {
-  Card,
   ChoiceChips,
   Field,
   FormField,
   FormTextField,
   Inline,
   SearchPicker,
-  Section,
   Text,
   TimeField,
   useFontScale,
+  useIsWide,
 } from '../../../components/ui/index.js';
 import { TEXT_LIMITS, validateLength } from '../../../domain/limits.js';
 import { describeOvernightHours, validateRetentionDays } from '../../../domain/organizationForm.js';
 import { useTimeZones } from '../../../hooks/organization.js';
-import { createStyles } from '../../../theme/index.js';
 import { matchesSearch } from '../../../utils/search.js';
 
 const MIN_TIME_WIDTH = 130;
@@ -50,7 +50,13 @@ function TimeZoneField({ value, onChange, error }) {
 function WorkingDaysField({ error, ...chipProps }) {
   return (
     <Field label="Working days" error={error}>
-      <ChoiceChips isMultiple label="Working days" options={WEEKDAY_OPTIONS} {...chipProps} />
+      <ChoiceChips
+        isMultiple
+        isDense={!useIsWide()}
+        label="Working days"
+        options={WEEKDAY_OPTIONS}
+        {...chipProps}
+      />
     </Field>
   );
 }
@@ -66,7 +72,6 @@ function WallTimeField({ value, onChange, ...fieldProps }) {
 }
 
 export function SettingsFields({ control, onSubmit }) {
-  const styles = useStyles();
   const [workStart, workEnd] = useWatch({ control, name: ['workStart', 'workEnd'] });
   const fontScale = useFontScale();
   const timeProps = {
@@ -78,59 +83,58 @@ export function SettingsFields({ control, onSubmit }) {
 
   return (
     <>
-      <Section title="Organization">
-        <Card style={styles.fields}>
-          <FormTextField
-            control={control}
-            name="name"
-            label="Name"
-            autoCapitalize="words"
-            rules={{
-              validate: (name) =>
-                validateLength(name, TEXT_LIMITS.organizationName, 'Enter a name'),
-            }}
-            onSubmitEditing={onSubmit}
-          />
-          <FormField component={TimeZoneField} control={control} name="timeZone" />
-        </Card>
-      </Section>
-      <Section title="Working hours">
-        <Card style={styles.fields}>
-          <FormField
-            component={WorkingDaysField}
-            control={control}
-            name="workingDays"
-            rules={{ required: 'Choose at least one day' }}
-          />
-          <Inline gap="md" shouldWrap style={styles.times}>
-            <FormField {...timeProps} name="workStart" label="Start" />
-            <FormField {...timeProps} name="workEnd" label="End" />
-          </Inline>
-          <Text variant="secondary">
-            Nobody’s location is recorded outside these hours.{' '}
-            {describeOvernightHours(workStart, workEnd)}
-          </Text>
-        </Card>
-      </Section>
-      <Section title="Location history">
-        <Card>
-          <FormTextField
-            control={control}
-            name="pingRetentionDays"
-            label="Keep travel paths for"
-            suffix="days"
-            hint="Older positions are deleted. Daily distances stay."
-            inputMode="numeric"
-            rules={{ validate: validateRetentionDays }}
-            onSubmitEditing={onSubmit}
-          />
-        </Card>
-      </Section>
+      <SettingsSection
+        title="Organization"
+        description="Its name appears in invitations and on visit reports."
+      >
+        <FormTextField
+          control={control}
+          name="name"
+          label="Name"
+          autoCapitalize="words"
+          rules={{
+            validate: (name) => validateLength(name, TEXT_LIMITS.organizationName, 'Enter a name'),
+          }}
+          onSubmitEditing={onSubmit}
+        />
+        <FormField component={TimeZoneField} control={control} name="timeZone" />
+      </SettingsSection>
+      <SettingsSection
+        title="Working hours"
+        description="When your team shares its location. Planning a visit at another time shows a warning."
+      >
+        <FormField
+          component={WorkingDaysField}
+          control={control}
+          name="workingDays"
+          rules={{ required: 'Choose at least one day' }}
+        />
+        <Inline gap="md" shouldWrap style={styles.times}>
+          <FormField {...timeProps} name="workStart" label="Start" />
+          <FormField {...timeProps} name="workEnd" label="End" />
+        </Inline>
+        <Text variant="secondary">
+          Nobody’s location is recorded outside these hours.{' '}
+          {describeOvernightHours(workStart, workEnd)}
+        </Text>
+      </SettingsSection>
+      <SettingsSection
+        title="Location history"
+        description="How far back Activity can show where someone travelled."
+      >
+        <FormTextField
+          control={control}
+          name="pingRetentionDays"
+          label="Keep travel paths for"
+          suffix="days"
+          hint="Older positions are deleted. Daily distances stay."
+          inputMode="numeric"
+          rules={{ validate: validateRetentionDays }}
+          onSubmitEditing={onSubmit}
+        />
+      </SettingsSection>
     </>
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
-  fields: { gap: spacing.lg },
-  times: { alignItems: 'flex-start' },
-}));
+const styles = StyleSheet.create({ times: { alignItems: 'flex-start' } });

@@ -1,11 +1,12 @@
 import { OfflineBanner } from '../../../components/sync/OfflineBanner.js';
-import { Button, QueryView, TabPage, useIsWide } from '../../../components/ui/index.js';
+import { Button, Card, QueryView, TabPage, useIsWide } from '../../../components/ui/index.js';
 import { useOrganization } from '../../../hooks/organization.js';
 import { SaveErrorBanner } from '../SaveErrorBanner.js';
 import { SettingsFields } from './SettingsFields.js';
 import { useSettingsForm } from './useSettingsForm.js';
 import { FormSkeleton } from '../Skeletons.js';
 
+const SUBTITLE = 'They apply to everyone';
 const STALE_MESSAGE =
   'Someone else has just changed the settings. Save again to apply your changes on top of theirs.';
 
@@ -17,7 +18,8 @@ function SettingsForm({ organization }) {
   return (
     <TabPage
       title="Settings"
-      subtitle={isDirty ? 'You have unsaved changes' : 'They apply to everyone'}
+      width="full"
+      subtitle={isDirty ? 'You have unsaved changes' : SUBTITLE}
       footerNote={error && <SaveErrorBanner error={error} staleMessage={STALE_MESSAGE} />}
       footer={
         isDirty && (
@@ -49,8 +51,8 @@ export function SettingsScreen() {
   return query.data ? (
     <SettingsForm organization={query.data} />
   ) : (
-    <TabPage title="Settings">
-      <QueryView query={query} skeleton={<FormSkeleton />} />
+    <TabPage title="Settings" subtitle={SUBTITLE} width="full">
+      <QueryView query={query} skeleton={<FormSkeleton />} errorContainer={Card} />
     </TabPage>
   );
 }

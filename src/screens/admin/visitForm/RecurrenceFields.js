@@ -55,6 +55,7 @@ export function RecurrenceFields({ control, values, isSeries }) {
           name="weekdays"
           label="Weekdays"
           isMultiple
+          isDense
           options={WEEKDAY_OPTIONS}
           value={getEffectiveWeekdays(values)}
         />

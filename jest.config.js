@@ -35,4 +35,6 @@ module.exports = {
   ],
   // The first test of a file also pays for transforming React Native when the cache is cold.
   testTimeout: 60_000,
+  // A worker's heap grows with each file, and a large one misses Jest's 500 ms limit for exiting.
+  workerIdleMemoryLimit: '1GB',
 };

@@ -1,3 +1,5 @@
+import { act } from '@testing-library/react-native';
+
 import { buildTemplate } from './factories/templates.js';
 import { buildUser } from './factories/users.js';
 import { buildVisit } from './factories/visits.js';
@@ -48,10 +50,12 @@ export async function renderVisit({ visit: overrides, items, path, ...options } 
     getStoredVisit: () => app.server.db.visits.get(visit.id),
     /** Places the device `distanceM` north of the site. */
     moveDevice: (distanceM, accuracyM = 12) =>
-      app.adapters.location.emitFix({
-        lat: visit.site.lat + distanceM / METRES_PER_DEGREE,
-        lng: visit.site.lng,
-        accuracyM,
-      }),
+      act(() =>
+        app.adapters.location.emitFix({
+          lat: visit.site.lat + distanceM / METRES_PER_DEGREE,
+          lng: visit.site.lng,
+          accuracyM,
+        }),
+      ),
   };
 }

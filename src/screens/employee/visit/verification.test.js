@@ -71,7 +71,7 @@ test('shows the accuracy of a coarse fix, then verifies with a better one', asyn
 
   await pressButton('Verify location');
   expect(await screen.findByText('Accurate to 500 m so far')).toBeOnTheScreen();
-  act(() => moveDevice(30, 15));
+  moveDevice(30, 15);
 
   expect(await screen.findByText('You’re at the site')).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { createId } from '../../src/utils/ids.js';
 
-export function buildRates(overrides) {
+function buildRates(overrides) {
   return {
     dueCount: 10,
     completedCount: 8,

@@ -1,9 +1,8 @@
 import { formatCount, formatDateTime, joinDetails } from '../../utils/format.js';
-import { Button, GroupedList, ListRow, Sheet, useIsWide } from '../ui/index.js';
+import { Button, GroupedList, ListRow, Sheet } from '../ui/index.js';
 
 /** Names each visit that a bulk action could not change. `summary` describes the rest. */
 export function BulkFailuresSheet({ failures, summary, onUndo, onClose }) {
-  const shouldGrow = !useIsWide();
   return (
     <Sheet
       title={`${formatCount(failures.length, 'visit')} could not change`}
@@ -13,10 +12,8 @@ export function BulkFailuresSheet({ failures, summary, onUndo, onClose }) {
       onClose={onClose}
       footer={
         <>
-          {onUndo && (
-            <Button label="Undo" variant="secondary" shouldGrow={shouldGrow} onPress={onUndo} />
-          )}
-          <Button label="Done" shouldGrow={shouldGrow} onPress={onClose} />
+          {onUndo && <Button label="Undo" variant="secondary" shouldGrowOnPhone onPress={onUndo} />}
+          <Button label="Done" shouldGrowOnPhone onPress={onClose} />
         </>
       }
     >

@@ -3,11 +3,10 @@ import { useState } from 'react';
 import { PlanWarnings } from './PlanWarnings.js';
 import { StartFields } from './StartFields.js';
 import { getSpanningInterval, shiftVisits } from '../../domain/planning.js';
-import { Button, Sheet, Text, useIsWide } from '../ui/index.js';
+import { Button, Sheet, Text } from '../ui/index.js';
 
 /** Asks for a new start. `onMove` receives the visits with their new times, and that start. */
 export function MoveVisitsSheet({ title, visits, onMove, onClose }) {
-  const isWide = useIsWide();
   const currentStart = getSpanningInterval(visits).start;
   const [start, setStart] = useState(new Date(currentStart));
   const movedVisits = shiftVisits(visits, start);
@@ -18,7 +17,7 @@ export function MoveVisitsSheet({ title, visits, onMove, onClose }) {
       footer={
         <Button
           label={visits.length > 1 ? 'Move visits' : 'Move visit'}
-          shouldGrow={!isWide}
+          shouldGrowOnPhone
           isDisabled={start.getTime() === currentStart}
           onPress={() => onMove(movedVisits, start)}
         />

@@ -25,7 +25,7 @@ export function SelectionBar({ visits, actions, onClose }) {
       icon={isWide ? icon : undefined}
       variant={variant}
       size="small"
-      shouldGrow={!isWide}
+      shouldGrowOnPhone
       isDisabled={isEmpty}
       onPress={() => action(visits)}
     />

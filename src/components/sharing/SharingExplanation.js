@@ -1,11 +1,10 @@
 import { formatCount } from '../../utils/format.js';
-import { Button, ListRow, Sheet, useIsWide } from '../ui/index.js';
+import { Button, ListRow, Sheet } from '../ui/index.js';
 
 const ROW_STYLE = { marginHorizontal: -16, marginVertical: -8 };
 
 /** Says what is shared, with whom, when and for how long, before the system asks for permission. */
 export function SharingExplanation({ organization, isBackgroundSupported, onAccept, onClose }) {
-  const isWide = useIsWide();
   const retention = organization
     ? `after ${formatCount(organization.pingRetentionDays, 'day')}`
     : 'after the time that your organization has set';
@@ -40,8 +39,8 @@ export function SharingExplanation({ organization, isBackgroundSupported, onAcce
       onClose={onClose}
       footer={
         <>
-          <Button label="Not now" variant="secondary" shouldGrow={!isWide} onPress={onClose} />
-          <Button label="Turn on sharing" shouldGrow={!isWide} onPress={onAccept} />
+          <Button label="Not now" variant="secondary" shouldGrowOnPhone onPress={onClose} />
+          <Button label="Turn on sharing" shouldGrowOnPhone onPress={onAccept} />
         </>
       }
     >

@@ -23,6 +23,7 @@ const LABEL_COLORS = {
  * @param {boolean} [props.isLoading] Shows a spinner and ignores presses.
  * @param {boolean} [props.isDisabled]
  * @param {boolean} [props.shouldGrow] Fills the free width of a row.
+ * @param {boolean} [props.shouldGrowOnPhone] The same, except in a wide window.
  */
 export function Button({
   label,
@@ -32,6 +33,7 @@ export function Button({
   isLoading = false,
   isDisabled = false,
   shouldGrow = false,
+  shouldGrowOnPhone = false,
   style,
   ...touchableProps
 }) {
@@ -49,7 +51,7 @@ export function Button({
         isLarge && styles.large,
         styles[variant],
         isDisabled && variant !== 'plain' && styles.disabled,
-        shouldGrow && styles.growing,
+        (shouldGrow || (shouldGrowOnPhone && !isWide)) && styles.growing,
         style,
       ]}
       activeStyle={styles[`${variant}Active`]}

@@ -1,7 +1,6 @@
 import { Button } from './Button.js';
 import { Sheet } from './Sheet.js';
 import { Text } from './Text.js';
-import { useIsWide } from './useIsWide.js';
 import { useOverlayDismissal } from './useOverlayDismissal.js';
 
 /** The dialog behind `useConfirm`. */
@@ -13,7 +12,6 @@ export function ConfirmDialog({
   isDestructive = false,
   onAnswer,
 }) {
-  const shouldGrow = !useIsWide();
   const { dismissOverlay, onDismissed } = useOverlayDismissal();
   const submitAnswer = (isConfirmed) => dismissOverlay(() => onAnswer(isConfirmed));
   return (
@@ -27,13 +25,13 @@ export function ConfirmDialog({
           <Button
             label={cancelLabel}
             variant="secondary"
-            shouldGrow={shouldGrow}
+            shouldGrowOnPhone
             onPress={() => submitAnswer(false)}
           />
           <Button
             label={confirmLabel}
             variant={isDestructive ? 'danger' : 'primary'}
-            shouldGrow={shouldGrow}
+            shouldGrowOnPhone
             onPress={() => submitAnswer(true)}
           />
         </>

@@ -7,7 +7,6 @@ import { ChoiceChips } from './ChoiceChips.js';
 import { DateField } from './DateTimeFields.js';
 import { InputButton } from './InputButton.js';
 import { Sheet } from './Sheet.js';
-import { useIsWide } from './useIsWide.js';
 import { toDateKey } from '../../utils/dates.js';
 import { formatDateRange, formatShortDate } from '../../utils/format.js';
 
@@ -32,7 +31,6 @@ function validateRange({ from, to }, maxDayCount) {
 }
 
 function DateRangeSheet({ label, value, presets, selectedPreset, maxDayCount, onApply, onClose }) {
-  const isWide = useIsWide();
   const [range, setRange] = useState(value);
   const error = validateRange(range, maxDayCount);
   return (
@@ -42,7 +40,7 @@ function DateRangeSheet({ label, value, presets, selectedPreset, maxDayCount, on
       footer={
         <Button
           label="Apply"
-          shouldGrow={!isWide}
+          shouldGrowOnPhone
           isDisabled={Boolean(error)}
           onPress={() => onApply(range)}
         />

@@ -76,7 +76,7 @@ export function DateStepper({
           <Button
             label="Today"
             variant="secondary"
-            shouldGrow={!isWide}
+            shouldGrowOnPhone
             isDisabled={!isDayInRange(startOfToday(), minimumDate, maximumDate)}
             onPress={() => chooseDay(startOfToday())}
           />

@@ -7,7 +7,6 @@ import { Columns, useHasColumns } from './Columns.js';
 import { DetailPage } from './DetailPage.js';
 import { Section } from './Section.js';
 import { Stack } from './Stack.js';
-import { useIsWide } from './useIsWide.js';
 
 /**
  * A page for one short form, whose fields are `children`. The submit button is below the fields
@@ -29,13 +28,12 @@ export function FormPage({
   aside,
   children,
 }) {
-  const isWide = useIsWide();
   const hasColumns = useHasColumns();
   const errorBanner = errors.root && <Banner tone="danger" message={errors.root.message} />;
   const submitButton = (
     <Button
       label={submitLabel}
-      shouldGrow={!isWide}
+      shouldGrowOnPhone
       isLoading={isSubmitting}
       onPress={onSubmit}
       style={hasColumns && styles.wideButton}

@@ -3,7 +3,6 @@ import { useFormState } from 'react-hook-form';
 import { Banner } from './Banner.js';
 import { Button } from './Button.js';
 import { Sheet } from './Sheet.js';
-import { useIsWide } from './useIsWide.js';
 import { useCloseGuard } from './useLeaveGuard.js';
 
 /**
@@ -20,7 +19,6 @@ export function FormSheet({
   children,
   ...sheetProps
 }) {
-  const shouldGrow = !useIsWide();
   const { errors, isDirty, isSubmitting } = useFormState({ control: form.control });
   const requestClose = useCloseGuard(isDirty, onClose);
 
@@ -35,7 +33,7 @@ export function FormSheet({
           )}
           <Button
             label={submitLabel}
-            shouldGrow={shouldGrow}
+            shouldGrowOnPhone
             isLoading={isSubmitting}
             onPress={onSubmit}
           />

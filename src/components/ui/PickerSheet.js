@@ -89,7 +89,7 @@ export function PickerSheet({
       subtitle={subtitle}
       isScrollable={false}
       onClose={onClose}
-      footer={isMultiple ? <Button label="Done" shouldGrow={!isWide} onPress={onClose} /> : footer}
+      footer={isMultiple ? <Button label="Done" shouldGrowOnPhone onPress={onClose} /> : footer}
     >
       <SearchField
         label="Search"

@@ -85,7 +85,7 @@ export function SyncScreen({ navigation }) {
     );
   }
   const sendButton = canSend && (
-    <Button label="Send now" shouldGrow={!isWide} isLoading={isSending} onPress={sendChanges} />
+    <Button label="Send now" shouldGrowOnPhone isLoading={isSending} onPress={sendChanges} />
   );
   return (
     <DetailPage

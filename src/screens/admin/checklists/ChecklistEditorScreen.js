@@ -125,7 +125,7 @@ function ChecklistEditor({ template, initialContent, onDone }) {
           {isWide && <Button label="Cancel" variant="secondary" onPress={onDone} />}
           <Button
             label="Save checklist"
-            shouldGrow={!isWide}
+            shouldGrowOnPhone
             isLoading={saveTemplate.isPending}
             onPress={() => editor.submit(saveContent, () => setIsPreviewShown(false))}
           />

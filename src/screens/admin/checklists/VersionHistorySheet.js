@@ -10,7 +10,6 @@ import {
   QueryView,
   Sheet,
   StatusChip,
-  useIsWide,
 } from '../../../components/ui/index.js';
 import { listVersionChanges } from '../../../domain/templateForm.js';
 import { useTemplateHistory } from '../../../hooks/templates.js';
@@ -49,7 +48,6 @@ function VersionList({ query, onSelect }) {
 
 /** Lists the versions of `template`, shows one, and can hand it to the editor. */
 export function VersionHistorySheet({ template, onUseVersion, onClose }) {
-  const shouldGrow = !useIsWide();
   const query = useTemplateHistory(template.id);
   const [selectedVersion, setSelectedVersion] = useState(null);
 
@@ -61,12 +59,12 @@ export function VersionHistorySheet({ template, onUseVersion, onClose }) {
         <Button
           label="All versions"
           variant="secondary"
-          shouldGrow={shouldGrow}
+          shouldGrowOnPhone
           onPress={() => setSelectedVersion(null)}
         />
         <Button
           label="Use this version"
-          shouldGrow={shouldGrow}
+          shouldGrowOnPhone
           onPress={() => onUseVersion(selectedVersion)}
         />
       </>

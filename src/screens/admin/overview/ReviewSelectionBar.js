@@ -1,10 +1,9 @@
 import { SelectionSummary } from '../../../components/planning/SelectionBar.js';
-import { Button, useIsWide } from '../../../components/ui/index.js';
+import { Button } from '../../../components/ui/index.js';
 import { useMarkReviewed } from '../useMarkReviewed.js';
 
 /** A page footer that marks the `items` whose IDs are in `selectedIds` as reviewed. */
 export function ReviewSelectionBar({ items, selectedIds, onSelectionChange, onClose }) {
-  const shouldGrow = !useIsWide();
   const { markReviewed, isSaving } = useMarkReviewed();
   const selectedItems = items.filter(({ id }) => selectedIds.has(id));
 
@@ -21,13 +20,13 @@ export function ReviewSelectionBar({ items, selectedIds, onSelectionChange, onCl
         label="Select all"
         variant="secondary"
         size="small"
-        shouldGrow={shouldGrow}
+        shouldGrowOnPhone
         onPress={() => onSelectionChange(new Set(items.map(({ id }) => id)))}
       />
       <Button
         label="Mark as reviewed"
         size="small"
-        shouldGrow={shouldGrow}
+        shouldGrowOnPhone
         isDisabled={selectedItems.length === 0}
         isLoading={isSaving}
         onPress={reviewSelectedItems}

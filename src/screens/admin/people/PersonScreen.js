@@ -15,7 +15,6 @@ import {
   QueryView,
   showErrorToast,
   showToast,
-  useIsWide,
 } from '../../../components/ui/index.js';
 import { ROUTES } from '../../../config/routes.js';
 import { useAccount, useAccountChange } from '../../../hooks/userManagement.js';
@@ -28,7 +27,6 @@ const REMOVAL_ACTIONS = [
 ];
 
 function FooterButtons({ account, onEdit, onPlanVisit }) {
-  const shouldGrow = !useIsWide();
   const reactivation = useAccountChange(account, 'reactivation');
 
   function reactivateAccount() {
@@ -38,17 +36,17 @@ function FooterButtons({ account, onEdit, onPlanVisit }) {
 
   return (
     <>
-      <Button label="Name and role" variant="secondary" shouldGrow={shouldGrow} onPress={onEdit} />
+      <Button label="Name and role" variant="secondary" shouldGrowOnPhone onPress={onEdit} />
       {!account.active && (
         <Button
           label="Reactivate"
-          shouldGrow={shouldGrow}
+          shouldGrowOnPhone
           isLoading={reactivation.isPending}
           onPress={reactivateAccount}
         />
       )}
       {account.active && account.role === 'employee' && (
-        <Button label="Plan a visit" shouldGrow={shouldGrow} onPress={onPlanVisit} />
+        <Button label="Plan a visit" shouldGrowOnPhone onPress={onPlanVisit} />
       )}
     </>
   );

@@ -1,14 +1,7 @@
 import { useForm } from 'react-hook-form';
 
 import { OpenVisitFields } from './OpenVisitFields.js';
-import {
-  Banner,
-  Button,
-  createSubmitHandler,
-  Sheet,
-  Text,
-  useIsWide,
-} from '../../../components/ui/index.js';
+import { Banner, Button, createSubmitHandler, Sheet, Text } from '../../../components/ui/index.js';
 import { useAccountChange } from '../../../hooks/userManagement.js';
 import { formatCount } from '../../../utils/format.js';
 
@@ -58,7 +51,6 @@ const REMOVALS = {
 export function RemovalSheet({ account, kind, onDone, onClose }) {
   const removal = REMOVALS[kind];
   const isDeletion = removal.change === 'deletion';
-  const shouldGrow = !useIsWide();
   const changeAccount = useAccountChange(account, removal.change);
   const hasVisits = account.openVisitCount + account.seriesCount > 0;
   const form = useForm({ defaultValues: { shouldReassign: true, assignee: null } });
@@ -84,11 +76,11 @@ export function RemovalSheet({ account, kind, onDone, onClose }) {
       onClose={onClose}
       footer={
         <>
-          <Button label="Keep" variant="secondary" shouldGrow={shouldGrow} onPress={onClose} />
+          <Button label="Keep" variant="secondary" shouldGrowOnPhone onPress={onClose} />
           <Button
             label={removal.confirmLabel}
             variant="danger"
-            shouldGrow={shouldGrow}
+            shouldGrowOnPhone
             isLoading={isSubmitting}
             onPress={submitForm}
           />

@@ -1,5 +1,5 @@
 import { OfflineBanner } from '../../../components/sync/OfflineBanner.js';
-import { Button, Card, QueryView, TabPage, useIsWide } from '../../../components/ui/index.js';
+import { Button, Card, QueryView, TabPage } from '../../../components/ui/index.js';
 import { useOrganization } from '../../../hooks/organization.js';
 import { SaveErrorBanner } from '../SaveErrorBanner.js';
 import { SettingsFields } from './SettingsFields.js';
@@ -11,7 +11,6 @@ const STALE_MESSAGE =
   'Someone else has just changed the settings. Save again to apply your changes on top of theirs.';
 
 function SettingsForm({ organization }) {
-  const shouldGrow = !useIsWide();
   const { form, submitForm, discardChanges, isSaving, error } = useSettingsForm(organization);
   const { isDirty } = form.formState;
 
@@ -27,12 +26,12 @@ function SettingsForm({ organization }) {
             <Button
               label="Discard"
               variant="secondary"
-              shouldGrow={shouldGrow}
+              shouldGrowOnPhone
               onPress={discardChanges}
             />
             <Button
               label="Save settings"
-              shouldGrow={shouldGrow}
+              shouldGrowOnPhone
               isLoading={isSaving}
               onPress={submitForm}
             />

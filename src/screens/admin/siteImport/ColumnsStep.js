@@ -11,7 +11,6 @@ import {
   Section,
   SelectField,
   Text,
-  useIsWide,
 } from '../../../components/ui/index.js';
 import {
   assignColumnField,
@@ -78,7 +77,6 @@ function TemplateField({ templateId, onChange }) {
 }
 
 export function ColumnsStep({ file, preview, options, onOptionsChange, onContinue, onBack }) {
-  const isWide = useIsWide();
   // The columns never change for one file, and must stay on screen when a later preview fails.
   const [{ columns, rowCount }] = useState(preview.data);
   const columnFields = options.columnFields ?? columns.map((column) => column.field);
@@ -115,7 +113,7 @@ export function ColumnsStep({ file, preview, options, onOptionsChange, onContinu
           <Button label="Change file" variant="secondary" onPress={onBack} />
           <Button
             label="Continue"
-            shouldGrow={!isWide}
+            shouldGrowOnPhone
             isLoading={preview.isFetching}
             isDisabled={preview.isError || missingLabels.length > 0}
             onPress={onContinue}

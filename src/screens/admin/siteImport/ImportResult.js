@@ -11,13 +11,11 @@ import {
   SectionHeader,
   Stack,
   Text,
-  useIsWide,
 } from '../../../components/ui/index.js';
 import { countAcceptedSites, countSkippedRows, isSkippedRow } from '../../../domain/siteImport.js';
 import { formatCount } from '../../../utils/format.js';
 
 export function ImportResult({ file, summary, onOpenSites, onOpenAgenda }) {
-  const shouldGrow = !useIsWide();
   const { counts, seriesCount } = summary;
   const skippedRows = useMemo(() => summary.rows.filter(isSkippedRow), [summary]);
 
@@ -31,11 +29,11 @@ export function ImportResult({ file, summary, onOpenSites, onOpenAgenda }) {
             <Button
               label="Open Agenda"
               variant="secondary"
-              shouldGrow={shouldGrow}
+              shouldGrowOnPhone
               onPress={onOpenAgenda}
             />
           )}
-          <Button label="View sites" shouldGrow={shouldGrow} onPress={onOpenSites} />
+          <Button label="View sites" shouldGrowOnPhone onPress={onOpenSites} />
         </>
       }
     >

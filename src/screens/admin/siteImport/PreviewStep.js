@@ -13,7 +13,6 @@ import {
   ProgressBar,
   Stack,
   Text,
-  useIsWide,
 } from '../../../components/ui/index.js';
 import {
   countAcceptedSites,
@@ -78,7 +77,6 @@ function ImportStatus({ summary, importSites }) {
 }
 
 export function PreviewStep({ file, summary, importSites, onImport, onBack }) {
-  const isWide = useIsWide();
   const [status, setStatus] = useState(summary.counts.error > 0 ? 'error' : null);
   const [isMapShown, setIsMapShown] = useState(false);
   const filterOptions = listFilterOptions(summary);
@@ -114,7 +112,7 @@ export function PreviewStep({ file, summary, importSites, onImport, onBack }) {
           />
           <Button
             label={`Import ${formatCount(siteCount, 'site')}`}
-            shouldGrow={!isWide}
+            shouldGrowOnPhone
             isDisabled={siteCount === 0}
             isLoading={importSites.isPending}
             onPress={onImport}

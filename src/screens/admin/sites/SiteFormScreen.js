@@ -126,7 +126,7 @@ function SiteForm({ site, onDone }) {
           {isWide && <Button label="Cancel" variant="secondary" onPress={onDone} />}
           <Button
             label="Save site"
-            shouldGrow={!isWide}
+            shouldGrowOnPhone
             isLoading={saveSite.isPending}
             onPress={submitForm}
           />

@@ -14,7 +14,6 @@ import {
   Stack,
   Text,
   useConfirm,
-  useIsWide,
   usePageContext,
 } from '../../../components/ui/index.js';
 import { useDeviceLinks } from '../../../components/visits/useDeviceLinks.js';
@@ -63,7 +62,6 @@ function SiteDetails({ site }) {
 
 export function SiteScreen({ navigation, route }) {
   const { siteId } = route.params;
-  const shouldGrow = !useIsWide();
   // A phone's back bar has room for only the start of a long name.
   const { isPanel } = usePageContext();
   const confirm = useConfirm();
@@ -89,7 +87,7 @@ export function SiteScreen({ navigation, route }) {
     <Button
       label="Restore site"
       icon="rotate-ccw"
-      shouldGrow={shouldGrow}
+      shouldGrowOnPhone
       isLoading={saveSite.isPending}
       onPress={() => restore(site)}
     />
@@ -98,12 +96,12 @@ export function SiteScreen({ navigation, route }) {
       <Button
         label="Edit"
         variant="secondary"
-        shouldGrow={shouldGrow}
+        shouldGrowOnPhone
         onPress={() => navigation.navigate(ROUTES.SiteForm, { siteId })}
       />
       <Button
         label="Plan a visit"
-        shouldGrow={shouldGrow}
+        shouldGrowOnPhone
         onPress={() => navigation.navigate(ROUTES.VisitForm, { siteId })}
       />
     </>

@@ -92,7 +92,7 @@ export function VisitForm({ title, templates, followUpOfId, onReload, ...props }
           )}
           <Button
             label={getSubmitLabel(visit, values.sites.length)}
-            shouldGrow={!isWide}
+            shouldGrowOnPhone
             isLoading={isSubmitting}
             onPress={form.handleSubmit(submitValues, revealErrors)}
           />

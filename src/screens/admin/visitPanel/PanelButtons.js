@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { Button, useIsWide } from '../../../components/ui/index.js';
+import { Button } from '../../../components/ui/index.js';
 import { ROUTES } from '../../../config/routes.js';
 import { isChangeableVisit } from '../../../domain/planning.js';
 import { useMarkReviewed } from '../useMarkReviewed.js';
@@ -8,7 +8,6 @@ import { useMarkReviewed } from '../useMarkReviewed.js';
 /** The next planning step for `visit`, and the review while it has unreviewed problems. */
 export function PanelButtons({ visit }) {
   const navigation = useNavigation();
-  const shouldGrow = !useIsWide();
   const { markReviewed, isSaving } = useMarkReviewed();
   const { id, reviewKinds } = visit;
 
@@ -29,11 +28,11 @@ export function PanelButtons({ visit }) {
 
   return (
     <>
-      <Button variant="secondary" shouldGrow={shouldGrow} {...getPlanningAction()} />
+      <Button variant="secondary" shouldGrowOnPhone {...getPlanningAction()} />
       {reviewKinds.length > 0 && (
         <Button
           label="Mark as reviewed"
-          shouldGrow={shouldGrow}
+          shouldGrowOnPhone
           isLoading={isSaving}
           onPress={() => markReviewed([{ id, siteName: visit.siteName, kinds: reviewKinds }])}
         />

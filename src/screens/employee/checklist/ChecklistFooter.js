@@ -19,15 +19,11 @@ export function ChecklistFooter({ pageIndex, pageCount, onPageChange, onSubmit }
       <Button
         label="Submit"
         variant={hasNextPage ? 'secondary' : 'primary'}
-        shouldGrow={!isWide}
+        shouldGrowOnPhone
         onPress={onSubmit}
       />
       {hasNextPage && (
-        <Button
-          label="Next page"
-          shouldGrow={!isWide}
-          onPress={() => onPageChange(pageIndex + 1)}
-        />
+        <Button label="Next page" shouldGrowOnPhone onPress={() => onPageChange(pageIndex + 1)} />
       )}
     </>
   );

@@ -47,15 +47,17 @@ export const ChecklistItemCard = memo(function ChecklistItemCard({
 
   return (
     <Card ref={ref} style={[styles.card, error && styles.invalid]}>
-      <Stack gap="xs">
-        <Inline shouldWrap={isNarrow} style={styles.heading}>
-          <Text weight="semibold" style={styles.label}>
-            {item.label}
-          </Text>
-          {item.required && <Text variant="caption">Required</Text>}
-        </Inline>
-        {Boolean(item.helpText) && <Text variant="secondary">{item.helpText}</Text>}
-      </Stack>
+      <Inline shouldWrap={isNarrow} style={styles.heading}>
+        <Text weight="semibold" style={styles.label}>
+          {item.label}
+        </Text>
+        {item.required && <Text variant="caption">Required</Text>}
+      </Inline>
+      {Boolean(item.helpText) && (
+        <Text variant="secondary" style={styles.helpText}>
+          {item.helpText}
+        </Text>
+      )}
       <AnswerInput {...{ item, answer, isPreview }} onChange={changeAnswer} onBlur={handleBlur} />
       {isUnexpectedValue(item, parseAnswerValue(item, answer)) && (
         <Stack gap="sm">
@@ -80,5 +82,6 @@ const useStyles = createStyles(({ tones, spacing }) => ({
   card: { gap: spacing.md },
   invalid: { borderColor: tones.danger.dot },
   heading: { alignItems: 'baseline', justifyContent: 'space-between', rowGap: 0 },
+  helpText: { marginTop: spacing.xs - spacing.md },
   label: { flexShrink: 1, fontSize: 16 },
 }));

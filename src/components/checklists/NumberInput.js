@@ -2,7 +2,7 @@ import { formatRange } from '../../domain/checklistAnswers.js';
 import { parseNumberInput } from '../../domain/numberInput.js';
 import { createStyles } from '../../theme/index.js';
 import { joinDetails } from '../../utils/format.js';
-import { Button, Inline, Stack, Text, TextField, Touchable, useIsNarrow } from '../ui/index.js';
+import { Button, Inline, Text, TextField, Touchable, useIsNarrow } from '../ui/index.js';
 
 /** `value` is the text as typed. An ambiguous comma offers both of its readings. */
 export function NumberInput({ item, value, onChange, onBlur }) {
@@ -27,7 +27,7 @@ export function NumberInput({ item, value, onChange, onBlur }) {
   );
 
   return (
-    <Stack gap="sm">
+    <>
       <TextField
         isLabelHidden
         label={item.label}
@@ -54,7 +54,7 @@ export function NumberInput({ item, value, onChange, onBlur }) {
           ))}
         </Inline>
       )}
-    </Stack>
+    </>
   );
 }
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
+import { TodayVisitRow } from './TodayVisitRow.js';
 import { GroupedList, Section } from '../../../components/ui/index.js';
-import { VisitRow } from '../../../components/visits/VisitRow.js';
 
 const COLLAPSED_ROW_COUNT = 3;
 
@@ -24,12 +24,12 @@ export function EarlierVisits({ visits, now, onVisitPress }) {
           .toReversed()
           .slice(0, isExpanded ? undefined : COLLAPSED_ROW_COUNT)
           .map((visit) => (
-            <VisitRow
+            <TodayVisitRow
               key={visit.id}
               hasDate
               visit={visit}
               now={now}
-              onPress={() => onVisitPress(visit.id)}
+              onVisitPress={onVisitPress}
             />
           ))}
       </GroupedList>

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue } from 'react';
 
+import { TodayVisitRow } from './TodayVisitRow.js';
 import { OfficeLogRow } from '../../../components/officeLogs/OfficeLogRow.js';
 import { Card, EmptyState, GroupedList, Section } from '../../../components/ui/index.js';
-import { VisitRow } from '../../../components/visits/VisitRow.js';
 import { ROUTES } from '../../../config/routes.js';
 import { isOpenVisit } from '../../../domain/visitStatus.js';
 
@@ -21,7 +21,7 @@ export function TodayAgenda({ visits, logs, now, onVisitPress }) {
 
   const renderEntry = ({ visit, log }) =>
     visit ? (
-      <VisitRow key={visit.id} visit={visit} now={now} onPress={() => onVisitPress(visit.id)} />
+      <TodayVisitRow key={visit.id} visit={visit} now={now} onVisitPress={onVisitPress} />
     ) : (
       <OfficeLogRow key={log.id} log={log} onPress={() => navigation.navigate(ROUTES.OfficeLog)} />
     );

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useCallback, useDeferredValue, useMemo } from 'react';
 import { ScrollView } from 'react-native';
 
 import { DayProgress } from './DayProgress.js';
@@ -46,7 +46,10 @@ function TodayPage({ visits, query, navigation }) {
 
   const todayVisits = useMemo(() => selectDayVisits(visits, now), [visits, now]);
   const nextVisit = selectNextVisit(todayVisits);
-  const openVisit = (visitId) => navigation.navigate(ROUTES.Visit, { visitId });
+  const openVisit = useCallback(
+    (visitId) => navigation.navigate(ROUTES.Visit, { visitId }),
+    [navigation],
+  );
 
   const renderDay = () => (
     <>

@@ -40,6 +40,29 @@ test('acceptance check 4: verifying 80 m from the site enables Start', async ({
   await expectAccessible(page);
 });
 
+test('the preloaded checklist stays hidden until Start, and closes with the browser’s Back', async ({
+  factory,
+  employee,
+  openPage,
+}) => {
+  const template = await factory.createTemplate({ items: [{ label: 'Stocked?', type: 'bool' }] });
+  await factory.createVisit({ assignee: employee, template });
+  const page = await openPage(employee, { geolocation: offsetPosition(SITE_POSITION, 80) });
+  const itemLabel = page.getByText('Stocked?');
+  await getButton(page, 'Verify location').click();
+  await expect(itemLabel).toBeAttached();
+  await expect(itemLabel).toBeHidden();
+
+  await getButton(page, 'Start').click();
+  await expect(itemLabel).toBeVisible();
+  await page.goBack();
+
+  await expect(itemLabel).not.toBeAttached();
+  await getButton(page, 'Checklist').click();
+  await getButton(page, 'Submit').click();
+  await expect(page.getByText('Visit completed')).toBeVisible();
+});
+
 test('acceptance check 5: verifying 2 km away requires a remark of 5 characters', async ({
   factory,
   employee,

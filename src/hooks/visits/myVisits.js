@@ -12,7 +12,7 @@ const SCHEDULE_KEY = ['visits', 'mine'];
 const POLL_INTERVAL_MS = 5 * 60_000;
 
 /** Returns the server's copy of the employee's schedule, without queued operations. */
-export function useScheduleQuery() {
+export function useScheduleQuery(queryOptions) {
   const api = useApi();
   return useQuery({
     queryKey: SCHEDULE_KEY,
@@ -22,6 +22,7 @@ export function useScheduleQuery() {
       return api.get('/visits/mine', { params, signal });
     },
     refetchInterval: POLL_INTERVAL_MS,
+    ...queryOptions,
   });
 }
 
@@ -39,8 +40,8 @@ function useEmployeeVisit(visitId, serverVisit) {
  * Returns the employee's visits in time order, with queued work applied: today, the next 14 days
  * and unfinished earlier ones. `query` gives the loading and error state.
  */
-export function useMyVisits() {
-  const query = useScheduleQuery();
+export function useMyVisits(queryOptions) {
+  const query = useScheduleQuery(queryOptions);
   const userId = useAuth().user?.id;
   const unsortedVisits = useDeferredRecordsWithOperations('visits', query.data?.items);
   const visits = useMemo(
@@ -51,9 +52,9 @@ export function useMyVisits() {
 }
 
 /** Returns one visit from the schedule, or from the server when it is outside the schedule. */
-export function useMyVisit(visitId) {
+export function useMyVisit(visitId, queryOptions) {
   const api = useApi();
-  const scheduleQuery = useScheduleQuery();
+  const scheduleQuery = useScheduleQuery(queryOptions);
   const scheduledVisit = useEmployeeVisit(
     visitId,
     scheduleQuery.data?.items.find((visit) => visit.id === visitId),

@@ -22,7 +22,7 @@ const PAGE_SIZE = 20;
 const getPageIndex = (itemIndex) => Math.floor(Math.max(itemIndex, 0) / PAGE_SIZE);
 
 /** `onSubmit` receives the API's answers and resolves to whether they were stored. */
-export const ChecklistForm = memo(function ChecklistForm({ visit, items, onSubmit }) {
+export const ChecklistForm = memo(function ChecklistForm({ visit, items, isHidden, onSubmit }) {
   const styles = useStyles();
   const isWide = useIsWide();
   const scrollRef = useRef(null);
@@ -72,7 +72,7 @@ export const ChecklistForm = memo(function ChecklistForm({ visit, items, onSubmi
     <ChecklistItems
       key={pageIndex}
       items={pageItems}
-      {...{ answers, shouldShowErrors, scrollTarget }}
+      {...{ answers, shouldShowErrors, scrollTarget, isHidden }}
       onChange={changeAnswer}
       onScrollRequest={scrollToOffset}
     />

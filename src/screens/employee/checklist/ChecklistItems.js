@@ -11,6 +11,7 @@ const FIRST_PAINT_COUNT = 4;
  *
  * @param {object} props
  * @param {{itemId: string} | null} props.scrollTarget Each new object requests a scroll.
+ * @param {boolean} props.isHidden The screen is preloaded, so its first paint is still to come.
  * @param {(offset: number) => void} props.onScrollRequest Receives that item's offset in the list.
  */
 export function ChecklistItems({
@@ -18,12 +19,16 @@ export function ChecklistItems({
   answers,
   shouldShowErrors,
   scrollTarget,
+  isHidden,
   onChange,
   onScrollRequest,
 }) {
   const listRef = useRef(null);
   const targetRef = useRef(null);
-  const deferredCount = useDeferredValue(items.length, FIRST_PAINT_COUNT);
+  const deferredCount = useDeferredValue(
+    isHidden ? FIRST_PAINT_COUNT : items.length,
+    FIRST_PAINT_COUNT,
+  );
   const mountedItems = scrollTarget ? items : items.slice(0, deferredCount);
 
   useEffect(() => {

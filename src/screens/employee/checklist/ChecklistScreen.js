@@ -1,4 +1,5 @@
-import { useCallback, useDeferredValue, useState } from 'react';
+import { useNavigationState } from '@react-navigation/native';
+import { useCallback, useDeferredValue, useEffect, useRef, useState } from 'react';
 
 import { ChecklistForm } from './ChecklistForm.js';
 import { ChecklistSkeleton } from './ChecklistSkeleton.js';
@@ -20,6 +21,11 @@ import { VisitLoader } from '../visit/VisitLoader.js';
 function useSubmission(visit, navigation) {
   const { submitChecklist } = useVisitSteps();
   const [isSubmitting, setIsSubmitting] = useState(false);
+  // `navigation` changes when a preloaded screen opens, which must not render the form again.
+  const navigationRef = useRef(navigation);
+  useEffect(() => {
+    navigationRef.current = navigation;
+  }, [navigation]);
 
   const submitAnswers = useCallback(
     async (answers) => {
@@ -37,24 +43,29 @@ function useSubmission(visit, navigation) {
         return false;
       }
       // Back from the completion screen leads to the tabs, not to the finished form.
-      const [tabsRoute] = navigation.getState().routes;
+      const [tabsRoute] = navigationRef.current.getState().routes;
       const completionRoute = { name: ROUTES.VisitCompleted, params: { visitId: visit.id } };
-      navigation.reset({ index: 1, routes: [tabsRoute, completionRoute] });
+      navigationRef.current.reset({ index: 1, routes: [tabsRoute, completionRoute] });
       return true;
     },
-    [navigation, submitChecklist, visit],
+    [submitChecklist, visit],
   );
   return { isSubmitting, submitAnswers };
 }
 
-function ChecklistPage({ visit, navigation }) {
+function ChecklistPage({ visit, navigation, isPreloaded }) {
   const templateQuery = useTemplateVersion(visit.templateId, visit.templateVersion);
-  // Submit changes `visit`. Rendering the form for that would delay the screen that replaces it.
+  // Start and Submit change these. Rendering the form for that would delay the next paint.
   const formVisit = useDeferredValue(visit);
+  const isFormHidden = useDeferredValue(isPreloaded);
   const { isSubmitting, submitAnswers } = useSubmission(formVisit, navigation);
   const step = getNextStep(visit);
 
-  if (step !== 'checklist' && !isSubmitting) {
+  // The browser's Back button also returns an open checklist to the preloaded state.
+  if (isPreloaded && getNextStep(formVisit) !== 'start') {
+    return null;
+  }
+  if (step !== 'checklist' && !isSubmitting && !isPreloaded) {
     return (
       <DetailPage title={visit.templateName} subtitle={visit.site.name}>
         <EmptyState
@@ -75,14 +86,22 @@ function ChecklistPage({ visit, navigation }) {
     );
   }
   return (
-    <ChecklistForm visit={formVisit} items={templateQuery.data.items} onSubmit={submitAnswers} />
+    <ChecklistForm
+      visit={formVisit}
+      items={templateQuery.data.items}
+      isHidden={isFormHidden}
+      onSubmit={submitAnswers}
+    />
   );
 }
 
 export function ChecklistScreen({ navigation, route }) {
+  const isPreloaded = useNavigationState((state) =>
+    state.preloadedRoutes.some(({ key }) => key === route.key),
+  );
   return (
     <VisitLoader visitId={route.params.visitId} title="Checklist" skeleton={<ChecklistSkeleton />}>
-      {(visit) => <ChecklistPage key={visit.id} visit={visit} navigation={navigation} />}
+      {(visit) => <ChecklistPage key={visit.id} {...{ visit, navigation, isPreloaded }} />}
     </VisitLoader>
   );
 }

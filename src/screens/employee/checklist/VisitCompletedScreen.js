@@ -30,6 +30,9 @@ import { VisitLoader } from '../visit/VisitLoader.js';
 import { ConflictNotice, UnsentWorkNotice } from '../visit/VisitNotices.js';
 import { VisitScreen } from '../visit/VisitScreen.js';
 
+// Sending the submission refetches the schedule, and a request now would delay this screen.
+const SCHEDULE_OPTIONS = { refetchOnMount: false };
+
 function VisitNumbers({ visit }) {
   const itemCount = useTemplateVersion(visit.templateId, visit.templateVersion).data?.items.length;
   const { answers, submittedAt } = visit.submission;
@@ -49,7 +52,8 @@ function VisitNumbers({ visit }) {
 
 function NextVisit() {
   const navigation = useNavigation();
-  const visit = selectNextVisit(selectDayVisits(useMyVisits().visits, useNow()));
+  const { visits } = useMyVisits(SCHEDULE_OPTIONS);
+  const visit = selectNextVisit(selectDayVisits(visits, useNow()));
   if (!visit) {
     return null;
   }
@@ -103,7 +107,7 @@ function CompletionPage({ visit, onDone }) {
 
 export function VisitCompletedScreen({ navigation, route }) {
   return (
-    <VisitLoader visitId={route.params.visitId} title="Visit">
+    <VisitLoader visitId={route.params.visitId} title="Visit" queryOptions={SCHEDULE_OPTIONS}>
       {(visit) =>
         visit.submission ? (
           <CompletionPage visit={visit} onDone={() => navigation.navigate(ROUTES.Today)} />

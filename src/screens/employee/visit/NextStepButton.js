@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 
+import { useChecklistPreload } from './useChecklistPreload.js';
 import { Button, showErrorToast } from '../../../components/ui/index.js';
 import { ROUTES } from '../../../config/routes.js';
 import { getNextStep } from '../../../domain/visitStatus.js';
@@ -12,6 +13,7 @@ export function NextStepButton({ visit, isLocating = false, shouldGrow = true, o
   const { startVisit } = useVisitSteps();
   const isStartingRef = useRef(false);
   const openChecklist = () => navigation.navigate(ROUTES.Checklist, { visitId: visit.id });
+  useChecklistPreload(visit);
 
   async function handleStart() {
     if (isStartingRef.current) {

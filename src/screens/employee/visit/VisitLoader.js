@@ -9,9 +9,9 @@ import { useMyVisit } from '../../../hooks/visits/myVisits.js';
  * Renders `children(visit)`, or a page with the loading, error or not-found state.
  * `skeleton` replaces the visit page's.
  */
-export function VisitLoader({ visitId, title, skeleton, children }) {
+export function VisitLoader({ visitId, title, skeleton, queryOptions, children }) {
   const navigation = useNavigation();
-  const { visit, isRefused, query } = useMyVisit(visitId);
+  const { visit, isRefused, query } = useMyVisit(visitId, queryOptions);
 
   if (visit) {
     return children(visit);

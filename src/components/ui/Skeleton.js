@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { Card } from './Card.js';
 import { GroupedList } from './GroupedList.js';
 import { Inline, Stack } from './Stack.js';
 import { createStyles } from '../../theme/index.js';
@@ -30,9 +31,25 @@ export function SkeletonList({ rowCount = 4, hasAvatar = false, style }) {
   );
 }
 
+/** The loading state of a form. */
+export function FormSkeleton({ fieldCount = 4 }) {
+  const styles = useStyles();
+  return (
+    <Card accessible role="progressbar" aria-label="Loading" style={styles.form}>
+      {Array.from({ length: fieldCount }, (_, index) => (
+        <Stack key={index} gap="sm">
+          <Skeleton width={index % 2 ? 120 : 72} height={12} />
+          <Skeleton height={48} />
+        </Stack>
+      ))}
+    </Card>
+  );
+}
+
 const useStyles = createStyles(({ colors, radius, spacing }) => ({
   block: { borderRadius: radius.small, backgroundColor: colors.track },
   row: { minHeight: 60, paddingHorizontal: spacing.lg },
   avatar: { borderRadius: radius.round },
+  form: { gap: 20 },
   texts: { flex: 1 },
 }));

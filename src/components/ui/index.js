@@ -46,7 +46,7 @@ export { Section, SectionHeader } from './Section.js';
 export { SegmentedControl } from './SegmentedControl.js';
 export { SelectField } from './SelectField.js';
 export { Sheet } from './Sheet.js';
-export { Skeleton, SkeletonList } from './Skeleton.js';
+export { FormSkeleton, Skeleton, SkeletonList } from './Skeleton.js';
 export { SlideIn } from './SlideIn.js';
 export { Spinner } from './Spinner.js';
 export { Inline, Stack } from './Stack.js';

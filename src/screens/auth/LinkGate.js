@@ -4,9 +4,9 @@ import { AuthPage, Button, QueryView, Skeleton, Stack } from '../../components/u
 import { ROUTES } from '../../config/routes.js';
 import { useAuth } from '../../context/AuthContext.js';
 
-function FormSkeleton() {
+function LinkFormSkeleton() {
   return (
-    <Stack gap="lg">
+    <Stack accessible role="progressbar" aria-label="Loading" gap="lg">
       <Skeleton width="70%" />
       <Skeleton height={48} />
       <Skeleton height={48} />
@@ -51,7 +51,7 @@ export function LinkGate({ query, title, unusablePages, children }) {
   }
   return (
     <AuthPage title={title}>
-      <QueryView query={query} skeleton={<FormSkeleton />} />
+      <QueryView query={query} skeleton={<LinkFormSkeleton />} />
     </AuthPage>
   );
 }

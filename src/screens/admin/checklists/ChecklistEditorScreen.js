@@ -7,6 +7,7 @@ import {
   Banner,
   Button,
   DetailPage,
+  FormSkeleton,
   IconButton,
   QueryView,
   SegmentedControl,
@@ -24,7 +25,6 @@ import { ChecklistPreview, PhoneFrame } from './ChecklistPreview.js';
 import { TemplateFields } from './TemplateFields.js';
 import { useTemplateForm } from './useTemplateForm.js';
 import { VersionHistorySheet } from './VersionHistorySheet.js';
-import { FormSkeleton } from '../Skeletons.js';
 
 const VIEW_OPTIONS = [
   { value: false, label: 'Edit' },

@@ -1,10 +1,9 @@
 import { OfflineBanner } from '../../../components/sync/OfflineBanner.js';
-import { Button, Card, QueryView, TabPage } from '../../../components/ui/index.js';
+import { Button, Card, FormSkeleton, QueryView, TabPage } from '../../../components/ui/index.js';
 import { useOrganization } from '../../../hooks/organization.js';
 import { SaveErrorBanner } from '../SaveErrorBanner.js';
 import { SettingsFields } from './SettingsFields.js';
 import { useSettingsForm } from './useSettingsForm.js';
-import { FormSkeleton } from '../Skeletons.js';
 
 const SUBTITLE = 'They apply to everyone';
 const STALE_MESSAGE =

@@ -7,6 +7,7 @@ import {
   Button,
   Card,
   DetailPage,
+  FormSkeleton,
   FormTextField,
   Inline,
   QueryView,
@@ -23,7 +24,6 @@ import { useSaveSite, useSite } from '../../../hooks/sites.js';
 import { createId } from '../../../utils/ids.js';
 import { isStaleRecordError, SaveErrorBanner } from '../SaveErrorBanner.js';
 import { SiteLocationFields } from './SiteLocationFields.js';
-import { FormSkeleton } from '../Skeletons.js';
 
 function LimitedField({ limit, requiredMessage, ...fieldProps }) {
   const validate = (text) => validateLength(text, limit, requiredMessage);

@@ -2,14 +2,13 @@ import { useState } from 'react';
 
 import { getEditedVisitValues, getNewVisitValues } from './formValues.js';
 import { VisitForm } from './VisitForm.js';
-import { DetailPage, EmptyState, QueryView } from '../../../components/ui/index.js';
+import { DetailPage, EmptyState, FormSkeleton, QueryView } from '../../../components/ui/index.js';
 import { ROUTES } from '../../../config/routes.js';
 import { isOpenVisit } from '../../../domain/visitStatus.js';
 import { useSite } from '../../../hooks/sites.js';
 import { useTemplates } from '../../../hooks/templates.js';
 import { useUser } from '../../../hooks/users.js';
 import { useVisitForEditing } from '../../../hooks/visits/adminVisits.js';
-import { FormSkeleton } from '../Skeletons.js';
 
 function getTitle({ visitId, followUpOfId }) {
   if (visitId) {

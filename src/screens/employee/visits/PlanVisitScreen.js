@@ -10,6 +10,7 @@ import {
   EmptyState,
   FormField,
   FormPage,
+  FormSkeleton,
   QueryView,
   SearchPicker,
   showToast,
@@ -101,7 +102,7 @@ export function PlanVisitScreen({ navigation }) {
   }
   return (
     <DetailPage title={TITLE}>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<FormSkeleton fieldCount={3} />}>
         {() => (
           <EmptyState
             icon="clipboard"

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { subDays } from 'date-fns';
 
 import { pressButton } from '../../../test/actions.js';
@@ -6,6 +6,7 @@ import { buildPath } from '../../../test/factories/locations.js';
 import { buildUser } from '../../../test/factories/users.js';
 import { buildVisit } from '../../../test/factories/visits.js';
 import { layOutMap, listMapFeatures } from '../../../test/map.js';
+import { HttpError } from '../../../test/memoryServer.js';
 import { renderApp } from '../../../test/renderApp.js';
 import { toDateKey } from '../../utils/dates.js';
 
@@ -71,4 +72,19 @@ test('the days after today cannot be opened', async () => {
   await openActivity({ url: '/activity' });
 
   expect(await screen.findByRole('button', { name: 'Next day' })).toBeDisabled();
+});
+
+test('a day that fails to load shows one error', async () => {
+  const { server } = await openActivity();
+  await screen.findByText('18.4 km');
+  for (const route of ['GET /users/{id}/path', 'GET /visits']) {
+    server.setRoute(route, () => {
+      throw new HttpError(400);
+    });
+  }
+
+  await pressButton('Previous day');
+
+  await waitFor(() => expect(screen.queryByText('Completed visits')).not.toBeOnTheScreen());
+  expect(screen.getAllByRole('button', { name: 'Retry' })).toHaveLength(1);
 });

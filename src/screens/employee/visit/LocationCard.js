@@ -1,13 +1,14 @@
 import { useMemo } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { LocationStatus } from './LocationStatus.js';
+import { useMapHeight } from './useMapHeight.js';
 import { MapView } from '../../../components/map/MapView.js';
 import { Card, useIsWide } from '../../../components/ui/index.js';
 
 /** The site with its radius, the employee's position once it is known, and the check's status. */
 export function LocationCard({ visit, check, onCancelCheck }) {
   const isWide = useIsWide();
+  const mapHeight = useMapHeight();
   const { site, verification } = visit;
   const { lat = null, lng } = check?.fix ?? verification ?? {};
   const isMismatch = check?.outcome === 'mismatch' || Boolean(verification?.mismatch);
@@ -31,14 +32,9 @@ export function LocationCard({ visit, check, onCancelCheck }) {
         fitKey={`${site.version}:${lat}`}
         isInteractive={isWide}
         hasControls={isWide}
-        style={isWide ? styles.wideMap : styles.map}
+        style={{ height: mapHeight }}
       />
       <LocationStatus visit={visit} check={check} onCancel={onCancelCheck} />
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  map: { height: 168 },
-  wideMap: { height: 440 },
-});

@@ -87,7 +87,7 @@ export function MismatchSheet({ check, onRetry, onContinue, onClose }) {
           label="Remark"
           placeholder="Your remark"
           value={remark}
-          hint={lengthError ?? `At least ${LIMIT.min} characters`}
+          hint={lengthError ?? `Use at least ${LIMIT.min} characters`}
           error={saveError}
           characterLimit={LIMIT.max}
           onChangeText={setRemark}

@@ -1,12 +1,21 @@
+import { StyleSheet } from 'react-native';
+
 import { NextStepButton } from './NextStepButton.js';
-import { IconButton, useIsWide } from '../../../components/ui/index.js';
+import { IconButton, useFontScale, useIsNarrow, useIsWide } from '../../../components/ui/index.js';
 import { useDeviceLinks } from '../../../components/visits/useDeviceLinks.js';
 
 export function VisitFooter({ visit, isLocating, onVerify }) {
   const isWide = useIsWide();
+  const isNarrow = useIsNarrow();
   const { openDirections, openDialer } = useDeviceLinks();
   const { site } = visit;
-  const iconProps = { variant: 'outlined', size: isWide ? 'small' : 'large' };
+  // Enlarged text moves the main button to a second row, and the icons then share the first.
+  const hasOwnRow = useFontScale() >= 1.5 && isNarrow;
+  const iconProps = {
+    variant: 'outlined',
+    size: isWide ? 'small' : 'large',
+    style: hasOwnRow && styles.halfWidth,
+  };
 
   return (
     <>
@@ -28,3 +37,5 @@ export function VisitFooter({ visit, isLocating, onVerify }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ halfWidth: { flexGrow: 1, flexBasis: '40%' } });

@@ -13,6 +13,7 @@ import { VisitLoader } from './VisitLoader.js';
 import { ConflictNotice, UnsentWorkNotice } from './VisitNotices.js';
 import { VisitOutcome } from './VisitOutcome.js';
 import { VisitSummary } from './VisitSummary.js';
+import { OfflineBanner } from '../../../components/sync/OfflineBanner.js';
 import { DetailPage, Inline, Stack, useIsWide } from '../../../components/ui/index.js';
 import { SavePdfButton } from '../../../components/visits/SavePdfButton.js';
 import { getNextStep, isOpenVisit } from '../../../domain/visitStatus.js';
@@ -59,7 +60,7 @@ function VisitPage({ visit, navigation, shouldVerify }) {
           <VisitSummary visit={visit} />
           {step && <StepIndicator step={step} />}
           <ConflictNotice visit={visit} />
-          {hasUnsentNotice && <UnsentWorkNotice visit={visit} />}
+          {hasUnsentNotice ? <UnsentWorkNotice visit={visit} /> : <OfflineBanner />}
           {!isWide && locationCard}
           <VisitOutcome visit={visit} />
           <AboutVisit visit={visit} />

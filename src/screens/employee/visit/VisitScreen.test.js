@@ -104,3 +104,12 @@ test('explains a visit that is not on the schedule', async () => {
 
   expect(await screen.findByText('This visit isn’t on your schedule')).toBeOnTheScreen();
 });
+
+test('says when the device is offline', async () => {
+  const { setOnline } = await renderVisit({ path });
+  await screen.findByText('About this visit');
+
+  await setOnline(false);
+
+  expect(screen.getByText('Offline.')).toBeOnTheScreen();
+});

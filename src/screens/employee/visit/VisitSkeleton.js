@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { useMapHeight } from './useMapHeight.js';
 import {
   Card,
   Columns,
@@ -12,9 +13,10 @@ import {
 /** The loading state of a visit: its summary, its map and its details. */
 export function VisitSkeleton() {
   const isWide = useIsWide();
+  const mapHeight = useMapHeight();
   const map = (
     <Card isPadded={false}>
-      <Skeleton height={isWide ? 440 : 168} style={styles.map} />
+      <Skeleton height={mapHeight} style={styles.map} />
       <Skeleton width="50%" style={styles.status} />
     </Card>
   );

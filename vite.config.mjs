@@ -58,7 +58,10 @@ export function createBaseConfig({ mode }) {
     plugins: [createJsxPlugin(), react()],
     define: { __DEV__: JSON.stringify(mode !== 'production'), global: 'globalThis' },
     resolve: {
-      alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
+      alias: [
+        { find: /^react-native$/, replacement: 'react-native-web' },
+        { find: /^react-native-svg$/, replacement: resolvePath('web/svg.js') },
+      ],
       extensions: EXTENSIONS,
     },
     optimizeDeps: {

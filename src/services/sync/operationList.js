@@ -26,7 +26,10 @@ export function createOperationList({ storage, locks }, userId) {
       .map(([, operation]) => operation)
       .filter(isReadable)
       .sort((first, second) => first.sequence - second.sequence);
-    if (JSON.stringify(operations) !== JSON.stringify(store.getState())) {
+    if (
+      operations.length !== store.getState().length ||
+      JSON.stringify(operations) !== JSON.stringify(store.getState())
+    ) {
       store.setState(operations);
     }
   }

@@ -42,7 +42,7 @@ def register_request_log(app: Flask) -> None:
 def configure_logging(level: int = logging.INFO) -> None:
     """Write log records to stderr with their request ID. Process entry points call this."""
     logging.basicConfig(level=level, handlers=[create_log_handler()])
-    # It writes about 75 INFO lines for each visit report, which list the characters of its text.
+    # It writes dozens of INFO lines for each visit report, which list the characters of its text.
     logging.getLogger("fontTools").setLevel(logging.WARNING)
 
 

@@ -7,7 +7,7 @@ const IMAGE_DIRECTORY = path.join(ROOT_DIRECTORY, 'docs/images');
 const PHONE_SCENES = [
   'employee-today',
   'employee-visit-verified',
-  'employee-checklist',
+  'employee-checklist-started',
   'employee-team-map',
 ];
 const DESKTOP_SCENES = { 'overview.png': 'admin-overview', 'agenda.png': 'admin-agenda' };

@@ -32,6 +32,11 @@ const SUBMIT_REFUSED = [
 ];
 
 const VISIT_SCENES = [
+  {
+    name: 'today-waiting',
+    url: VISIT_URLS.checklist,
+    steps: [...SUBMIT_OFFLINE, click('Back to Today')],
+  },
   { name: 'visit', url: VISIT_URLS.planned, states: RECORD_STATES },
   { name: 'visit-no-fix', url: VISIT_URLS.planned, position: 'noFix', steps: [VERIFY] },
   {
@@ -60,6 +65,11 @@ const VISIT_SCENES = [
   { name: 'visit-conflict', url: VISIT_URLS.conflict },
   { name: 'checklist-not-started', url: VISIT_URLS.unstartedChecklist },
   { name: 'checklist', url: VISIT_URLS.checklist, states: RECORD_STATES },
+  {
+    name: 'checklist-started',
+    url: VISIT_URLS.checklist,
+    steps: [fill('Fridge temperature', '4.5'), click('Yes', 'radio'), click('Eye level', 'radio')],
+  },
   {
     name: 'checklist-errors',
     url: VISIT_URLS.checklist,
@@ -95,11 +105,6 @@ const VISIT_SCENES = [
     name: 'completion-offline',
     url: VISIT_URLS.checklist,
     steps: SUBMIT_OFFLINE,
-  },
-  {
-    name: 'today-waiting',
-    url: VISIT_URLS.checklist,
-    steps: [...SUBMIT_OFFLINE, click('Back to Today')],
   },
   {
     name: 'completion-sending',

@@ -1,5 +1,7 @@
 const { randomUUID } = require('node:crypto');
 
+const { roundToNearestMinutes } = require('date-fns');
+
 const { createFactory } = require('../../e2e/support/factory.js');
 
 const EVERY_ITEM_TYPE = [
@@ -24,7 +26,7 @@ async function createVisit({ admin, employee }, items) {
     siteId: (await admin.get('/sites', { search: 'Riverside' })).items[0].id,
     templateId: template.id,
     templateVersion: template.version,
-    scheduledStart: new Date(),
+    scheduledStart: roundToNearestMinutes(new Date(), { nearestTo: 15 }),
     notes: 'Ask for the duty manager.',
   });
 }

@@ -1,11 +1,16 @@
+import { Platform } from 'react-native';
+
 import { darkPalette, lightPalette } from './palettes.js';
+
+// Without a fallback, a browser shows a serif until the font has loaded.
+const FALLBACK = Platform.OS === 'web' ? ', system-ui, sans-serif' : '';
 
 // Android selects a bundled font by file name, so each weight is its own family.
 const fonts = {
-  regular: 'Inter-Regular',
-  medium: 'Inter-Medium',
-  semibold: 'Inter-SemiBold',
-  bold: 'Inter-Bold',
+  regular: `Inter-Regular${FALLBACK}`,
+  medium: `Inter-Medium${FALLBACK}`,
+  semibold: `Inter-SemiBold${FALLBACK}`,
+  bold: `Inter-Bold${FALLBACK}`,
 };
 
 const createTextStyle = (fontFamily, fontSize, lineHeight, letterSpacing = 0) => ({

@@ -25,6 +25,7 @@ export function ActivityScreen({ navigation }) {
         date={date}
         deviceVisits={visits}
         onVisitPress={(visitId) => navigation.navigate(ROUTES.Visit, { visitId })}
+        onSharingPress={() => navigation.navigate(ROUTES.Profile)}
       />
     </TabPage>
   );

@@ -61,6 +61,14 @@ test('a day without pings or visits says so', async () => {
   expect(await screen.findByText('No visits completed')).toBeOnTheScreen();
 });
 
+test('a day without pings has no distance', async () => {
+  await openActivity({ url: '/activity' });
+
+  await screen.findByText('No travel recorded');
+
+  expect(screen.queryByText(/km/)).not.toBeOnTheScreen();
+});
+
 test('a day past retention keeps its distance', async () => {
   await openActivity({ paths: [{ ...path, segments: [], gaps: [], isPurged: true }] });
 

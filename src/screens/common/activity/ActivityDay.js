@@ -25,8 +25,17 @@ import { formatDuration, formatKilometers } from '../../../utils/format.js';
 
 const NO_VISITS = [];
 
-/** One person's day. `deviceVisits` adds those completed on this device and not yet sent. */
-export function ActivityDay({ userId, date, deviceVisits = NO_VISITS, onVisitPress }) {
+/**
+ * One person's day. `deviceVisits` adds those completed on this device and not yet sent.
+ * `onSharingPress` is offered on a day without a path.
+ */
+export function ActivityDay({
+  userId,
+  date,
+  deviceVisits = NO_VISITS,
+  onVisitPress,
+  onSharingPress,
+}) {
   const styles = useStyles();
   const isWide = useIsWide();
   const isOnline = useIsOnline();
@@ -40,6 +49,8 @@ export function ActivityDay({ userId, date, deviceVisits = NO_VISITS, onVisitPre
     () => listCompletedVisits(visitsQuery.data ?? [], deviceVisits, dateKey),
     [visitsQuery.data, deviceVisits, dateKey],
   );
+  // Without recorded positions the distance is unknown, although the API reports 0.
+  const hasDistance = path?.distanceM > 0 || path?.segments.length > 0;
   const hasVisits = Boolean(visitsQuery.data) || visits.length > 0;
 
   if (!path && !hasVisits && pathQuery.isError && visitsQuery.isError) {
@@ -51,6 +62,7 @@ export function ActivityDay({ userId, date, deviceVisits = NO_VISITS, onVisitPre
       visits={visits}
       fitKey={`${dateKey}:${Boolean(path)}:${visits.length}`}
       onVisitPress={onVisitPress}
+      onSharingPress={onSharingPress}
     />
   );
   return (
@@ -61,7 +73,7 @@ export function ActivityDay({ userId, date, deviceVisits = NO_VISITS, onVisitPre
             tone="warning"
             icon="wifi-off"
             title="Offline."
-            message="This may be out of date."
+            message="Showing what’s saved on this device."
           />
         )}
         {!isWide && (
@@ -71,7 +83,10 @@ export function ActivityDay({ userId, date, deviceVisits = NO_VISITS, onVisitPre
         )}
         <NumberStrip
           items={[
-            { label: 'Distance', value: formatKilometers(path?.distanceM) },
+            {
+              label: 'Distance',
+              value: hasDistance ? formatKilometers(path.distanceM) : undefined,
+            },
             { label: 'Visits', value: hasVisits ? visits.length : undefined },
             {
               label: 'On site',

@@ -17,7 +17,7 @@ function describeMissingPath(path) {
     : { title: 'No travel recorded', message: 'A path is recorded while location sharing is on.' };
 }
 
-export function ActivityMap({ pathQuery, visits, fitKey, onVisitPress }) {
+export function ActivityMap({ pathQuery, visits, fitKey, onVisitPress, onSharingPress }) {
   const styles = useStyles();
   const isWide = useIsWide();
   const path = pathQuery.data;
@@ -31,7 +31,16 @@ export function ActivityMap({ pathQuery, visits, fitKey, onVisitPress }) {
 
   function renderPath() {
     if (markers.length === 0) {
-      return <EmptyState icon="map" tone="neutral" {...describeMissingPath(path)} />;
+      return (
+        <EmptyState
+          icon="map"
+          tone="neutral"
+          {...describeMissingPath(path)}
+          actionLabel={path.isPurged ? undefined : 'Sharing settings'}
+          actionVariant="secondary"
+          onAction={onSharingPress}
+        />
+      );
     }
     return (
       <MapView

@@ -16,7 +16,8 @@ function ThemedStatusBar() {
 
 function showRejectionToast({ title, subject }) {
   showToast({
-    tone: 'danger',
+    // An error toast would cover the banner that offers Review.
+    tone: 'warning',
     message: `${title} not sent: ${subject}. It’s kept on this device.`,
   });
 }

@@ -66,7 +66,13 @@ function ToastContent({ message, tone, actionLabel, onAction }) {
   return (
     <View style={styles.notice}>
       <Icon name={ICONS[tone]} size={18} color={tones[tone].dot} />
-      <Text role="alert" aria-live="polite" color="onInverse" style={styles.message}>
+      <Text
+        role="alert"
+        aria-live="polite"
+        color="onInverse"
+        maxFontSizeMultiplier={1.5}
+        style={styles.message}
+      >
         {message}
       </Text>
       {actionLabel && (

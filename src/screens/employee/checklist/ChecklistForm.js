@@ -98,7 +98,13 @@ export const ChecklistForm = memo(function ChecklistForm({ visit, items, isHidde
       }
       footerNote={
         invalidCount > 0 && (
-          <Text role="alert" variant="secondary" color="danger" align={isWide ? 'right' : 'center'}>
+          <Text
+            role="alert"
+            variant="secondary"
+            color="danger"
+            maxFontSizeMultiplier={1.3}
+            align={isWide ? 'right' : 'center'}
+          >
             {`${formatCount(invalidCount, 'item needs', 'items need')} your attention`}
           </Text>
         )

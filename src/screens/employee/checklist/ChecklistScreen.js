@@ -72,6 +72,11 @@ function ChecklistPage({ visit, navigation, isPreloaded }) {
           icon="clipboard"
           tone="neutral"
           title={step ? 'Start the visit first' : 'This checklist is closed'}
+          message={
+            step
+              ? 'The checklist opens once you’ve verified your location and started.'
+              : 'The visit shows how it ended.'
+          }
           actionLabel="Open the visit"
           onAction={() => navigation.popTo(ROUTES.Visit, { visitId: visit.id })}
         />
@@ -80,7 +85,7 @@ function ChecklistPage({ visit, navigation, isPreloaded }) {
   }
   if (!templateQuery.data) {
     return (
-      <DetailPage title={visit.templateName} subtitle={visit.site.name}>
+      <DetailPage title={visit.templateName} subtitle={visit.site.name} width="wide">
         <QueryView query={templateQuery} skeleton={<ChecklistSkeleton />} />
       </DetailPage>
     );

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { enterText, pressButton } from '../../../../test/actions.js';
 import { buildItem } from '../../../../test/factories/templates.js';
+import { HttpError } from '../../../../test/memoryServer.js';
 import { buildStartedFields, renderVisit } from '../../../../test/renderVisit.js';
 
 const STOCKED = buildItem({
@@ -209,4 +210,15 @@ test('a wide window lists the status of each item', async () => {
 
   expect(screen.getByRole('button', { name: 'Go to Stocked?: Flagged' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Go to Fridge: Not answered' })).toBeOnTheScreen();
+});
+
+test('a refused submission is not announced as a completed visit', async () => {
+  const { server } = await renderChecklist([FRIDGE]);
+  server.setRoute('POST /submissions', () => {
+    throw new HttpError(403, 'forbidden', 'This visit is not yours.');
+  });
+
+  await pressButton('Submit');
+
+  expect(await screen.findByRole('heading', { name: 'Checklist not sent' })).toBeOnTheScreen();
 });

@@ -24,7 +24,7 @@ import { selectDayVisits, selectNextVisit } from '../../../domain/schedule.js';
 import { useTemplateVersion } from '../../../hooks/templates.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { useMyVisits } from '../../../hooks/visits/myVisits.js';
-import { createStyles } from '../../../theme/index.js';
+import { createStyles, useTheme } from '../../../theme/index.js';
 import { formatDuration } from '../../../utils/format.js';
 import { VisitLoader } from '../visit/VisitLoader.js';
 import { ConflictNotice, UnsentWorkNotice } from '../visit/VisitNotices.js';
@@ -73,21 +73,35 @@ function NextVisit() {
   );
 }
 
+function describeOutcome(visit) {
+  if (visit.syncStatus === 'failed') {
+    return { title: 'Checklist not sent', icon: 'alert-triangle', tone: 'warning' };
+  }
+  const title = visit.conflict ? 'Checklist submitted' : 'Visit completed';
+  return { title, icon: 'check', tone: 'success' };
+}
+
 function CompletionPage({ visit, onDone }) {
   const styles = useStyles();
   const isWide = useIsWide();
+  const { tones } = useTheme();
+  const { title, icon, tone } = describeOutcome(visit);
+  const doneButton = (
+    <Button label="Back to Today" size="large" shouldGrow={!isWide} onPress={onDone} />
+  );
 
   return (
     <PageLayout
       style={{ paddingTop: useSafeAreaInsets().top }}
-      footer={<Button label="Back to Today" shouldGrow={!isWide} onPress={onDone} />}
+      contentStyle={isWide && styles.wideContent}
+      footer={!isWide && doneButton}
     >
       <Stack gap="xs" style={styles.hero}>
-        <View style={styles.ring}>
-          <IconBadge icon="check" tone="success" size={88} />
+        <View style={[styles.ring, { borderColor: tones[tone].border }]}>
+          <IconBadge icon={icon} tone={tone} size={88} />
         </View>
         <Text variant="largeTitle" headingLevel={1} maxFontSizeMultiplier={1.5} align="center">
-          {visit.conflict ? 'Checklist submitted' : 'Visit completed'}
+          {title}
         </Text>
         <Text color="textSecondary" align="center">
           {visit.site.name}
@@ -101,6 +115,7 @@ function CompletionPage({ visit, onDone }) {
         <Banner tone="success" title="Sent." message="Your supervisor can see it now." />
       )}
       <NextVisit />
+      {isWide && doneButton}
     </PageLayout>
   );
 }
@@ -119,12 +134,12 @@ export function VisitCompletedScreen({ navigation, route }) {
   );
 }
 
-const useStyles = createStyles(({ radius, spacing, tones }) => ({
+const useStyles = createStyles(({ radius, spacing }) => ({
+  wideContent: { justifyContent: 'center', maxWidth: 600, paddingBottom: 120 },
   hero: { alignItems: 'center', paddingTop: 56, paddingBottom: spacing.md },
   ring: {
     marginBottom: spacing.md,
     borderRadius: radius.round,
     borderWidth: 2,
-    borderColor: tones.success.border,
   },
 }));

@@ -5,11 +5,14 @@ import { DetailPage, EmptyState, QueryView } from '../../../components/ui/index.
 import { ROUTES } from '../../../config/routes.js';
 import { useMyVisit } from '../../../hooks/visits/myVisits.js';
 
-/**
- * Renders `children(visit)`, or a page with the loading, error or not-found state.
- * `skeleton` replaces the visit page's.
- */
-export function VisitLoader({ visitId, title, skeleton, queryOptions, children }) {
+/** Renders `children(visit)`, or a page with the loading, error or not-found state. */
+export function VisitLoader({
+  visitId,
+  title,
+  skeleton = <VisitSkeleton />,
+  queryOptions,
+  children,
+}) {
   const navigation = useNavigation();
   const { visit, isRefused, query } = useMyVisit(visitId, queryOptions);
 
@@ -17,7 +20,7 @@ export function VisitLoader({ visitId, title, skeleton, queryOptions, children }
     return children(visit);
   }
   return (
-    <DetailPage title={title} width={skeleton ? 'content' : 'wide'}>
+    <DetailPage title={title} width="wide">
       {isRefused ? (
         <EmptyState
           icon="calendar"
@@ -28,7 +31,7 @@ export function VisitLoader({ visitId, title, skeleton, queryOptions, children }
           onAction={() => navigation.navigate(ROUTES.Today)}
         />
       ) : (
-        <QueryView query={query} skeleton={skeleton ?? <VisitSkeleton />} />
+        <QueryView query={query} skeleton={skeleton} />
       )}
     </DetailPage>
   );

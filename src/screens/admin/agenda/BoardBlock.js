@@ -110,7 +110,7 @@ export function VisitBlock({ entry, frame, personName, now, state, handlers, onT
         />
         <DurationMark
           frame={frame}
-          color={status === 'in_progress' ? blockColors.text : blockColors.border}
+          color={status === 'in_progress' && !state.isMuted ? blockColors.text : blockColors.border}
         />
       </Touchable>
     </View>

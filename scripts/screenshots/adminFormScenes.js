@@ -96,13 +96,17 @@ const FORM_SCENES = [
   {
     name: 'people-invite-errors',
     url: '/admin/people',
-    steps: [click('Invite'), fill('E-mail addresses', 'ada'), click(/^Send/)],
+    steps: [click('Invite'), click(/^Send/)],
     states: DIALOG_STATES,
   },
   {
     name: 'people-invite-refused',
     url: '/admin/people',
-    steps: [click('Invite'), fill('E-mail addresses', 'jonas.berg@example.com'), click(/^Send/)],
+    steps: [
+      click('Invite'),
+      fill('E-mail addresses', 'jonas.berg@example.com\nada'),
+      click(/^Send/),
+    ],
   },
   { name: 'person-edit', url: PERSON_URL, steps: [click('Name and role')] },
   {

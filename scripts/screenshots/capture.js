@@ -51,9 +51,13 @@ async function openScene(page, url, scene, state) {
   await page.context().setOffline(false);
   await page.goto(url);
   await page.getByRole('heading').first().waitFor();
-  for (const step of [...(scene.steps ?? []), state.finish].filter(Boolean)) {
+  for (const step of scene.steps ?? []) {
     await waitForData(page, state);
     await step(page);
+  }
+  if (state.finish) {
+    await waitForRender(page, state);
+    await state.finish(page);
   }
   // Otherwise the control under the last click shows its hover colour.
   await page.mouse.move(0, 0);

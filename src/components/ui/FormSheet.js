@@ -29,7 +29,12 @@ export function FormSheet({
       footer={
         <>
           {secondaryButton ?? (
-            <Button label={closeLabel} variant="secondary" onPress={requestClose} />
+            <Button
+              label={closeLabel}
+              variant="secondary"
+              shouldGrowOnPhone
+              onPress={requestClose}
+            />
           )}
           <Button
             label={submitLabel}

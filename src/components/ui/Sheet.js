@@ -74,7 +74,7 @@ export function Sheet({
       >
         <Inline gap="md" style={styles.header}>
           {icon && !isNarrow && <IconBadge icon={icon} tone={tone} />}
-          <View style={styles.titles}>
+          <View style={[styles.titles, Boolean(subtitle) && styles.subtitled]}>
             <Text variant="heading" headingLevel={2} maxFontSizeMultiplier={HEADER_FONT_SCALE}>
               {title}
             </Text>
@@ -119,11 +119,12 @@ const useStyles = createStyles(({ colors, radius, shadows, spacing }) => ({
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },
-  dialog: { paddingHorizontal: spacing.xs, borderRadius: radius.sheet },
+  dialog: { maxHeight: 760, paddingHorizontal: spacing.xs, borderRadius: radius.sheet },
   panel: { flexGrow: 1, paddingHorizontal: spacing.sm },
   tall: { height: 620 },
   header: { padding: spacing.xs, paddingLeft: spacing.lg, paddingTop: spacing.md },
   titles: { flex: 1 },
+  subtitled: { paddingVertical: spacing.xs },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   list: { flex: 1 },
   footer: { justifyContent: 'flex-end', paddingHorizontal: spacing.lg, paddingTop: spacing.md },

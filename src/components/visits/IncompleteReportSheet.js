@@ -65,9 +65,9 @@ export function IncompleteReportSheet({ visit, subtitle, isOpen, onClose }) {
       onClose={onClose}
       footer={
         <>
-          <Button shouldGrow label="Cancel" variant="secondary" onPress={onClose} />
+          <Button shouldGrowOnPhone label="Cancel" variant="secondary" onPress={onClose} />
           <Button
-            shouldGrow
+            shouldGrowOnPhone
             label="Send report"
             isLoading={formState.isSubmitting}
             onPress={sendReport}

@@ -7,7 +7,6 @@ import {
   Banner,
   Button,
   DetailPage,
-  FormSkeleton,
   IconButton,
   QueryView,
   SegmentedControl,
@@ -25,6 +24,7 @@ import { ChecklistPreview, PhoneFrame } from './ChecklistPreview.js';
 import { TemplateFields } from './TemplateFields.js';
 import { useTemplateForm } from './useTemplateForm.js';
 import { VersionHistorySheet } from './VersionHistorySheet.js';
+import { SplitFormSkeleton } from '../Skeletons.js';
 
 const VIEW_OPTIONS = [
   { value: false, label: 'Edit' },
@@ -171,8 +171,8 @@ export function ChecklistEditorScreen({ navigation, route }) {
   const source = query.data;
   if (sourceId && !source) {
     return (
-      <DetailPage title="Checklist">
-        <QueryView query={query} skeleton={<FormSkeleton />} />
+      <DetailPage title="Checklist" width="wide">
+        <QueryView query={query} skeleton={<SplitFormSkeleton formFlex={2} asideFlex={1} />} />
       </DetailPage>
     );
   }

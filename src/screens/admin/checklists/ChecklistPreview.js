@@ -80,7 +80,7 @@ export const ChecklistPreview = memo(function ChecklistPreview({ items, selected
 
 const useStyles = createStyles(({ colors, radius, spacing }) => ({
   column: {
-    width: '40%',
+    width: '45%',
     maxWidth: 400,
     gap: spacing.sm,
     paddingTop: spacing.xl,

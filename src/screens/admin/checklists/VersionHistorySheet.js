@@ -25,8 +25,10 @@ function VersionList({ query, onSelect }) {
     <GroupedListCell index={index} rowCount={versions.length}>
       <ListRow
         hasChevron
-        title={joinDetails(`Version ${version.version}`, formatSavedAt(version))}
+        title={`Version ${version.version}`}
+        numberOfLines={0}
         subtitle={joinDetails(
+          formatSavedAt(version),
           formatCount(version.items.length, 'question'),
           versions[index + 1] && listVersionChanges(version, versions[index + 1]).join(', '),
         )}

@@ -11,6 +11,7 @@ import {
   Section,
   SelectField,
   Text,
+  useFontScale,
 } from '../../../components/ui/index.js';
 import {
   assignColumnField,
@@ -21,6 +22,7 @@ import { useTemplates } from '../../../hooks/templates.js';
 import { createStyles } from '../../../theme/index.js';
 import { formatCount, joinDetails } from '../../../utils/format.js';
 
+const MIN_TEXT_WIDTH = 110;
 const FIELD_OPTIONS = [
   { value: null, label: 'Don’t import' },
   ...Object.entries(IMPORT_FIELD_LABELS).map(([value, label]) => ({ value, label })),
@@ -28,10 +30,11 @@ const FIELD_OPTIONS = [
 
 function ColumnRow({ column, index, field, onChange }) {
   const styles = useStyles();
+  const fontScale = useFontScale();
   const title = column.header || `Column ${formatColumnLetters(index)}`;
   return (
     <Inline shouldWrap gap="md" style={styles.row}>
-      <View style={styles.texts}>
+      <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
         <Text variant="bodyStrong" color={field ? 'text' : 'caption'} numberOfLines={1}>
           {title}
         </Text>
@@ -110,7 +113,7 @@ export function ColumnsStep({ file, preview, options, onOptionsChange, onContinu
       footerNote={renderNote()}
       footer={
         <>
-          <Button label="Change file" variant="secondary" onPress={onBack} />
+          <Button label="Change file" variant="secondary" shouldGrowOnPhone onPress={onBack} />
           <Button
             label="Continue"
             shouldGrowOnPhone
@@ -151,6 +154,6 @@ export function ColumnsStep({ file, preview, options, onOptionsChange, onContinu
 
 const useStyles = createStyles(({ spacing }) => ({
   row: { paddingHorizontal: spacing.lg, paddingVertical: 10 },
-  texts: { flexGrow: 3, flexShrink: 1, flexBasis: 110 },
+  texts: { flexGrow: 3, flexShrink: 1 },
   select: { flexGrow: 1, flexBasis: 160 },
 }));

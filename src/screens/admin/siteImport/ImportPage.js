@@ -13,7 +13,13 @@ export function ImportPage({ step, file, children, ...pageProps }) {
       header={
         step && (
           <Stack gap="sm">
-            <Text variant="label" weight="semibold" color="text" headingLevel={2}>
+            <Text
+              variant="label"
+              weight="semibold"
+              color="text"
+              headingLevel={2}
+              maxFontSizeMultiplier={1.3}
+            >
               {`${stepLabel} · ${STEP_TITLES[step - 1]}`}
             </Text>
             <ProgressBar isSegmented label={stepLabel} value={step} max={STEP_TITLES.length} />

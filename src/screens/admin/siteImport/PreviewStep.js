@@ -59,7 +59,11 @@ function ImportStatus({ summary, importSites }) {
     );
   }
   if (!isPending) {
-    return <Text variant="secondary">{describeImport(summary)}</Text>;
+    return (
+      <Text variant="secondary" maxFontSizeMultiplier={1.3}>
+        {describeImport(summary)}
+      </Text>
+    );
   }
   const label =
     uploadedFraction < 1
@@ -107,6 +111,7 @@ export function PreviewStep({ file, summary, importSites, onImport, onBack }) {
             label="Columns"
             icon="chevron-left"
             variant="secondary"
+            shouldGrowOnPhone
             isDisabled={importSites.isPending}
             onPress={onBack}
           />

@@ -7,7 +7,6 @@ import {
   Button,
   Card,
   DetailPage,
-  FormSkeleton,
   FormTextField,
   Inline,
   QueryView,
@@ -24,6 +23,7 @@ import { useSaveSite, useSite } from '../../../hooks/sites.js';
 import { createId } from '../../../utils/ids.js';
 import { isStaleRecordError, SaveErrorBanner } from '../SaveErrorBanner.js';
 import { SiteLocationFields } from './SiteLocationFields.js';
+import { SplitFormSkeleton } from '../Skeletons.js';
 
 function LimitedField({ limit, requiredMessage, ...fieldProps }) {
   const validate = (text) => validateLength(text, limit, requiredMessage);
@@ -158,8 +158,8 @@ export function SiteFormScreen({ navigation, route }) {
   const query = useSite(siteId);
   if (siteId && !query.data) {
     return (
-      <DetailPage title="Edit site">
-        <QueryView query={query} skeleton={<FormSkeleton />} />
+      <DetailPage title="Edit site" width="wide">
+        <QueryView query={query} skeleton={<SplitFormSkeleton formFlex={2} asideFlex={3} />} />
       </DetailPage>
     );
   }

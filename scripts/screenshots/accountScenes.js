@@ -1,6 +1,8 @@
 const { disconnectNetwork } = require('./employeeSteps.js');
 const { APPEARANCE_STATES } = require('./states.js');
 const { click, fill, waitForText } = require('./steps.js');
+const ACCOUNTS = require('../../dev/accounts.json');
+const { submitLogin } = require('../../e2e/support/browser.js');
 
 const EMAIL_LABEL = 'Company e-mail';
 
@@ -20,7 +22,18 @@ const INVITATION_URL = createMailUrl(({ admin }) =>
   admin.post('/auth/invite', { invitees: [{ email: 'ada.moss@example.com', name: 'Ada Moss' }] }),
 );
 
-const holdAuthRequests = (page) => page.route('**/api/auth/**', () => {});
+const holdAuthRequests = (page) => page.route(/\/api\/auth\/(login|password)/, () => {});
+const acceptPassword = (page) =>
+  page.route('**/api/auth/password', (route) => route.fulfill({ status: 204 }));
+const rejectTokens = (page) =>
+  page.route(/\/api\/(?!auth\/login|dev\/)/, (route) =>
+    route.fulfill({ status: 401, json: { code: 'invalid_token', message: '', fields: {} } }),
+  );
+const signInAsEmployee = (page) =>
+  submitLogin(
+    page,
+    ACCOUNTS.find(({ role }) => role === 'employee'),
+  );
 const ENTER_LOGIN = [fill(EMAIL_LABEL, 'nobody@example.com'), fill('Password', 'incorrect')];
 
 const SAVE_PASSWORD = [
@@ -46,9 +59,10 @@ const SIGNED_OUT_SCENES = [
     steps: [...ENTER_LOGIN, click('Sign in'), (page) => page.getByRole('alert').first().waitFor()],
   },
   {
-    name: 'login-saving',
+    name: 'login-submit',
     url: '/login',
     steps: [holdAuthRequests, ...ENTER_LOGIN, click('Sign in')],
+    states: ['saving'],
   },
   {
     name: 'login-offline',
@@ -69,7 +83,7 @@ const SIGNED_OUT_SCENES = [
   { name: 'reset-password', url: RESET_URL },
   { name: 'reset-password-expired', url: '/reset-password?code=expired' },
   {
-    name: 'reset-password-loading',
+    name: 'reset-password-link',
     url: '/reset-password?code=any',
     steps: [reloadLink(() => {})],
     states: ['loading'],
@@ -82,6 +96,11 @@ const SIGNED_OUT_SCENES = [
   { name: 'invitation', url: INVITATION_URL, states: ['default', 'dark', 'large-text'] },
   { name: 'invitation-errors', url: INVITATION_URL, steps: [click('Join')] },
   { name: 'invitation-expired', url: '/accept-invitation?code=expired' },
+  {
+    name: 'login-session-ended',
+    url: '/login',
+    steps: [rejectTokens, signInAsEmployee, waitForText('Your session ended.')],
+  },
 ];
 
 const SIGNED_IN_SCENES = [
@@ -89,9 +108,16 @@ const SIGNED_IN_SCENES = [
   { name: 'deletion-request', url: '/profile', steps: [click('Request deletion of my data')] },
   { name: 'password', url: '/profile/password', states: ['default', 'dark', 'large-text'] },
   {
-    name: 'password-saving',
+    name: 'password-submit',
     url: '/profile/password',
     steps: [holdAuthRequests, ...SAVE_PASSWORD],
+    states: ['saving'],
+  },
+  {
+    name: 'password-changed',
+    url: '/profile',
+    steps: [acceptPassword, click('Change password'), ...SAVE_PASSWORD],
+    states: ['saved'],
   },
   {
     name: 'password-offline',

@@ -41,7 +41,7 @@ const STATES = {
     expectedError: /status of 500/,
   },
   offline: { finish: (page) => page.context().setOffline(true) },
-  saving: { prepare: interceptWrites(() => {}) },
+  saving: { isPending: true, prepare: interceptWrites(() => {}) },
   'save-failed': {
     isTransient: true,
     prepare: interceptWrites((route) => route.fulfill({ status: 500 })),

@@ -42,6 +42,16 @@ test('the sidebar opens a tab from a pushed screen', async () => {
   expect(screen.queryByRole('tab')).toBeNull();
 });
 
+test('the sidebar marks Profile, not a tab, on a page of the profile', async () => {
+  await renderApp({ url: '/profile', width: DESKTOP_WIDTH });
+  await findHeading('Profile');
+  await pressButton('Who can see what');
+
+  const currentLinks = screen.getAllByRole('link').filter(({ props }) => props['aria-current']);
+
+  expect(currentLinks).toEqual([screen.getByRole('link', { name: /^Profile/ })]);
+});
+
 test('Back from a linked screen leads to the tab that it belongs to', async () => {
   await renderApp({ role: 'admin', url: '/admin/visits/edit' });
   await screen.findByText('Create a checklist first');

@@ -9,14 +9,20 @@ import { ROUTES } from '../config/routes.js';
 import { useAuth } from '../context/AuthContext.js';
 import { createStyles } from '../theme/index.js';
 
-/** Returns the name of the tab that is open, or that lies beneath the pushed screens. */
-function useCurrentTabName(navigation) {
+const PROFILE_ROUTES = [ROUTES.Profile, ROUTES.ChangePassword, ROUTES.Privacy, ROUTES.Sync];
+
+/** Returns Profile on its pages, and otherwise the tab that is open or beneath the pushed screens. */
+function useCurrentLinkName(navigation) {
   const subscribe = useCallback(
     (listener) => navigation.addListener('state', listener),
     [navigation],
   );
   return useSyncExternalStore(subscribe, () => {
-    const tabState = navigation.isReady() && navigation.getRootState().routes[0].state;
+    const routes = navigation.isReady() ? navigation.getRootState().routes : [];
+    if (PROFILE_ROUTES.includes(routes.at(-1)?.name)) {
+      return ROUTES.Profile;
+    }
+    const tabState = routes[0]?.state;
     return tabState ? tabState.routes[tabState.index ?? 0].name : undefined;
   });
 }
@@ -45,7 +51,7 @@ export function Sidebar({ screens }) {
   const navigation = useNavigation();
   const { top, bottom } = useSafeAreaInsets();
   const { user, isAdmin } = useAuth();
-  const currentName = useCurrentTabName(navigation) ?? screens[0]?.name;
+  const currentName = useCurrentLinkName(navigation) ?? screens[0]?.name;
 
   return (
     <View
@@ -82,6 +88,8 @@ export function Sidebar({ screens }) {
         title={user.name}
         subtitle={isAdmin ? 'Admin' : 'Employee'}
         leading={<Avatar name={user.name} />}
+        aria-current={currentName === ROUTES.Profile ? 'page' : undefined}
+        isSelected={currentName === ROUTES.Profile}
         hasChevron={false}
         numberOfLines={1}
         onPress={() => navigation.navigate(ROUTES.Profile)}

@@ -16,8 +16,6 @@ import {
   StatusChip,
   Text,
   useConfirm,
-  useFontScale,
-  useIsNarrow,
 } from '../../components/ui/index.js';
 import { ROUTES } from '../../config/routes.js';
 import { useAuth } from '../../context/AuthContext.js';
@@ -88,18 +86,18 @@ function SignOutRow() {
 function IdentityCard() {
   const { user } = useAuth();
   const { label, icon } = ROLES[user.role];
-  const isNarrow = useIsNarrow();
-  const Layout = useFontScale() > 1 && isNarrow ? Stack : Inline;
   return (
     <Card>
-      <Layout gap="lg">
+      <Inline shouldWrap gap="lg">
         <Avatar name={user.name} size={64} />
         <View style={styles.identity}>
           <Text variant="title">{user.name}</Text>
-          <Text variant="secondary">{user.email}</Text>
+          <Text variant="secondary" maxFontSizeMultiplier={1.5}>
+            {user.email}
+          </Text>
           <StatusChip label={label} icon={icon} style={styles.role} />
         </View>
-      </Layout>
+      </Inline>
     </Card>
   );
 }

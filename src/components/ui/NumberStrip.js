@@ -83,7 +83,7 @@ const useStyles = createStyles(({ colors, spacing }) => ({
     paddingVertical: 14,
   },
   cell: { flexGrow: 1 },
-  compact: { paddingHorizontal: spacing.xs },
+  compact: { paddingHorizontal: 2 },
   large: { gap: spacing.xs, paddingHorizontal: 18, paddingVertical: spacing.xs },
   divided: { borderLeftWidth: 1, borderLeftColor: colors.divider },
   active: { opacity: 0.75 },

@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { DISPLAY_STATUSES, getDisplayStatus, getLocationFlag } from '../../domain/visitStatus.js';
 import { Inline, StatusChip } from '../ui/index.js';
 
@@ -11,9 +13,11 @@ export function VisitStatusChip({ visit, now = Date.now(), hasFlags = false }) {
     return chip;
   }
   return (
-    <Inline shouldWrap>
+    <Inline shouldWrap gap="xs" style={styles.chips}>
       {chip}
       <StatusChip {...DISPLAY_STATUSES[locationFlag]} />
     </Inline>
   );
 }
+
+const styles = StyleSheet.create({ chips: { maxWidth: '100%' } });

@@ -46,7 +46,7 @@ export function ImportResult({ file, summary, onOpenSites, onOpenAgenda }) {
           <Text variant="secondary">
             {seriesCount > 0
               ? `With ${formatCount(seriesCount, 'weekly visit plan')}. The next four weeks are on the Agenda.`
-              : 'You can now plan visits to them.'}
+              : 'You can now plan visits there.'}
           </Text>
         </Stack>
       </Inline>

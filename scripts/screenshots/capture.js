@@ -6,8 +6,7 @@ const { listViolations } = require('../../e2e/support/browser.js');
 const HEIGHTS = { 320: 640, 390: 844, 820: 1180, 1440: 900 };
 // The widths at which tables, and then the sidebar, appear.
 const LAYOUT_BREAKPOINTS = [700, 900];
-// A button's spinner is `aria-hidden`.
-const PLACEHOLDER_SELECTOR = '[role=progressbar][aria-label^=Loading]:not([aria-hidden]):visible';
+const PLACEHOLDER_SELECTOR = '[role=progressbar][aria-label^=Loading]:visible';
 const TRANSITION_MS = 400;
 const MAP_RENDER_MS = 1500;
 

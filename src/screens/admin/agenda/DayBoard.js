@@ -83,7 +83,8 @@ export function DayBoard({
 
   // When the axis is wider than the board, open it near the current time.
   useEffect(() => {
-    const x = Date.now() < scale.axis.end ? scale.toX(Date.now()) - 3 * scale.hourWidth : 0;
+    const hourIndex = Math.floor(scale.toX(Date.now()) / scale.hourWidth);
+    const x = Date.now() < scale.axis.end ? (hourIndex - 2) * scale.hourWidth : 0;
     scrollRef.current.scrollTo({ x: Math.max(x, 0), animated: false });
   }, [scale]);
 

@@ -1,4 +1,5 @@
 import { useCallback, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { LiveIndicator } from './LiveIndicator.js';
 import { PersonDaySummary } from './PersonDaySummary.js';
@@ -10,7 +11,7 @@ import { NobodySharing } from '../../../components/team/NobodySharing.js';
 import { PeopleList } from '../../../components/team/PeopleList.js';
 import { PeopleMapLayout } from '../../../components/team/PeopleMapLayout.js';
 import { PersonCard } from '../../../components/team/PersonCard.js';
-import { NoResults, useSearchParam } from '../../../components/ui/index.js';
+import { Banner, NoResults, useSearchParam } from '../../../components/ui/index.js';
 import { ROUTES } from '../../../config/routes.js';
 import { filterPeople, getLiveState } from '../../../domain/liveLocations.js';
 import { useLiveLocations } from '../../../hooks/live.js';
@@ -49,6 +50,9 @@ export function LiveMapScreen({ navigation, route }) {
     return [...day.markers, ...people];
   }, [positions, selectedPosition, serverNow, day.markers]);
 
+  const hasOnlyNotSharing =
+    live?.isWorkingTime && items.length === 0 && notSharingMatches.length > 0;
+
   function handleMarkerPress(id) {
     if (items.some(({ userId }) => userId === id)) {
       selectPerson(id);
@@ -62,7 +66,18 @@ export function LiveMapScreen({ navigation, route }) {
       title="Live Map"
       status={live && <LiveIndicator query={query} isWorkingTime={live.isWorkingTime} />}
       search={{ label: 'Search people', ...fieldProps }}
-      banner={<LiveUpdateBanner query={query} updatedAt={updatedAt} />}
+      banner={
+        <>
+          <LiveUpdateBanner query={query} updatedAt={updatedAt} />
+          {hasOnlyNotSharing && (
+            <Banner
+              icon="users"
+              message="People appear on the map once they share their location."
+              style={styles.banner}
+            />
+          )}
+        </>
+      }
       filters={
         (items.length > 0 || stateFilter) && (
           <StateFilter
@@ -116,3 +131,5 @@ export function LiveMapScreen({ navigation, route }) {
     />
   );
 }
+
+const styles = StyleSheet.create({ banner: { marginHorizontal: 16 } });

@@ -77,6 +77,7 @@ export function GettingStarted({ setup }) {
             key={key}
             title={title}
             subtitle={subtitle}
+            numberOfLines={0}
             leading={
               <IconBadge
                 icon={setup[key] ? 'check' : icon}

@@ -36,7 +36,7 @@ export function ReviewItemsScreen({ navigation, route }) {
   const isWide = useIsWide();
   const kind = Object.keys(REVIEW_KINDS).find((key) => key === route.params?.kind);
   const query = useReviewItems(kind);
-  const counts = useReviewCounts().data;
+  const kindOptions = listKindOptions(useReviewCounts().data, kind);
   const { rows, dialogs } = useAttentionRows(query.data, kind);
   const refreshProps = usePullToRefresh(query.refetch);
   // Null outside selection mode.
@@ -65,15 +65,17 @@ export function ReviewItemsScreen({ navigation, route }) {
 
   const renderList = () => (
     <>
-      <ChoiceChips
-        label="Kind of problem"
-        isScrollable={!isWide}
-        options={listKindOptions(counts, kind)}
-        value={kind ?? ALL_KINDS}
-        onChange={(value) =>
-          navigation.setParams({ kind: value === ALL_KINDS ? undefined : value })
-        }
-      />
+      {kindOptions.length > 1 && (
+        <ChoiceChips
+          label="Kind of problem"
+          isScrollable={!isWide}
+          options={kindOptions}
+          value={kind ?? ALL_KINDS}
+          onChange={(value) =>
+            navigation.setParams({ kind: value === ALL_KINDS ? undefined : value })
+          }
+        />
+      )}
       <FlatList
         data={shownRows}
         renderItem={({ item, index }) => (

@@ -103,10 +103,14 @@ export function SitesScreen({ navigation, route }) {
           }
           style={isWide ? styles.wideFilter : styles.fill}
         />
-        <MapToggle
-          isMapShown={view === 'map'}
-          onChange={(isMapShown) => navigation.setParams({ view: isMapShown ? 'map' : undefined })}
-        />
+        {!hasNoSites && (
+          <MapToggle
+            isMapShown={view === 'map'}
+            onChange={(isMapShown) =>
+              navigation.setParams({ view: isMapShown ? 'map' : undefined })
+            }
+          />
+        )}
       </Inline>
       {hasNoSites ? (
         table

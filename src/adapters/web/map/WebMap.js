@@ -1,5 +1,8 @@
 import { useEffect, useRef } from 'react';
 
+// A map outlives its component for a moment, and must not report to the map that replaces it.
+const DETACHED_HANDLERS = { onLoad() {}, onError() {}, onCameraChange() {} };
+
 /** @param {import('../../../components/map/mapAdapter.js').MapAdapterProps} props */
 export function WebMap(props) {
   const container = useRef(null);
@@ -13,11 +16,13 @@ export function WebMap(props) {
 
   useEffect(() => {
     let isMounted = true;
+    const getProps = () =>
+      isMounted ? latestProps.current : { ...latestProps.current, ...DETACHED_HANDLERS };
     // MapLibre is larger than the rest of the app, so it loads with the first map.
     import('./mapLibre.js')
       .then(({ createMap }) => {
         if (isMounted) {
-          map.current = createMap(container.current, () => latestProps.current);
+          map.current = createMap(container.current, getProps);
         }
       })
       .catch(() => isMounted && latestProps.current.onError());

@@ -9,6 +9,8 @@ import './map.css';
 // The style has no glyph server, so MapLibre draws labels with this CSS font.
 const LABEL_FONT = ['Inter-Bold'];
 const HIT_SLOP = 6;
+// Releasing the WebGL context is slow, so it waits until the next screen is painted.
+const REMOVAL_DELAY_MS = 250;
 
 setWorkerUrl(workerUrl);
 
@@ -70,6 +72,21 @@ function watchPointer(map, getProps) {
   });
 }
 
+/** MapLibre's own observer would also resize and redraw a map whose screen has just been hidden. */
+function watchContainerSize(map, container) {
+  const getSizeKey = () => `${container.clientWidth}x${container.clientHeight}`;
+  let appliedSizeKey = getSizeKey();
+  const observer = new ResizeObserver(() => {
+    if (container.clientWidth > 0 && getSizeKey() !== appliedSizeKey) {
+      appliedSizeKey = getSizeKey();
+      map.resize();
+      map.redraw();
+    }
+  });
+  observer.observe(container);
+  return observer;
+}
+
 /**
  * Creates a map in `container`. Throws when the browser has no WebGL.
  *
@@ -90,6 +107,7 @@ export function createMap(container, getProps) {
     dragRotate: false,
     touchPitch: false,
     fadeDuration: 0,
+    trackResize: false,
     locale: { 'Map.Title': accessibilityLabel },
   });
   map.touchZoomRotate.disableRotation();
@@ -98,6 +116,7 @@ export function createMap(container, getProps) {
   map.on('moveend', () =>
     getProps().onCameraChange({ center: map.getCenter(), zoom: map.getZoom() }),
   );
+  const sizeObserver = watchContainerSize(map, container);
   watchBasemap(map, baseStyle, getProps);
   if (isInteractive) {
     watchPointer(map, getProps);
@@ -122,5 +141,10 @@ export function createMap(container, getProps) {
   }
   map.once('style.load', applyProps);
 
-  return { applyProps, remove: () => map.remove() };
+  function remove() {
+    sizeObserver.disconnect();
+    setTimeout(() => map.remove(), REMOVAL_DELAY_MS);
+  }
+
+  return { applyProps, remove };
 }

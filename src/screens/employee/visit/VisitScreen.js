@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { memo, useDeferredValue, useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AboutVisit } from './AboutVisit.js';
@@ -18,7 +18,7 @@ import { DetailPage, Inline, Stack, useIsWide } from '../../../components/ui/ind
 import { SavePdfButton } from '../../../components/visits/SavePdfButton.js';
 import { getNextStep, isOpenVisit } from '../../../domain/visitStatus.js';
 
-function VisitPage({ visit, navigation, shouldVerify }) {
+const VisitPage = memo(function VisitPage({ visit, navigation, shouldVerify }) {
   const isWide = useIsWide();
   const { check, verifyLocation, saveRemark, clearCheck } = useVerification(visit);
   const step = getNextStep(visit);
@@ -76,13 +76,22 @@ function VisitPage({ visit, navigation, shouldVerify }) {
       <LocationBlockedSheet check={check} onRetry={verifyLocation} onClose={clearCheck} />
     </DetailPage>
   );
+});
+
+/**
+ * From Start on, the checklist covers this page or is about to, so a changed visit must not delay
+ * it. Before that, the page must change together with the result of the location check.
+ */
+function DeferredVisitPage({ visit, ...pageProps }) {
+  const deferredVisit = useDeferredValue(visit);
+  return <VisitPage visit={visit.startedAt ? deferredVisit : visit} {...pageProps} />;
 }
 
 export function VisitScreen({ navigation, route: { params } }) {
   return (
     <VisitLoader visitId={params.visitId} title="Visit">
       {(visit) => (
-        <VisitPage
+        <DeferredVisitPage
           key={visit.id}
           visit={visit}
           navigation={navigation}

@@ -98,7 +98,11 @@ export function ActivityDay({
           {hasVisits ? (
             <CompletedVisitList visits={visits} onVisitPress={onVisitPress} />
           ) : (
-            <QueryView query={visitsQuery} skeleton={<SkeletonList rowCount={3} />} />
+            <QueryView
+              query={visitsQuery}
+              errorContainer={Card}
+              skeleton={<SkeletonList rowCount={3} />}
+            />
           )}
         </Section>
         {path && <GapsAndStops path={path} visits={visits} />}

@@ -1,5 +1,5 @@
 import { startOfMinute } from 'date-fns';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import {
@@ -60,6 +60,8 @@ function PeriodFields({ control, logId }) {
       validate: (time, { start }) => validateEnd(start, resolveEnd(start, time, Date.now())),
     },
   });
+  // A blank form's default period overlaps the log that was just saved.
+  const hasTitle = Boolean(useWatch({ control, name: 'title' }));
   const start = startField.value;
   const end = resolveEnd(start, endField.value, now);
   const isValid = !validateEnd(start, end);
@@ -84,7 +86,7 @@ function PeriodFields({ control, logId }) {
           style={timeStyle}
         />
       </Inline>
-      {isValid && <OverlapWarning period={{ id: logId, start, end }} />}
+      {isValid && hasTitle && <OverlapWarning period={{ id: logId, start, end }} />}
     </>
   );
 }

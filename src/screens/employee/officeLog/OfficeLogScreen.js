@@ -63,7 +63,7 @@ function TodayLogs() {
       detail={logs.length > 0 ? formatDuration(totalMinutes) : undefined}
     >
       {logs.length === 0 ? (
-        <QueryView query={query} skeleton={<SkeletonList rowCount={2} />}>
+        <QueryView query={query} errorContainer={Card} skeleton={<SkeletonList rowCount={2} />}>
           {renderEmptyState}
         </QueryView>
       ) : (

@@ -102,6 +102,16 @@ test('an overlap is a warning that does not prevent saving', async () => {
   expect(server.db.officeLogs.list()).toHaveLength(2);
 });
 
+test('the blank form does not warn about the log that was just saved', async () => {
+  await renderLogs();
+  await enterText('Title', 'Calls');
+
+  await pressButton('Save log');
+
+  await screen.findByRole('button', { name: /Calls/ });
+  expect(screen.queryByText(/^Overlaps/)).not.toBeOnTheScreen();
+});
+
 test('an edit made offline carries the time at which it was made', async () => {
   const { server, setOnline } = await renderLogs({ hasLog: true });
   await pressButton(/Weekly report/);

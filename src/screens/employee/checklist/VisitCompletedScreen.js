@@ -22,6 +22,7 @@ import { ROUTES } from '../../../config/routes.js';
 import { collectPhotoKeys } from '../../../domain/checklistAnswers.js';
 import { selectDayVisits, selectNextVisit } from '../../../domain/schedule.js';
 import { useTemplateVersion } from '../../../hooks/templates.js';
+import { useHasPainted } from '../../../hooks/useHasPainted.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { useMyVisits } from '../../../hooks/visits/myVisits.js';
 import { createStyles, useTheme } from '../../../theme/index.js';
@@ -82,6 +83,7 @@ function describeOutcome(visit) {
 }
 
 function CompletionPage({ visit, onDone }) {
+  const hasPainted = useHasPainted();
   const styles = useStyles();
   const isWide = useIsWide();
   const { tones } = useTheme();
@@ -114,7 +116,7 @@ function CompletionPage({ visit, onDone }) {
       ) : (
         <Banner tone="success" title="Sent." message="Your supervisor can see it now." />
       )}
-      <NextVisit />
+      {hasPainted && <NextVisit />}
       {isWide && doneButton}
     </PageLayout>
   );

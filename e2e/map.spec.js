@@ -61,3 +61,15 @@ test('a map that failed can be reloaded', async ({ openPage, employee }) => {
 
   await expect(page.getByRole('button', { name: 'Zoom in' })).toBeVisible();
 });
+
+test('the map follows the size of its container', async ({ openPage, employee }) => {
+  const page = await openPage(employee);
+  await openVisit(page);
+  const canvas = page.locator('canvas').filter({ visible: true });
+  const initialBox = await canvas.boundingBox();
+  const { width, height } = page.viewportSize();
+
+  await page.setViewportSize({ width: width + 50, height });
+
+  await expect.poll(async () => (await canvas.boundingBox()).width).toBe(initialBox.width + 50);
+});

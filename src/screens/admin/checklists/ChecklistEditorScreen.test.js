@@ -113,7 +113,7 @@ test('brings back an earlier version from the history', async () => {
   server.setRoute('GET /templates/{id}/versions', () => createPage(versions));
 
   await pressButton('Version history');
-  expect(await screen.findByText('2 questions · 1 added')).toBeOnTheScreen();
+  expect(await screen.findByText(/2 questions · 1 added$/)).toBeOnTheScreen();
   await pressButton(/Version 1/);
   await pressButton('Use this version');
 

@@ -1,4 +1,4 @@
-const SESSION_PATH = /^\/api\/(auth\/|users\/me|dev\/|socket\.io)/;
+const SESSION_PATH = /^\/api\/(auth\/(?!invite$)|users\/me|dev\/|socket\.io)/;
 const NAME_PROPERTY = /"(name|address|title|(?:site|assignee|user|template)Name)": ?"([^"\\]+)"/g;
 const LONG_SUFFIX = 'Featherstonehaugh-Wolfeschlegelstein of Upper Northamptonshire';
 

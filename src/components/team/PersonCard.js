@@ -39,9 +39,7 @@ export function PersonCard({ person, serverNow, onClose, children }) {
             </Text>
             <StatusChip label={label} tone={tone} />
           </Inline>
-          <Text variant="secondary" numberOfLines={2}>
-            {describePerson(person, state, serverNow)}
-          </Text>
+          <Text variant="secondary">{describePerson(person, state, serverNow)}</Text>
         </View>
         <IconButton icon="x" label="Close" color="caption" onPress={onClose} />
       </Inline>

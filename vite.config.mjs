@@ -58,10 +58,7 @@ export function createBaseConfig({ mode }) {
     plugins: [createJsxPlugin(), react()],
     define: { __DEV__: JSON.stringify(mode !== 'production'), global: 'globalThis' },
     resolve: {
-      alias: [
-        { find: /^react-native$/, replacement: 'react-native-web' },
-        { find: /^react-native-svg$/, replacement: resolvePath('web/svg.js') },
-      ],
+      alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
       extensions: EXTENSIONS,
     },
     optimizeDeps: {

@@ -26,17 +26,19 @@ function useTouchPullProps({ isRefreshing, onRefresh }) {
   const scrollOffsetRef = useRef(0);
   const startYRef = useRef(null);
   const [distance, setDistance] = useState(0);
-  const getTouchY = (event) => event.nativeEvent.touches[0].pageY;
+  const getTouchY = (event) => event.nativeEvent.changedTouches[0].pageY;
 
-  function trackPull(event) {
-    if (startYRef.current !== null) {
-      const pulledDistance = (getTouchY(event) - startYRef.current) * PULL_RESISTANCE;
-      setDistance(Math.min(Math.max(pulledDistance, 0), TRIGGER_DISTANCE));
+  function measurePull(event) {
+    if (startYRef.current === null) {
+      return 0;
     }
+    const pulledDistance = (getTouchY(event) - startYRef.current) * PULL_RESISTANCE;
+    return Math.min(Math.max(pulledDistance, 0), TRIGGER_DISTANCE);
   }
 
-  function endPull() {
-    if (distance === TRIGGER_DISTANCE && !isRefreshing) {
+  function endPull(event) {
+    // After a quick pull, `distance` may not have been rendered yet.
+    if (measurePull(event) === TRIGGER_DISTANCE && !isRefreshing) {
       onRefresh();
     }
     startYRef.current = null;
@@ -53,7 +55,7 @@ function useTouchPullProps({ isRefreshing, onRefresh }) {
     onTouchStart: (event) => {
       startYRef.current = scrollOffsetRef.current <= 0 ? getTouchY(event) : null;
     },
-    onTouchMove: trackPull,
+    onTouchMove: (event) => setDistance(measurePull(event)),
     onTouchEnd: endPull,
     onTouchCancel: endPull,
   };

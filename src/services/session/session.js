@@ -111,6 +111,8 @@ export function createSession(adapters) {
     const { model, ...device } = await adapters.device.getDetails();
     const response = await post(path, { ...credentials, device: { ...device, name: model } });
     await sessionStorage.saveRefreshToken(response.refreshToken);
+    // Otherwise a reload just after the first screen appears would ask for a sign-in again.
+    await sessionStorage.saveUser(response.user).catch(ignoreError);
     accessToken = response.accessToken;
     await setUser(response.user);
     adapters.locks.broadcast(SESSION_CHANGED);

@@ -39,6 +39,18 @@ test('a stored session resumes without a request', () => {
   expect(server.requests).toEqual([]);
 });
 
+test('a sign-in is stored before it is published', async () => {
+  await session.signOut();
+  let storedTextAtPublication;
+  session.subscribe(() => {
+    storedTextAtPublication = adapters.storage.values.get('session');
+  });
+
+  await signInAs(colleague);
+
+  expect(storedTextAtPublication).toContain(colleague.id);
+});
+
 test('concurrent requests with an expired token share one refresh', async () => {
   await api.get('/users/me');
   server.expireAccessTokens();

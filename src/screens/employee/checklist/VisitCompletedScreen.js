@@ -89,7 +89,7 @@ function CompletionPage({ visit, onDone }) {
   const { tones } = useTheme();
   const { title, icon, tone } = describeOutcome(visit);
   const doneButton = (
-    <Button label="Back to Today" size="large" shouldGrow={!isWide} onPress={onDone} />
+    <Button label="Back to Today" size="large" shouldGrowOnPhone onPress={onDone} />
   );
 
   return (

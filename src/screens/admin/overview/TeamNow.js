@@ -11,7 +11,6 @@ import { useLiveLocations } from '../../../hooks/live.js';
 import { formatCount } from '../../../utils/format.js';
 
 const MIN_MAP_HEIGHT = 232;
-const MAX_UNCLUSTERED_COUNT = 15;
 
 export function TeamNow({ style }) {
   const navigation = useNavigation();
@@ -27,7 +26,7 @@ export function TeamNow({ style }) {
       <NobodySharing isWorkingTime={live.isWorkingTime} />
     ) : (
       <MapView
-        shouldCluster={markers.length > MAX_UNCLUSTERED_COUNT}
+        shouldCluster
         accessibilityLabel={`Map of ${formatCount(markers.length, 'person', 'people')} sharing`}
         isInteractive={false}
         markers={markers}

@@ -1,6 +1,6 @@
 const { createPersonUrl, createRecordUrl, createVisitUrl } = require('./adminUrls.js');
 const { APPEARANCE_STATES, LIST_STATES, RECORD_STATES, SAVE_STATES } = require('./states.js');
-const { chooseFile, click, fill } = require('./steps.js');
+const { chooseFile, click, fill, waitForText } = require('./steps.js');
 
 const SITES_CSV = `Name,Address,Latitude,Longitude
 Station Kiosk,2 Station Road,52.243,-0.905
@@ -17,6 +17,15 @@ const CHOOSE_SITES_FILE = chooseFile('Choose a file', 'sites.csv', SITES_CSV);
 const PREVIEW_IMPORT = [CHOOSE_SITES_FILE, click('Continue')];
 const SELECT_VISIT = [click('Select'), click(/./, 'checkbox')];
 const chooseAction = (name) => [click('More actions'), click(name, 'menuitem')];
+
+/** Makes the server refuse a bulk cancellation, as when another admin has changed the visits. */
+function sendStaleCancellations(page) {
+  return page.route('**/bulk-cancellation', (route) => {
+    const { visits } = route.request().postDataJSON();
+    const staleVisits = visits.map((visit) => ({ ...visit, updatedAt: new Date(0) }));
+    return route.continue({ postData: { visits: staleVisits } });
+  });
+}
 
 let fillCount = 0;
 
@@ -44,6 +53,18 @@ const FORM_SCENES = [
     states: DIALOG_STATES,
   },
   { name: 'agenda-reassign', url: '/admin/agenda', steps: [...SELECT_VISIT, click('Reassign')] },
+  {
+    name: 'agenda-bulk-failure',
+    url: '/admin/agenda',
+    steps: [
+      sendStaleCancellations,
+      ...SELECT_VISIT,
+      click('Cancel visits'),
+      click('Cancel visit'),
+      waitForText('could not change'),
+    ],
+    states: DIALOG_STATES,
+  },
   { name: 'visit-cancel', url: PLANNED_URL, steps: chooseAction('Cancel visit') },
   { name: 'visit-incomplete', url: PLANNED_URL, steps: chooseAction('Can’t complete') },
   { name: 'visit-form', url: '/admin/visits/edit', states: LIST_STATES },
@@ -121,6 +142,12 @@ const FORM_SCENES = [
     steps: [...chooseAction('Delete account'), click('Delete for good')],
   },
   { name: 'reports-dates', url: '/admin/reports', steps: [click(/^Dates/)] },
+  {
+    name: 'reports-daily-distances',
+    url: '/admin/reports?view=distances',
+    steps: [(page) => page.getByText('Jonas Berg').click()],
+    states: DIALOG_STATES,
+  },
   { name: 'reports-export', url: '/admin/reports', steps: [click('Export CSV')] },
   {
     name: 'settings-errors',

@@ -1,5 +1,10 @@
 const { FORM_SCENES } = require('./adminFormScenes.js');
-const { createPersonUrl, createRecordUrl, createVisitUrl } = require('./adminUrls.js');
+const {
+  createPersonUrl,
+  createRecordUrl,
+  createVisitUrl,
+  getInvitedPersonUrl,
+} = require('./adminUrls.js');
 const { APPEARANCE_STATES, LIST_STATES, RECORD_STATES } = require('./states.js');
 
 const NO_MATCH = 'search=zzz';
@@ -33,6 +38,7 @@ const SCENES = [
   { name: 'people', url: '/admin/people', states: LIST_STATES },
   { name: 'people-no-results', url: `/admin/people?${NO_MATCH}` },
   { name: 'person', url: createPersonUrl('/admin/people/:id'), states: RECORD_STATES },
+  { name: 'person-invited', url: getInvitedPersonUrl, states: APPEARANCE_STATES },
   {
     name: 'person-activity',
     url: createPersonUrl('/admin/people/:id/activity'),

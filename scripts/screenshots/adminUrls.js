@@ -8,4 +8,11 @@ const createVisitUrl = (pattern, filter) =>
 
 const createPersonUrl = (pattern) => createRecordUrl(pattern, '/users?search=jonas');
 
-module.exports = { createPersonUrl, createRecordUrl, createVisitUrl };
+async function getInvitedPersonUrl({ admin }) {
+  await admin.post('/auth/invite', {
+    invitees: [{ email: 'ada.lind@example.com', name: 'Ada Lind' }],
+  });
+  return createRecordUrl('/admin/people/:id', '/users?search=ada.lind')({ admin });
+}
+
+module.exports = { createPersonUrl, createRecordUrl, createVisitUrl, getInvitedPersonUrl };

@@ -93,7 +93,9 @@ export function useVisitActions({ onChanged } = {}) {
     const isSingle = visits.length === 1;
     const isConfirmed = await confirm({
       title: `Cancel ${describeVisits(visits)}?`,
-      message: isSingle ? `${formatDateTime(visits[0].scheduledStart)}. Cancelling can’t be undone.` : 'Cancelling can’t be undone.',
+      message: isSingle
+        ? `${formatDateTime(visits[0].scheduledStart)}. Cancelling can’t be undone.`
+        : 'Cancelling can’t be undone.',
       confirmLabel: isSingle ? 'Cancel visit' : 'Cancel visits',
       cancelLabel: isSingle ? 'Keep visit' : 'Keep visits',
       isDestructive: true,

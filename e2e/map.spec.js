@@ -39,6 +39,18 @@ test('a visit stays usable when tiles fail', async ({ openPage, employee }) => {
   await expect(page.getByRole('button', { name: 'Verify location' })).toBeEnabled();
 });
 
+test('a map whose worker script fails to load shows the placeholder', async ({
+  openPage,
+  employee,
+}) => {
+  const page = await openPage(employee, { serviceWorkers: 'block' });
+  await page.context().route('**/maplibre-gl-worker*', (route) => route.abort());
+
+  await openVisit(page);
+
+  await expect(page.getByText('Map unavailable')).toBeVisible();
+});
+
 test('a browser without WebGL shows the placeholder', async ({ openPage, employee }) => {
   const page = await openPage(employee);
   await page.evaluate(() => {

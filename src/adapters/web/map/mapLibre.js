@@ -1,4 +1,4 @@
-import { AttributionControl, MapLibreMap, setWorkerUrl } from 'maplibre-gl';
+import { AttributionControl, getGlobalDispatcher, MapLibreMap, setWorkerUrl } from 'maplibre-gl';
 import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?worker&url';
 import 'maplibre-gl/dist/maplibre-gl.css';
 
@@ -118,6 +118,9 @@ export function createMap(container, getProps) {
   );
   const sizeObserver = watchContainerSize(map, container);
   watchBasemap(map, baseStyle, getProps);
+  // Without its worker script, a map would show tiles but no markers or lines.
+  const workerErrors = getGlobalDispatcher().on('error', () => getProps().onError());
+  map.once('remove', () => workerErrors.unsubscribe());
   if (isInteractive) {
     watchPointer(map, getProps);
   }
